@@ -1,0 +1,77 @@
+/** Packages that ship only ES modules or JSX, which Jest must transform. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  '@hookform',
+  '@noble',
+  '@scure',
+  'uuid',
+  'jose',
+  'openid-client',
+  'oauth4webapi',
+];
+
+const commonProject = {
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+  ],
+};
+
+const nodeProject = {
+  ...commonProject,
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+};
+
+const reactNativeProject = {
+  ...commonProject,
+  preset: '@react-native/jest-preset',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'domain',
+      testMatch: ['<rootDir>/domain/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['<rootDir>/server/**/*.test.ts'],
+    },
+    {
+      ...reactNativeProject,
+      displayName: 'app',
+      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...reactNativeProject,
+      displayName: 'acceptance',
+      testMatch: [
+        '<rootDir>/__tests__/{acceptance,integration}/**/*.test.{ts,tsx}',
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/__tests__/browser/**/*.test.ts'],
+    },
+  ],
+};
