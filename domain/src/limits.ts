@@ -1,0 +1,16 @@
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_TEMPLATE_ITEMS = 100;
+export const MAX_COOLING_READINGS = 100;
+export const MAX_TIMES_PER_DAY = 48;
+export const MAX_DURATION_MINS = 1440;
+export const MAX_SITES_PER_REQUEST = 5000;
+export const MAX_UPLOAD_RECORDS = 100;
+export const MAX_REQUEST_BYTES = 4 * BYTES_PER_MEGABYTE;
+export const MAX_PHOTO_BYTES = 2 * BYTES_PER_MEGABYTE;
+
+/** Days of history, including today, that a device holds for each cached site. */
+export const CACHED_DAY_COUNT = 28;
+export const MAX_CACHED_SITES = 10;

@@ -1,0 +1,26 @@
+// Calendar arithmetic on YYYY-MM-DD strings, which Date parses as UTC midnight.
+
+const MS_PER_DAY = 86_400_000;
+
+/** Both ends are inclusive. */
+export type DateRange = { from: string; to: string };
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY)
+    .toISOString()
+    .slice(0, 10);
+}
+
+export function countDaysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+export function listDates({ from, to }: DateRange): string[] {
+  const length = Math.max(countDaysBetween(from, to) + 1, 0);
+  return Array.from({ length }, (_, index) => addDays(from, index));
+}
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getIsoWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}

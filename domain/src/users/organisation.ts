@@ -1,0 +1,5 @@
+export type Organisation = {
+  id: string;
+  name: string;
+  createdAt: string;
+};

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { emailSchema, nameSchema, siteIdsSchema } from '../validation/fields';
+
+/** In ascending order of privilege. */
+export const ROLES = ['staff', 'manager', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+export type User = {
+  id: string;
+  orgId: string;
+  email: string;
+  displayName: string;
+  role: Role;
+  /** Ignored for admins, who reach every site of their organisation. */
+  siteIds: string[];
+  active: boolean;
+  /** The first sign-in; null while the invitation is unaccepted. */
+  acceptedAt: string | null;
+};
+
+export const userInputSchema = z.object({
+  email: emailSchema,
+  displayName: nameSchema,
+  role: z.enum(ROLES),
+  siteIds: siteIdsSchema.default([]),
+  active: z.boolean().default(true),
+});
+export type UserInput = z.output<typeof userInputSchema>;
