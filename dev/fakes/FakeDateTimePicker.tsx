@@ -1,0 +1,94 @@
+import moment from 'moment-timezone';
+import { useState } from 'react';
+import {
+  Modal,
+  Pressable,
+  StyleSheet,
+  Text,
+  TextInput,
+  View,
+} from 'react-native';
+import {
+  applySelection,
+  PICKER_FORMATS,
+  type DateTimePickerProps,
+} from '../../src/services/DateTimePicker';
+
+const INPUT_LABELS = { date: 'Date (YYYY-MM-DD)', time: 'Time (HH:mm)' };
+
+const PickerDialog = (props: DateTimePickerProps) => {
+  const { mode, value, timezone, onConfirm, onCancel } = props;
+  const format = PICKER_FORMATS[mode];
+  const [text, setText] = useState(moment.tz(value, timezone).format(format));
+  const isValid = moment.utc(text, format, true).isValid();
+
+  return (
+    <Modal transparent onRequestClose={onCancel}>
+      <View style={styles.backdrop}>
+        <View style={styles.dialog}>
+          <Text style={styles.title}>{props.title}</Text>
+          <Text style={styles.label}>{INPUT_LABELS[mode]}</Text>
+          <TextInput
+            accessibilityLabel={INPUT_LABELS[mode]}
+            autoFocus
+            selectTextOnFocus
+            value={text}
+            onChangeText={setText}
+            style={styles.input}
+          />
+          <View style={styles.actions}>
+            <Pressable role="button" onPress={onCancel} style={styles.button}>
+              <Text style={styles.buttonText}>{props.cancelLabel}</Text>
+            </Pressable>
+            <Pressable
+              role="button"
+              disabled={!isValid}
+              onPress={() => onConfirm(applySelection(text, props))}
+              style={[styles.button, !isValid && styles.disabledButton]}
+            >
+              <Text style={styles.buttonText}>{props.confirmLabel}</Text>
+            </Pressable>
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+};
+
+const FakeDateTimePicker = (props: DateTimePickerProps) =>
+  props.isVisible ? <PickerDialog {...props} /> : null;
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: 'rgba(15, 23, 42, 0.45)',
+  },
+  dialog: {
+    width: 312,
+    gap: 8,
+    padding: 24,
+    paddingBottom: 12,
+    borderRadius: 24,
+    backgroundColor: '#FFFFFF',
+  },
+  title: { marginBottom: 8, fontSize: 18, fontWeight: '700', color: '#1E293B' },
+  label: { fontSize: 14, color: '#5B6B82' },
+  input: {
+    height: 64,
+    borderWidth: 1,
+    borderRadius: 12,
+    borderColor: '#E2E8F0',
+    fontSize: 28,
+    fontWeight: '700',
+    textAlign: 'center',
+    color: '#1E293B',
+  },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  button: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 16 },
+  disabledButton: { opacity: 0.4 },
+  buttonText: { fontSize: 16, fontWeight: '600', color: '#BF4C00' },
+});
+
+export default FakeDateTimePicker;

@@ -1,0 +1,30 @@
+import { createFakeServices } from '../createFakeServices';
+import { browserDocumentPicker } from './browserDocumentPicker';
+import { browserSharing } from './browserSharing';
+import { openIndexedDbStore } from './openIndexedDbStore';
+import { popupSignInBrowser } from './popupSignInBrowser';
+
+/** The fake device of the browser preview. Its data survives a reload. */
+export async function createBrowserServices(apiUrl: string) {
+  const fakeServices = createFakeServices({
+    apiUrl,
+    deviceId: 'browser-preview',
+    stores: {
+      storage: await openIndexedDbStore('storage'),
+      secureStorage: await openIndexedDbStore('secure-storage'),
+      photos: await openIndexedDbStore('photos'),
+      files: await openIndexedDbStore('files'),
+    },
+  });
+
+  return {
+    ...fakeServices,
+    sharing: browserSharing,
+    documentPicker: browserDocumentPicker,
+    signInBrowser: popupSignInBrowser,
+    crashReporter: {
+      ...fakeServices.crashReporter,
+      recordError: console.error,
+    },
+  };
+}

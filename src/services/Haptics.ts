@@ -1,0 +1,5 @@
+export interface Haptics {
+  playTick(): void;
+  playSuccess(): void;
+  playWarning(): void;
+}
