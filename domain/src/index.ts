@@ -13,6 +13,7 @@ export * from './outcomes/passFail';
 export * from './outcomes/temperature';
 export * from './overview/overview';
 export * from './records/auditEntry';
+export * from './records/buildRecord';
 export * from './records/evaluation';
 export * from './records/flags';
 export * from './records/record';
