@@ -1,0 +1,105 @@
+import type {
+  Alert,
+  AuditEntry,
+  CheckInstance,
+  CheckRecord,
+  CorrectiveAction,
+  Organisation,
+  Schedule,
+  Site,
+  SiteClosure,
+  TeamMember,
+  Template,
+  TemplateContent,
+  TemplateVersion,
+  User,
+} from '@trivet/domain';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+
+/** `Entity` with `Columns` added or replaced. A JSON column is written as `JSON.stringify(value)`. */
+type Table<Entity, Columns> = Omit<Entity, keyof Columns> & Columns;
+
+type GeneratedId = { id: Generated<string> };
+
+/** A trigger sets `changeXid` to the id of the transaction that last wrote the row. */
+type Synced = { changeXid: GeneratedAlways<string> };
+
+type AuditValues = JSONColumnType<AuditEntry['before'], string | null, never>;
+
+/** Decides which later change restores a cancelled instance. */
+export type CancelReason = 'closure' | 'unscheduled';
+
+export type Tables = {
+  organisations: Table<Organisation, GeneratedId>;
+  users: Table<User, GeneratedId>;
+  signInCodes: {
+    email: string;
+    codeHash: string;
+    attemptCount: Generated<number>;
+    expiresAt: string;
+  };
+  refreshTokens: GeneratedId & {
+    userId: string;
+    tokenHash: string;
+    previousTokenHash: string | null;
+    expiresAt: string;
+  };
+  rateLimits: { key: string; points: number; expire: number | null };
+
+  sites: Table<
+    Site,
+    GeneratedId &
+      Synced & { mealServices: JSONColumnType<Site['mealServices']> }
+  >;
+  siteClosures: Table<SiteClosure, GeneratedId & Synced>;
+  teamMembers: Table<TeamMember, GeneratedId & Synced>;
+  deviceContacts: { siteId: string; deviceId: string; lastContactAt: string };
+
+  templates: Table<
+    Omit<Template, keyof TemplateContent>,
+    GeneratedId & Synced & { draft: JSONColumnType<TemplateContent> }
+  >;
+  templateVersions: Table<
+    Omit<TemplateVersion, keyof TemplateContent>,
+    Synced & { content: JSONColumnType<TemplateContent> }
+  >;
+
+  schedules: Table<
+    Schedule,
+    GeneratedId & Synced & { generatedThrough: string | null }
+  >;
+  instances: Table<
+    CheckInstance,
+    Synced & { cancelReason: CancelReason | null }
+  >;
+
+  records: Table<
+    Omit<CheckRecord, 'syncState' | 'correctiveActions'>,
+    Synced & {
+      itemResults: JSONColumnType<CheckRecord['itemResults']>;
+      coolingReadings: JSONColumnType<CheckRecord['coolingReadings']>;
+    }
+  >;
+  correctiveActions: Table<CorrectiveAction, GeneratedId>;
+  photos: { recordId: string; contentType: string; content: Buffer };
+  alerts: Table<Alert, Synced>;
+
+  reportSubscriptions: GeneratedId & {
+    orgId: string;
+    siteIds: string[];
+    email: string;
+    frequency: 'daily' | 'weekly';
+    active: boolean;
+    createdAt: string;
+  };
+  auditEntries: Table<
+    AuditEntry,
+    GeneratedId & {
+      /** Orders entries that share `at`. */
+      sequenceNumber: GeneratedAlways<number>;
+      orgId: string;
+      before: AuditValues;
+      after: AuditValues;
+    }
+  >;
+};
