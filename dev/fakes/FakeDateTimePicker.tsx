@@ -10,17 +10,17 @@ import {
 } from 'react-native';
 import {
   applySelection,
-  PICKER_FORMATS,
+  formatSelection,
   type DateTimePickerProps,
 } from '../../src/services/DateTimePicker';
 
+const INPUT_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 const INPUT_LABELS = { date: 'Date (YYYY-MM-DD)', time: 'Time (HH:mm)' };
 
 const PickerDialog = (props: DateTimePickerProps) => {
-  const { mode, value, timezone, onConfirm, onCancel } = props;
-  const format = PICKER_FORMATS[mode];
-  const [text, setText] = useState(moment.tz(value, timezone).format(format));
-  const isValid = moment.utc(text, format, true).isValid();
+  const { mode, value, onConfirm, onCancel } = props;
+  const [text, setText] = useState(formatSelection(value, props));
+  const isValid = moment.utc(text, INPUT_FORMATS[mode], true).isValid();
 
   return (
     <Modal transparent onRequestClose={onCancel}>

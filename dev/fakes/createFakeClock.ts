@@ -1,12 +1,17 @@
-import { systemClock, type Clock } from '@trivet/domain';
+import {
+  addMinutes,
+  systemClock,
+  type Clock,
+  type Instant,
+} from '@trivet/domain';
 
 export interface FakeClock extends Clock {
-  setTime(time: Date | string): void;
+  setTime(time: Instant): void;
   advanceMinutes(minuteCount: number): void;
 }
 
 /** Follows the system clock until a time is set, and is then frozen at it. */
-export function createFakeClock(initialTime?: Date | string): FakeClock {
+export function createFakeClock(initialTime?: Instant): FakeClock {
   let frozenTime = initialTime;
 
   function getCurrentTime(): Date {
@@ -19,7 +24,7 @@ export function createFakeClock(initialTime?: Date | string): FakeClock {
       frozenTime = time;
     },
     advanceMinutes(minuteCount) {
-      frozenTime = new Date(getCurrentTime().getTime() + minuteCount * 60_000);
+      frozenTime = addMinutes(getCurrentTime(), minuteCount);
     },
   };
 }

@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import { getLocalDate, getLocalTime, toInstant } from '@trivet/domain';
 
 export interface DateTimePickerProps {
   isVisible: boolean;
@@ -19,31 +19,34 @@ export interface DateTimePickerProps {
 
 type Bounds = Pick<DateTimePickerProps, 'minimumDate' | 'maximumDate'>;
 
-export const PICKER_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
-
 export function clampDate(date: Date, { minimumDate, maximumDate }: Bounds) {
   const raisedDate = minimumDate && date < minimumDate ? minimumDate : date;
   return maximumDate && raisedDate > maximumDate ? maximumDate : raisedDate;
 }
 
-/** Replaces the edited part of `value` with `selection`, in `PICKER_FORMATS[mode]`. */
+/** Returns the part of `date` that the picker edits: YYYY-MM-DD or HH:mm. */
+export function formatSelection(
+  date: Date,
+  { mode, timezone }: DateTimePickerProps,
+): string {
+  return mode === 'date'
+    ? getLocalDate(date, timezone)
+    : getLocalTime(date, timezone);
+}
+
+/** Returns `props.value` with its edited part replaced by `selection`. */
 export function applySelection(
   selection: string,
   props: DateTimePickerProps,
 ): Date {
-  const localValue = moment.tz(props.value, props.timezone);
-  const parts = {
-    date: localValue.format(PICKER_FORMATS.date),
-    time: localValue.format(PICKER_FORMATS.time),
-  };
+  const { mode, value, timezone } = props;
   // Parsing an unchanged value would move it when its hour repeats in autumn.
-  if (parts[props.mode] === selection) {
-    return clampDate(props.value, props);
+  if (selection === formatSelection(value, props)) {
+    return clampDate(value, props);
   }
-  parts[props.mode] = selection;
-  const selectedValue = moment.tz(
-    `${parts.date}T${parts.time}`,
-    props.timezone,
-  );
-  return clampDate(selectedValue.toDate(), props);
+  const instant =
+    mode === 'date'
+      ? toInstant(selection, getLocalTime(value, timezone), timezone)
+      : toInstant(getLocalDate(value, timezone), selection, timezone);
+  return clampDate(new Date(instant), props);
 }

@@ -1,6 +1,9 @@
+import { createFakeCamera } from '../createFakeCamera';
 import { createFakeServices } from '../createFakeServices';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserSharing } from './browserSharing';
+import { drawFridgePhoto } from './drawFridgePhoto';
+import IframePdfViewer from './IframePdfViewer';
 import { openIndexedDbStore } from './openIndexedDbStore';
 import { popupSignInBrowser } from './popupSignInBrowser';
 
@@ -19,6 +22,8 @@ export async function createBrowserServices(apiUrl: string) {
 
   return {
     ...fakeServices,
+    camera: createFakeCamera(fakeServices.photos, drawFridgePhoto),
+    PdfViewer: IframePdfViewer,
     sharing: browserSharing,
     documentPicker: browserDocumentPicker,
     signInBrowser: popupSignInBrowser,

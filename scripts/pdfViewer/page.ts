@@ -1,0 +1,110 @@
+// Importing the worker module makes pdf.js run it on this thread: a file:// page
+// cannot start a Worker.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import {
+  getDocument,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  END_MESSAGE,
+  LOADED_MESSAGE,
+  READY_MESSAGE,
+} from '../../src/services/pdfViewerMessages';
+
+declare global {
+  interface Window {
+    ReactNativeWebView?: { postMessage(message: string): void };
+  }
+}
+
+/** About 220 dpi across A4, which stays legible when zoomed. */
+const CANVAS_WIDTH_PX = 1800;
+
+/** Pages render one at a time, so a fast scroll skips those that it has passed. */
+let renderQueue = Promise.resolve();
+
+function postToApp(message: unknown): void {
+  window.ReactNativeWebView?.postMessage(String(message));
+}
+
+function getAspectRatio(page: PDFPageProxy): string {
+  const { width, height } = page.getViewport({ scale: 1 });
+  return `${width} / ${height}`;
+}
+
+async function renderPage(page: PDFPageProxy, section: HTMLElement) {
+  const scale = CANVAS_WIDTH_PX / page.getViewport({ scale: 1 }).width;
+  const viewport = page.getViewport({ scale });
+  const canvas = document.createElement('canvas');
+  canvas.width = viewport.width;
+  canvas.height = viewport.height;
+  const canvasContext = canvas.getContext('2d');
+  if (!canvasContext) {
+    throw new Error(`No 2D context for page ${page.pageNumber}`);
+  }
+  await page.render({ canvasContext, viewport }).promise;
+
+  // Screen readers announce a canvas's fallback content.
+  const { items } = await page.getTextContent();
+  canvas.textContent = items
+    .map(item => ('str' in item ? item.str : ''))
+    .join(' ');
+  page.cleanup();
+  section.style.aspectRatio = getAspectRatio(page);
+  section.replaceChildren(canvas);
+}
+
+/** Only pages near the viewport hold a canvas: a year's report has hundreds. */
+function renderWhileVisible(section: HTMLElement, render: () => Promise<void>) {
+  let isVisible = false;
+
+  async function updateSection(): Promise<void> {
+    if (!isVisible) {
+      section.replaceChildren();
+    } else if (!section.hasChildNodes()) {
+      await render();
+    }
+  }
+
+  new IntersectionObserver(
+    entries => {
+      isVisible = entries.at(-1)?.isIntersecting ?? false;
+      renderQueue = renderQueue.then(updateSection).catch(postToApp);
+    },
+    { root: document, rootMargin: '50% 0px' },
+  ).observe(section);
+}
+
+async function showDocument(base64Chunks: string[]): Promise<void> {
+  const data = base64Chunks.map(chunk => atob(chunk)).join('');
+  const pdf = await getDocument({ data, isEvalSupported: false }).promise;
+  const aspectRatio = getAspectRatio(await pdf.getPage(1));
+
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+    const section = document.body.appendChild(
+      document.createElement('section'),
+    );
+    section.style.aspectRatio = aspectRatio;
+    const render = async () =>
+      renderPage(await pdf.getPage(pageNumber), section);
+    if (pageNumber === 1) {
+      await render();
+    }
+    renderWhileVisible(section, render);
+  }
+  postToApp(LOADED_MESSAGE);
+}
+
+const receivedChunks: string[] = [];
+
+// On Android, react-native-webview dispatches the app's messages on `document`.
+document.addEventListener('message', event => {
+  const { data } = event as MessageEvent<string>;
+  if (data === END_MESSAGE) {
+    showDocument(receivedChunks.splice(0)).catch(postToApp);
+  } else {
+    receivedChunks.push(data);
+  }
+});
+
+postToApp(READY_MESSAGE);

@@ -1,0 +1,48 @@
+import { API_URL } from '@env';
+import { systemClock } from '@trivet/domain';
+import axios from 'axios';
+import { Platform } from 'react-native';
+import { getUniqueId } from 'react-native-device-info';
+import type { Services } from '../Services';
+import AndroidPdfViewer from './AndroidPdfViewer';
+import { createNativeConnectivity } from './createNativeConnectivity';
+import { createNativeCrashReporter } from './createNativeCrashReporter';
+import { createNativeNotifications } from './createNativeNotifications';
+import IosPdfViewer from './IosPdfViewer';
+import { nativeCamera } from './nativeCamera';
+import NativeDateTimePicker from './NativeDateTimePicker';
+import { nativeDocumentPicker } from './nativeDocumentPicker';
+import { nativeFiles } from './nativeFiles';
+import { nativeHaptics } from './nativeHaptics';
+import { nativePhotos } from './nativePhotos';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSharing } from './nativeSharing';
+import { nativeSignInBrowser } from './nativeSignInBrowser';
+import { nativeStorage } from './nativeStorage';
+import { resolveApiUrl } from './resolveApiUrl';
+
+export function createNativeServices(): Services {
+  const crashReporter = createNativeCrashReporter();
+  const apiUrl = resolveApiUrl(API_URL);
+
+  return {
+    apiUrl,
+    httpAdapter: axios.getAdapter('xhr'),
+    connectivity: createNativeConnectivity(apiUrl),
+    clock: systemClock,
+    storage: nativeStorage,
+    secureStorage: nativeSecureStorage,
+    notifications: createNativeNotifications(crashReporter.recordError),
+    camera: nativeCamera,
+    photos: nativePhotos,
+    files: nativeFiles,
+    sharing: nativeSharing,
+    documentPicker: nativeDocumentPicker,
+    signInBrowser: nativeSignInBrowser,
+    haptics: nativeHaptics,
+    crashReporter,
+    getDeviceId: getUniqueId,
+    DateTimePicker: NativeDateTimePicker,
+    PdfViewer: Platform.OS === 'android' ? AndroidPdfViewer : IosPdfViewer,
+  };
+}

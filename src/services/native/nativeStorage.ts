@@ -1,0 +1,44 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { assertValueLengths, type KeyValueStorage } from '../KeyValueStorage';
+
+/** The library binds one SQL variable per key, and SQLite before Android 12 allows 999. */
+const MAX_BATCH_SIZE = 500;
+
+// A named store is transactional SQLite; the default export is the legacy store.
+const database = createAsyncStorage('trivet');
+
+function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  const batches: Item[][] = [];
+  for (let index = 0; index < items.length; index += MAX_BATCH_SIZE) {
+    batches.push(items.slice(index, index + MAX_BATCH_SIZE));
+  }
+  return batches;
+}
+
+export const nativeStorage: KeyValueStorage = {
+  getAllKeys: () => database.getAllKeys(),
+
+  async getMany(keys) {
+    const values: Record<string, string | null> = {};
+    for (const batch of splitIntoBatches(keys)) {
+      const storedValues = await database.getMany(batch);
+      for (const key of batch) {
+        values[key] = storedValues[key] ?? null;
+      }
+    }
+    return values;
+  },
+
+  async setMany(entries) {
+    assertValueLengths(entries);
+    for (const batch of splitIntoBatches(Object.entries(entries))) {
+      await database.setMany(Object.fromEntries(batch));
+    }
+  },
+
+  async removeMany(keys) {
+    for (const batch of splitIntoBatches(keys)) {
+      await database.removeMany(batch);
+    }
+  },
+};
