@@ -1,4 +1,5 @@
 export * from './alerts/alert';
+export * from './formatting';
 export * from './http';
 export * from './ids';
 export * from './instances/deadlines';

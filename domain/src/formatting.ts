@@ -1,0 +1,31 @@
+import moment from 'moment-timezone';
+
+const DATE_PATTERNS = {
+  weekday: 'ddd',
+  short: 'D MMM',
+  shortWithWeekday: 'ddd D MMM',
+  shortWithYear: 'D MMM YYYY',
+  long: 'dddd D MMMM',
+  longWithYear: 'dddd D MMMM YYYY',
+};
+
+/** Formats a reading to one decimal place, without its unit: "−18.0". */
+export function formatReading(valueC: number): string {
+  return valueC.toFixed(1).replace('-', '−');
+}
+
+export function formatTemperature(valueC: number): string {
+  return `${formatReading(valueC)} °C`;
+}
+
+/** Formats a limit without a trailing zero or its unit: "−18". */
+export function formatLimit(limitC: number): string {
+  return String(limitC).replace('-', '−');
+}
+
+export function formatDate(
+  localDate: string,
+  style: keyof typeof DATE_PATTERNS,
+): string {
+  return moment.utc(Date.parse(localDate)).format(DATE_PATTERNS[style]);
+}
