@@ -3,6 +3,7 @@
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {
   getDocument,
+  VerbosityLevel,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {
@@ -17,8 +18,10 @@ declare global {
   }
 }
 
-/** About 220 dpi across A4, which stays legible when zoomed. */
-const CANVAS_WIDTH_PX = 1800;
+/** Text stays sharp up to this zoom level. A higher factor aliases when scaled down. */
+const OVERSAMPLING_FACTOR = 2;
+/** About 240 dpi across A4. */
+const MAX_CANVAS_WIDTH_PX = 2000;
 
 /** Pages render one at a time, so a fast scroll skips those that it has passed. */
 let renderQueue = Promise.resolve();
@@ -32,8 +35,17 @@ function getAspectRatio(page: PDFPageProxy): string {
   return `${width} / ${height}`;
 }
 
+function getCanvasWidth(section: HTMLElement): number {
+  const widthPx =
+    section.clientWidth * window.devicePixelRatio * OVERSAMPLING_FACTOR;
+  // The width is 0 until the WebView has been laid out.
+  return widthPx === 0
+    ? MAX_CANVAS_WIDTH_PX
+    : Math.min(widthPx, MAX_CANVAS_WIDTH_PX);
+}
+
 async function renderPage(page: PDFPageProxy, section: HTMLElement) {
-  const scale = CANVAS_WIDTH_PX / page.getViewport({ scale: 1 }).width;
+  const scale = getCanvasWidth(section) / page.getViewport({ scale: 1 }).width;
   const viewport = page.getViewport({ scale });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
@@ -77,7 +89,11 @@ function renderWhileVisible(section: HTMLElement, render: () => Promise<void>) {
 
 async function showDocument(base64Chunks: string[]): Promise<void> {
   const data = base64Chunks.map(chunk => atob(chunk)).join('');
-  const pdf = await getDocument({ data, isEvalSupported: false }).promise;
+  const pdf = await getDocument({
+    data,
+    isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
+  }).promise;
   const aspectRatio = getAspectRatio(await pdf.getPage(1));
 
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
