@@ -1,5 +1,6 @@
 export * from './alerts/alert';
 export * from './formatting';
+export * from './collections';
 export * from './http';
 export * from './ids';
 export * from './instances/deadlines';
@@ -19,7 +20,9 @@ export * from './records/evaluation';
 export * from './records/flags';
 export * from './records/record';
 export * from './records/upload';
+export * from './schedules/effectiveFrom';
 export * from './schedules/occurrences';
+export * from './schedules/reconciliation';
 export * from './schedules/schedule';
 export * from './sites/site';
 export * from './sites/siteClosure';

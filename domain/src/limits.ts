@@ -7,6 +7,9 @@ export const MAX_COOLING_READINGS = 100;
 export const MAX_TIMES_PER_DAY = 48;
 export const MAX_DURATION_MINS = 1440;
 export const MAX_SITES_PER_REQUEST = 5000;
+export const MAX_CLOSURE_PERIODS = 200;
+/** Sites multiplied by periods. */
+export const MAX_CLOSURES_PER_REQUEST = 20_000;
 export const MAX_UPLOAD_RECORDS = 100;
 export const MAX_REQUEST_BYTES = 4 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_BYTES = 2 * BYTES_PER_MEGABYTE;

@@ -70,15 +70,24 @@ export function buildScheduledInstance(
   };
 }
 
+export function isGenerating({
+  schedule,
+  site,
+  template,
+}: GenerationSource): boolean {
+  return schedule.active && site.active && template.status === 'published';
+}
+
 /**
  * Generates one schedule's instances for `range`. Instances on closed dates
  * are generated as cancelled, so that deleting the closure can restore them.
  */
 export function generateInstances(
-  { schedule, site, template, closures }: GenerationSource,
+  source: GenerationSource,
   range: DateRange,
 ): CheckInstance[] {
-  if (!schedule.active || !site.active || template.status !== 'published') {
+  const { schedule, site, template, closures } = source;
+  if (!isGenerating(source)) {
     return [];
   }
   return listOccurrences(schedule, site, range).map(occurrence => {

@@ -37,7 +37,10 @@ export function getScheduleTimes(
     : schedule.times;
 }
 
-function isScheduledOn(recurrence: Recurrence, localDate: string): boolean {
+export function isScheduledOn(
+  recurrence: Recurrence,
+  localDate: string,
+): boolean {
   const dayIndex = countDaysBetween(recurrence.startDate, localDate);
   if (dayIndex < 0) {
     return false;

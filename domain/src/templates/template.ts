@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { getLocalDate } from '../time/timezones';
 import type { TemplateContent } from './templateContent';
 
@@ -19,6 +20,11 @@ export type Template = TemplateContent & {
   revision: number;
   updatedAt: string;
 };
+
+/** The `revision` that the editor loaded. When it is omitted, the write is unconditional. */
+export const templateRevisionSchema = z.object({
+  revision: z.int().optional(),
+});
 
 export type TemplateVersion = TemplateContent & {
   templateId: string;

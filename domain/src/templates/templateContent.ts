@@ -118,3 +118,14 @@ export const templateContentSchema = templateFieldsSchema
     addFieldErrors(context, findContentErrors(content)),
   )
   .transform(normaliseContent);
+
+export function isSameContent(
+  first: TemplateContent,
+  second: TemplateContent,
+): boolean {
+  return templateFieldsSchema
+    .keyof()
+    .options.every(
+      field => JSON.stringify(first[field]) === JSON.stringify(second[field]),
+    );
+}

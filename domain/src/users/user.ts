@@ -26,3 +26,7 @@ export const userInputSchema = z.object({
   active: z.boolean().default(true),
 });
 export type UserInput = z.output<typeof userInputSchema>;
+
+export function isInvitationPending(user: User): boolean {
+  return user.active && user.acceptedAt === null;
+}
