@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship only ES modules or JSX, which Jest must transform. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -45,6 +47,8 @@ const reactNativeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each test server opens up to 13 of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 5),
   projects: [
     {
       ...nodeProject,
@@ -54,6 +58,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
+      globalSetup: '<rootDir>/__tests__/support/createTemplateDatabase.ts',
+      globalTeardown: '<rootDir>/__tests__/support/dropTemplateDatabase.ts',
       testMatch: ['<rootDir>/server/**/*.test.ts'],
     },
     {

@@ -1,13 +1,13 @@
 import type {
   Alert,
   AuditEntry,
-  CheckInstance,
   CheckRecord,
   CorrectiveAction,
   Organisation,
   Schedule,
   Site,
   SiteClosure,
+  StoredInstance,
   TeamMember,
   Template,
   TemplateContent,
@@ -26,9 +26,6 @@ type Synced = { changeXid: GeneratedAlways<string> };
 
 type AuditValues = JSONColumnType<AuditEntry['before'], string | null, never>;
 
-/** Decides which later change restores a cancelled instance. */
-export type CancelReason = 'closure' | 'unscheduled';
-
 export type Tables = {
   organisations: Table<Organisation, GeneratedId>;
   users: Table<User, GeneratedId>;
@@ -44,7 +41,7 @@ export type Tables = {
     previousTokenHash: string | null;
     expiresAt: string;
   };
-  rateLimits: { key: string; points: number; expire: number | null };
+  rateLimits: { key: string; requestCount: number; expiresAt: string };
 
   sites: Table<
     Site,
@@ -68,10 +65,7 @@ export type Tables = {
     Schedule,
     GeneratedId & Synced & { generatedThrough: string | null }
   >;
-  instances: Table<
-    CheckInstance,
-    Synced & { cancelReason: CancelReason | null }
-  >;
+  instances: Table<StoredInstance, Synced>;
 
   records: Table<
     Omit<CheckRecord, 'syncState' | 'correctiveActions'>,

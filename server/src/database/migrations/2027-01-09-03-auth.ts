@@ -18,11 +18,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on refresh_tokens (user_id);
 
-    -- The columns and their order are those of rate-limiter-flexible.
     create table rate_limits (
-      key varchar(255) primary key,
-      points integer not null default 0,
-      expire bigint
+      key text primary key,
+      request_count integer not null,
+      expires_at timestamptz not null
     );
   `.execute(database);
 }

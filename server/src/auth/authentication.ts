@@ -1,0 +1,62 @@
+import { hasPermission, type Permission, type User } from '@trivet/domain';
+import type { IncomingMessage } from 'node:http';
+import type { Dependencies, UserContext } from '../context';
+import { USER_COLUMNS } from '../database/columns';
+import { HttpError } from '../http/errors';
+import { verifyAccessToken } from './accessTokens';
+
+const BEARER_TOKEN = /^Bearer (\S+)$/i;
+
+function createAccessTokenError(): HttpError {
+  return new HttpError(
+    401,
+    'invalid_access_token',
+    'The access token is missing, invalid or expired',
+  );
+}
+
+/** Builds the context in which service functions act for the active user `userId`. */
+export async function loadUserContext(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<UserContext> {
+  const user = await dependencies.database
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (!user) {
+    throw createAccessTokenError();
+  }
+  if (!user.active) {
+    throw new HttpError(
+      403,
+      'account_deactivated',
+      `User ${userId} is deactivated`,
+    );
+  }
+  return { ...dependencies, user };
+}
+
+export async function authenticateRequest(
+  dependencies: Dependencies,
+  { headers }: IncomingMessage,
+): Promise<UserContext> {
+  const accessToken = headers.authorization?.match(BEARER_TOKEN)?.[1];
+  const userId =
+    accessToken && (await verifyAccessToken(dependencies, accessToken));
+  if (!userId) {
+    throw createAccessTokenError();
+  }
+  return loadUserContext(dependencies, userId);
+}
+
+export function requirePermission(user: User, permission: Permission): void {
+  if (!hasPermission(user, permission)) {
+    throw new HttpError(
+      403,
+      'forbidden',
+      `Role ${user.role} lacks the permission ${permission}`,
+    );
+  }
+}

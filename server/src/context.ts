@@ -1,0 +1,16 @@
+import type { Clock, User } from '@trivet/domain';
+import type { Database } from './database/connection';
+import type { Logger } from './logger';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+
+export type Dependencies = {
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  logger: Logger;
+  settings: Settings;
+};
+
+/** `user` is read from the database for each request, and is the scope that `selectInScope` takes. */
+export type UserContext = Dependencies & { user: User };

@@ -1,0 +1,67 @@
+import type { StoredInstance } from '@trivet/domain';
+import { sql } from 'kysely';
+import { splitIntoBatches } from '../database/batches';
+import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
+
+/** An instance that an upload has already created is left as it is. */
+export async function insertInstances(
+  transaction: Database,
+  instances: StoredInstance[],
+): Promise<void> {
+  // Uploads also lock instances in id order, which prevents a deadlock.
+  const sortedInstances = instances.toSorted((first, second) =>
+    first.id < second.id ? -1 : 1,
+  );
+  for (const batch of splitIntoBatches(sortedInstances)) {
+    await transaction
+      .insertInto('instances')
+      .values(batch)
+      .onConflict(conflict => conflict.column('id').doNothing())
+      .execute();
+  }
+}
+
+async function resolveTimingAlerts(
+  transaction: Database,
+  instanceIds: string[],
+): Promise<void> {
+  await sql`
+    update alerts set resolved_at = instances.cancelled_at
+    from instances
+    where instances.id = alerts.instance_id
+      and instances.id = ${matchAny(instanceIds)}
+      and instances.cancelled_at is not null
+      and alerts.kind in ('overdue', 'missed')
+      and alerts.resolved_at is null
+  `.execute(transaction);
+}
+
+/** Writes reconciled `instances`, which `transaction` has locked, and keeps their alerts consistent. */
+export async function updateInstances(
+  transaction: Database,
+  instances: StoredInstance[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(instances)) {
+    await sql`
+      update instances set
+        template_version = changed."templateVersion",
+        unit_label = changed."unitLabel",
+        due_at = changed."dueAt",
+        grace_mins = changed."graceMins",
+        missed_after = changed."missedAfter",
+        cancelled_at = changed."cancelledAt",
+        cancel_reason = changed."cancelReason"
+      from json_to_recordset(${JSON.stringify(batch)}) as changed (
+        id uuid, "templateVersion" integer, "unitLabel" text,
+        "dueAt" timestamptz, "graceMins" integer, "missedAfter" timestamptz,
+        "cancelledAt" timestamptz, "cancelReason" text
+      )
+      where instances.id = changed.id
+    `.execute(transaction);
+    await resolveTimingAlerts(
+      transaction,
+      batch.map(({ id }) => id),
+    );
+  }
+}

@@ -1,0 +1,22 @@
+import { authRoutes } from './auth/routes';
+import { healthRoutes } from './health/routes';
+import type { Route } from './http/route';
+import { organisationRoutes } from './organisation/routes';
+import { scheduleRoutes } from './schedules/routes';
+import { siteClosureRoutes } from './siteClosures/routes';
+import { siteRoutes } from './sites/routes';
+import { teamMemberRoutes } from './teamMembers/routes';
+import { templateRoutes } from './templates/routes';
+import { userRoutes } from './users/routes';
+
+export const ROUTES: Route[] = [
+  ...authRoutes,
+  ...healthRoutes,
+  ...organisationRoutes,
+  ...scheduleRoutes,
+  ...siteClosureRoutes,
+  ...siteRoutes,
+  ...teamMemberRoutes,
+  ...templateRoutes,
+  ...userRoutes,
+];

@@ -1,0 +1,62 @@
+import {
+  bulkClosureInputSchema,
+  dateSchema,
+  idSchema,
+  siteClosureInputSchema,
+} from '@trivet/domain';
+import { z } from 'zod';
+import { idParamsSchema, patchSchema } from '../http/input';
+import { buildCursorSchema } from '../http/pagination';
+import { defineRoute } from '../http/route';
+import { listSiteClosures } from './queries';
+import {
+  createSiteClosure,
+  createSiteClosures,
+  deleteSiteClosure,
+  updateSiteClosure,
+} from './service';
+
+export const siteClosureRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/site-closures',
+    permission: 'manageClosures',
+    query: z.object({
+      siteId: idSchema.optional(),
+      cursor: buildCursorSchema(z.tuple([dateSchema, idSchema])),
+    }),
+    handle: (context, { query }) => listSiteClosures(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/site-closures',
+    permission: 'manageClosures',
+    body: siteClosureInputSchema,
+    status: 201,
+    handle: (context, { body }) => createSiteClosure(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/site-closures/bulk',
+    permission: 'manageClosures',
+    body: bulkClosureInputSchema,
+    handle: (context, { body }) => createSiteClosures(context, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/site-closures/:id',
+    permission: 'manageClosures',
+    params: idParamsSchema,
+    body: patchSchema,
+    handle: (context, { params, body }) =>
+      updateSiteClosure(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/site-closures/:id',
+    permission: 'manageClosures',
+    params: idParamsSchema,
+    status: 204,
+    handle: (context, { params }) => deleteSiteClosure(context, params.id),
+  }),
+];
