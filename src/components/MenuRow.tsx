@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { joinLabels } from '../i18n/formatters';
+import { colors, commonStyles, spacing, tones } from '../theme';
+import Badge, { type BadgeProps } from './Badge';
+import Icon, { type IconName } from './Icon';
+import IconTile from './IconTile';
+import TitleBlock from './TitleBlock';
+import Touchable from './Touchable';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  badge?: BadgeProps;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+  onPress: () => void;
+};
+
+const MenuRow = ({
+  icon,
+  title,
+  subtitle,
+  badge,
+  isDestructive = false,
+  isSelected = false,
+  onPress,
+}: Props) => (
+  <Touchable
+    aria-label={joinLabels(title, subtitle, badge?.label)}
+    aria-selected={isSelected}
+    onPress={() => onPress()}
+    style={[
+      commonStyles.card,
+      commonStyles.row,
+      styles.row,
+      isDestructive && styles.destructive,
+      isSelected && commonStyles.selected,
+    ]}
+  >
+    <IconTile icon={icon} tone={isDestructive ? 'fail' : 'brand'} />
+    <TitleBlock
+      title={title}
+      subtitle={subtitle}
+      titleColor={isDestructive ? tones.fail.text : undefined}
+    />
+    {badge && <Badge {...badge} />}
+    {!isDestructive && (
+      <Icon name="chevron-forward" color={colors.controlBorder} />
+    )}
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  row: { padding: spacing.md },
+  destructive: {
+    backgroundColor: tones.fail.tint,
+    borderColor: tones.fail.soft,
+  },
+});
+
+export default MenuRow;

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, commonStyles } from '../../theme';
+
+type Props = {
+  children: ReactNode;
+  backgroundColor?: string;
+};
+
+/** The root of a screen or pane. The header applies the top inset, and the last child the bottom one. */
+const Screen = ({ children, backgroundColor = colors.page }: Props) => {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so that padding can slide beneath it.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[
+        commonStyles.fill,
+        {
+          backgroundColor,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+};
+
+export default Screen;

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  colors,
+  commonStyles,
+  LIMITED_FONT_SCALE,
+  sizes,
+  spacing,
+  useLayout,
+} from '../../theme';
+import AppText from '../AppText';
+import type { IconName } from '../Icon';
+import IconButton from '../IconButton';
+import IconTile from '../IconTile';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** Without it the title is large, as on a tab or a detail pane. */
+  onBack?: () => void;
+  /** Shown when there is no back button. */
+  icon?: IconName;
+  trailing?: ReactNode;
+  /** Filters or a search field beneath the title. */
+  children?: ReactNode;
+};
+
+const ScreenHeader = ({
+  title,
+  subtitle,
+  onBack,
+  icon,
+  trailing,
+  children,
+}: Props) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const padding = useLayout().isShort ? spacing.xs : spacing.md;
+
+  return (
+    <View
+      style={[
+        styles.header,
+        { paddingTop: insets.top + padding, paddingBottom: padding },
+      ]}
+    >
+      <View style={[commonStyles.row, styles.titleRow]}>
+        {onBack && (
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+        {icon && !onBack && <IconTile icon={icon} />}
+        <View style={commonStyles.fill}>
+          <AppText
+            variant={onBack ? 'subtitle' : 'headline'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText
+              variant="detail"
+              color={colors.secondaryText}
+              numberOfLines={1}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  titleRow: { minHeight: sizes.touchTarget },
+});
+
+export default ScreenHeader;

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../theme';
+import AppText from '../AppText';
+import Button from '../Button';
+import Sheet from './Sheet';
+import SheetScrollView from './SheetScrollView';
+
+export type Confirmation = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+};
+
+type Props = Confirmation & { onResult: (isConfirmed: boolean) => void };
+
+const ConfirmationSheet = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onResult,
+}: Props) => {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet title={title} onClose={() => onResult(false)}>
+      <SheetScrollView>
+        <AppText color={colors.secondaryText}>{message}</AppText>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={() => onResult(true)}
+        />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          onPress={() => onResult(false)}
+        />
+      </SheetScrollView>
+    </Sheet>
+  );
+};
+
+export default ConfirmationSheet;

@@ -1,0 +1,134 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  colors,
+  commonStyles,
+  durations,
+  radii,
+  spacing,
+  useLayout,
+  useReducedMotion,
+} from '../../theme';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+
+const ENTRANCE_OFFSET = 48;
+
+type Props = {
+  title: string;
+  onClose: () => void;
+  /** Content that can overflow belongs in a `SheetScrollView` or a FlatList. */
+  children: ReactNode;
+};
+
+/**
+ * A bottom sheet on a phone and a dialog on a tablet, open for as long as it is
+ * mounted. iOS presents a second sheet only when it is a child of the first.
+ */
+const Sheet = ({ title, onClose, children }: Props) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { isTablet } = useLayout();
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(ENTRANCE_OFFSET));
+
+  useEffect(() => {
+    const duration = isMotionReduced ? 0 : durations.standard;
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration,
+      useNativeDriver: true,
+    }).start();
+  }, [isMotionReduced, translateY]);
+
+  const paddingBottom = spacing.lg + (isTablet ? 0 : insets.bottom);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.overlay,
+          isTablet && styles.centered,
+          { paddingTop: insets.top + spacing.xxl },
+        ]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            commonStyles.narrowColumn,
+            styles.sheet,
+            isTablet && styles.dialog,
+            { paddingBottom, transform: [{ translateY }] },
+          ]}
+        >
+          {!isTablet && <View style={styles.handle} />}
+          <View style={commonStyles.row}>
+            <AppText variant="title" role="heading" style={commonStyles.fill}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    gap: spacing.md,
+    padding: spacing.gutter,
+    paddingTop: spacing.xl,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  dialog: { borderRadius: radii.sheet, marginBottom: spacing.xxl * 2 },
+  handle: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radii.round,
+    backgroundColor: colors.border,
+  },
+});
+
+export default Sheet;

@@ -1,0 +1,33 @@
+export const checks = {
+  types: {
+    temperature: 'Temperature',
+    passfail: 'Pass/fail',
+    cooling: 'Cooling',
+  },
+  badges: {
+    upcoming: 'Upcoming',
+    due: 'Due now',
+    overdue: 'Overdue',
+    missed: 'Missed',
+    pass: 'Pass',
+    fail: 'Fail',
+    skipped: 'Not needed',
+    late: 'Late',
+    early: 'Early',
+    adhoc: 'Ad-hoc',
+    conflict: 'Recorded twice',
+    unsynced: 'Unsynced',
+    voided: 'Voided',
+  },
+  answers: { pass: 'Pass', fail: 'Fail', na: 'N/A' },
+  recheck: 'Re-check',
+  itemCount_one: '1 item',
+  itemCount_other: '{{count}} items',
+  limits: {
+    between: 'between {{min}} and {{max}} °C',
+    atMost: '{{max}} °C or below',
+    atLeast: '{{min}} °C or above',
+  },
+  todayAt: 'today {{time}}',
+  yesterdayAt: 'yesterday {{time}}',
+} as const;

@@ -1,0 +1,21 @@
+export const common = {
+  appName: 'Trivet',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Retry',
+  loading: 'Loading',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  changeSign: 'Plus or minus',
+  offlineTitle: 'No connection',
+  errorTitle: 'That didn’t load',
+  noResultsTitle: 'Nothing found',
+  noResultsMessage: 'Nothing matches “{{searchText}}”. Try fewer words.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you’ve entered here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+} as const;

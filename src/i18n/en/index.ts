@@ -1,0 +1,12 @@
+export { auth } from './auth';
+export { checks } from './checks';
+export { common } from './common';
+export { correctiveAction } from './correctiveAction';
+export { errors, fieldErrors } from './errors';
+export { more } from './more';
+export { recording } from './recording';
+export { settings } from './settings';
+export { sites } from './sites';
+export { sync } from './sync';
+export { tabs } from './tabs';
+export { today } from './today';

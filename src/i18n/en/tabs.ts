@@ -1,0 +1,4 @@
+export const tabs = {
+  Today: 'Today',
+  More: 'More',
+} as const;

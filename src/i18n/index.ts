@@ -1,0 +1,16 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as translation from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  // React Native renders text, never HTML.
+  interpolation: { escapeValue: false },
+});
