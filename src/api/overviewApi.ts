@@ -1,0 +1,13 @@
+import type { DateRange, Page, SiteOverview } from '@trivet/domain';
+import { baseApi } from './baseApi';
+
+const overviewApi = baseApi.injectEndpoints({
+  endpoints: builder => ({
+    getOverview: builder.query<Page<SiteOverview>, Partial<DateRange>>({
+      query: params => ({ url: '/overview', params }),
+      providesTags: ['Activity'],
+    }),
+  }),
+});
+
+export const { useGetOverviewQuery } = overviewApi;

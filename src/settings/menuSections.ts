@@ -1,0 +1,35 @@
+import type { Permission } from '@trivet/domain';
+import type { IconName } from '../components/Icon';
+import type { more } from '../i18n/en';
+import type { MainStackParamList } from '../types/navigation';
+
+type MenuSection = {
+  name: keyof typeof more.sections;
+  items: {
+    /** Also the key of the item's title and subtitle. */
+    screen: keyof MainStackParamList & keyof typeof more;
+    icon: IconName;
+    permission: Permission;
+  }[];
+};
+
+export const MENU_SECTIONS: MenuSection[] = [
+  {
+    name: 'kitchen',
+    items: [],
+  },
+  {
+    name: 'organisation',
+    items: [],
+  },
+  {
+    name: 'device',
+    items: [
+      {
+        screen: 'Settings',
+        icon: 'settings-outline',
+        permission: 'recordChecks',
+      },
+    ],
+  },
+];

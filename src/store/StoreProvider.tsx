@@ -1,0 +1,42 @@
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { Provider } from 'react-redux';
+import LaunchScreen from '../auth/screens/LaunchScreen';
+import { useServices } from '../context/ServicesContext';
+import { watchSyncTriggers } from '../sync/syncTriggers';
+import { createAppStore } from './createAppStore';
+import { restoreState } from './restoreState';
+
+type Props = { children: ReactNode };
+
+/** Creates the store and renders `children` once it is restored from the device. */
+const StoreProvider = ({ children }: Props) => {
+  const services = useServices();
+  const [store] = useState(() => createAppStore(services));
+  const [status, setStatus] = useState<'loading' | 'failed' | 'ready'>(
+    'loading',
+  );
+
+  const restoreStore = useCallback(async () => {
+    setStatus('loading');
+    try {
+      await store.dispatch(restoreState());
+      setStatus('ready');
+    } catch (error) {
+      services.crashReporter.recordError(error);
+      setStatus('failed');
+    }
+  }, [services, store]);
+
+  useEffect(() => {
+    restoreStore();
+    return store.dispatch(watchSyncTriggers());
+  }, [restoreStore, store]);
+
+  return status === 'ready' ? (
+    <Provider store={store}>{children}</Provider>
+  ) : (
+    <LaunchScreen hasFailed={status === 'failed'} onRetry={restoreStore} />
+  );
+};
+
+export default StoreProvider;

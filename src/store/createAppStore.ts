@@ -1,0 +1,54 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from '@reduxjs/toolkit';
+import { createApiClient } from '../api/apiClient';
+import { baseApi } from '../api/baseApi';
+import { endSession } from '../auth/sessionThunks';
+import type { Services } from '../services/Services';
+import { addPreferencesListener } from '../settings/preferencesStorage';
+import { runSync } from '../sync/runSync';
+import { addSyncListeners } from '../sync/syncListeners';
+import { createSyncScheduler } from '../sync/syncScheduler';
+import { rootReducer } from './rootReducer';
+import type { AppDispatch, RootState, StoreDependencies } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createAppStore(services: Services): AppStore {
+  const dependencies: StoreDependencies = {
+    services,
+    apiClient: createApiClient(services, reason =>
+      store.dispatch(endSession(reason)),
+    ),
+    syncScheduler: createSyncScheduler(signal =>
+      store.dispatch(runSync(signal)),
+    ),
+  };
+
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreDependencies
+  >({
+    extra: dependencies,
+    onError: error => services.crashReporter.recordError(error),
+  });
+  addPreferencesListener(listeners.startListening);
+  addSyncListeners(listeners.startListening);
+
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // These development checks would walk thousands of cached rows on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
+  });
+  return store;
+}

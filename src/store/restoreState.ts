@@ -1,0 +1,34 @@
+import { sessionStarted } from '../auth/sessionSlice';
+import { readSessionUser } from '../auth/sessionStorage';
+import { preferencesChanged } from '../settings/preferencesSlice';
+import { readPreferences } from '../settings/preferencesStorage';
+import { cacheRestored } from '../sync/cache/cacheSlice';
+import { readCache } from '../sync/cache/cacheStorage';
+import { entriesStored } from '../sync/queue/queueSlice';
+import { readQueueEntries } from '../sync/queue/queueStorage';
+import { prepareStorageFormat } from './storageFormat';
+import type { AppThunk } from './types';
+
+/** Loads what Today needs from the device's storage, then starts syncing without waiting for it. */
+export function restoreState(): AppThunk {
+  return async (dispatch, _getState, { services, syncScheduler }) => {
+    const { storage, crashReporter } = services;
+    await prepareStorageFormat(storage);
+    const [preferences, queueEntries, user] = await Promise.all([
+      readPreferences(storage),
+      readQueueEntries(storage),
+      readSessionUser(storage),
+    ]);
+    dispatch(preferencesChanged(preferences));
+    dispatch(entriesStored(queueEntries));
+
+    if (user) {
+      dispatch(
+        cacheRestored(await readCache(storage, preferences.recentSiteIds?.[0])),
+      );
+      dispatch(sessionStarted(user));
+      crashReporter.setUserId(user.id);
+      syncScheduler.start();
+    }
+  };
+}

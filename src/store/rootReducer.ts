@@ -1,0 +1,16 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { baseApi } from '../api/baseApi';
+import { sessionSlice } from '../auth/sessionSlice';
+import { preferencesSlice } from '../settings/preferencesSlice';
+import { cacheSlice } from '../sync/cache/cacheSlice';
+import { queueSlice } from '../sync/queue/queueSlice';
+import { syncSlice } from '../sync/syncSlice';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  cacheSlice,
+  preferencesSlice,
+  queueSlice,
+  sessionSlice,
+  syncSlice,
+);

@@ -1,0 +1,35 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { ApiClient } from '../api/apiClient';
+import type { Services } from '../services/Services';
+import type { SyncScheduler } from '../sync/syncScheduler';
+import type { rootReducer } from './rootReducer';
+
+/** The third argument of every thunk. */
+export type StoreDependencies = {
+  services: Services;
+  apiClient: ApiClient;
+  syncScheduler: SyncScheduler;
+};
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<
+  RootState,
+  StoreDependencies,
+  UnknownAction
+>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  StoreDependencies,
+  UnknownAction
+>;
+export type StartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  StoreDependencies
+>;

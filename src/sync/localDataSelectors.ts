@@ -1,0 +1,128 @@
+// What the device knows: the cache with the queue applied on top. Screens read these, not the cache.
+
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  addDays,
+  type Alert,
+  applyRecords,
+  CACHED_DAY_COUNT,
+  type CheckInstance,
+  type CheckRecord,
+  generateInstances,
+  getLocalDate,
+} from '@trivet/domain';
+import type { RootState } from '../store/types';
+import { selectSchedules, selectSiteClosures } from './cache/cacheSelectors';
+import { getEntryRows } from './queue/queueEntry';
+import { selectQueueEntries } from './queue/queueSelectors';
+
+/** Keeps the last row for each id. */
+function mergeById<Row extends { id: string }>(rows: Row[]): Row[] {
+  return [...new Map(rows.map(row => [row.id, row])).values()];
+}
+
+const selectSiteId = (_state: RootState, siteId: string) => siteId;
+const selectToday = (_state: RootState, _siteId: string, today: string) =>
+  today;
+
+const selectQueuedRows = createSelector([selectQueueEntries], entries =>
+  entries.map(entry => getEntryRows(entry)),
+);
+
+/** A queued record takes precedence over the server's copy. */
+export const selectRecords = createSelector(
+  [(state: RootState) => state.cache.records, selectQueuedRows],
+  (cachedRecords, queuedRows): CheckRecord[] =>
+    mergeById([
+      ...Object.values(cachedRecords),
+      ...queuedRows.map(rows => rows.record),
+    ]),
+);
+
+export const selectRecordsByInstanceId = createSelector(
+  [selectRecords],
+  records => {
+    const recordsByInstanceId: Record<string, CheckRecord[]> = {};
+    for (const record of records) {
+      (recordsByInstanceId[record.instanceId] ??= []).push(record);
+    }
+    return recordsByInstanceId;
+  },
+);
+
+export const selectAlerts = createSelector(
+  [(state: RootState) => state.cache.alerts, selectQueuedRows],
+  (cachedAlerts, queuedRows): Alert[] =>
+    mergeById([
+      ...queuedRows.flatMap(rows => rows.alerts),
+      ...Object.values(cachedAlerts),
+    ]),
+);
+
+function selectLastSyncDate(state: RootState, siteId: string): string | null {
+  const site = state.cache.sites[siteId];
+  const { lastSyncAt } = state.preferences;
+  return site && lastSyncAt ? getLocalDate(lastSyncAt, site.timezone) : null;
+}
+
+/** Covers the last sync's date to tomorrow. The server's rows are complete before that. */
+const selectGeneratedInstances = createSelector(
+  [
+    (state: RootState, siteId: string) => state.cache.sites[siteId],
+    (state: RootState) => state.cache.templates,
+    selectSchedules,
+    selectSiteClosures,
+    selectLastSyncDate,
+    selectToday,
+  ],
+  (site, templates, schedules, closures, lastSyncDate, today) => {
+    if (!site) {
+      return [];
+    }
+    const oldestCachedDate = addDays(today, 1 - CACHED_DAY_COUNT);
+    const firstDate =
+      lastSyncDate !== null && lastSyncDate < today ? lastSyncDate : today;
+    const range = {
+      from: firstDate < oldestCachedDate ? oldestCachedDate : firstDate,
+      to: addDays(today, 1),
+    };
+
+    return schedules.flatMap(schedule => {
+      const template = templates[schedule.templateId];
+      return schedule.siteId === site.id && template
+        ? generateInstances({ schedule, site, template, closures }, range)
+        : [];
+    });
+  },
+);
+
+/** All of a site's instances up to tomorrow, cancelled ones included. `today` is the site's current date. */
+export const selectSiteInstances = createSelector(
+  [
+    selectGeneratedInstances,
+    selectQueuedRows,
+    (state: RootState) => state.cache.instances,
+    selectRecordsByInstanceId,
+    selectSiteId,
+  ],
+  (
+    generatedInstances,
+    queuedRows,
+    cachedInstances,
+    recordsByInstanceId,
+    siteId,
+  ): CheckInstance[] => {
+    const instances = [
+      ...generatedInstances,
+      ...queuedRows.flatMap(rows => rows.instances),
+      ...Object.values(cachedInstances),
+    ];
+
+    return mergeById(
+      instances.filter(instance => instance.siteId === siteId),
+    ).map(instance => {
+      const records = recordsByInstanceId[instance.id];
+      return records ? applyRecords(instance, records) : instance;
+    });
+  },
+);

@@ -1,0 +1,65 @@
+import type { SyncResponse } from '@trivet/domain';
+import { baseApi } from '../api/baseApi';
+import { getSyncPage } from '../api/syncApi';
+import { userChanged } from '../auth/sessionSlice';
+import { writeSessionUser } from '../auth/sessionStorage';
+import { preferencesChanged } from '../settings/preferencesSlice';
+import { selectCurrentSite, selectSyncSiteIds } from '../sites/siteSelectors';
+import type { AppThunk } from '../store/types';
+import { type Pull, pullCompleted } from './cache/cacheSlice';
+import { writePull } from './cache/cacheStorage';
+import { measureClockOffsetMs } from './correctedTime';
+
+function hasActivity({ instances, records, alerts }: SyncResponse): boolean {
+  return instances.length + records.length + alerts.length > 0;
+}
+
+/** Fetches every page of changes, then applies them together, so that the cache is never half a snapshot. */
+export function pullChanges(signal: AbortSignal): AppThunk {
+  return async (dispatch, getState, { services, apiClient }) => {
+    const query = {
+      deviceId: await services.getDeviceId(),
+      siteIds: selectSyncSiteIds(getState()),
+      activeSiteId: selectCurrentSite(getState())?.id,
+    };
+
+    const requestTime = services.clock.getCurrentTime();
+    let page = await getSyncPage(
+      apiClient,
+      { ...query, since: getState().cache.metadata?.cursor ?? null },
+      signal,
+    );
+    let pages = [page];
+    while (page.hasMore) {
+      page = await getSyncPage(
+        apiClient,
+        { ...query, since: page.cursor },
+        signal,
+      );
+      pages = page.isFullSnapshot ? [page] : [...pages, page];
+    }
+    const { cursor, organisation, user, serverTime } = page;
+    const clockOffsetMs = measureClockOffsetMs({
+      requestTime,
+      serverTime,
+      responseTime: services.clock.getCurrentTime(),
+    });
+
+    const pull: Pull = {
+      pages,
+      metadata: { cursor, organisation, siteIds: query.siteIds },
+      isFullSnapshot: pages.some(({ isFullSnapshot }) => isFullSnapshot),
+    };
+    await writePull(services.storage, pull);
+    dispatch(pullCompleted(pull));
+    dispatch(preferencesChanged({ lastSyncAt: serverTime, clockOffsetMs }));
+
+    if (JSON.stringify(user) !== JSON.stringify(getState().session.user)) {
+      await writeSessionUser(services.storage, user);
+      dispatch(userChanged(user));
+    }
+    if (pages.some(hasActivity)) {
+      dispatch(baseApi.util.invalidateTags(['Activity']));
+    }
+  };
+}

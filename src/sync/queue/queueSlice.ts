@@ -1,0 +1,33 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { QueueEntry } from './queueEntry';
+
+/** Mirrors the stored queue. Every action here follows a completed storage write. */
+type QueueState = {
+  entries: Record<string, QueueEntry>;
+  nextSequenceNumber: number;
+};
+
+const initialState: QueueState = { entries: {}, nextSequenceNumber: 1 };
+
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState,
+  reducers: {
+    entriesStored(state, action: PayloadAction<QueueEntry[]>) {
+      for (const entry of action.payload) {
+        state.entries[entry.upload.id] = entry;
+        state.nextSequenceNumber = Math.max(
+          state.nextSequenceNumber,
+          entry.sequenceNumber + 1,
+        );
+      }
+    },
+    entriesRemoved(state, action: PayloadAction<QueueEntry[]>) {
+      for (const entry of action.payload) {
+        delete state.entries[entry.upload.id];
+      }
+    },
+  },
+});
+
+export const { entriesStored, entriesRemoved } = queueSlice.actions;

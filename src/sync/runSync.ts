@@ -1,0 +1,50 @@
+import { type ApiFailure, toApiFailure } from '../api/apiFailure';
+import { endSession } from '../auth/sessionThunks';
+import type { AppThunk } from '../store/types';
+import { loadRemainingSites } from './cache/loadRemainingSites';
+import { pullChanges } from './pull';
+import { syncFinished, syncStarted } from './syncSlice';
+import { uploadPhotos, uploadReadings } from './upload';
+
+function runStep(step: AppThunk): AppThunk<Promise<ApiFailure | null>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      await dispatch(step);
+      return null;
+    } catch (error) {
+      const failure = toApiFailure(error);
+      if (failure.code === 'unexpected') {
+        services.crashReporter.recordError(error);
+      }
+      return failure;
+    }
+  };
+}
+
+function runSteps(signal: AbortSignal): AppThunk<Promise<ApiFailure | null>> {
+  return async dispatch => {
+    const loadFailure = await dispatch(runStep(loadRemainingSites()));
+    if (loadFailure) {
+      return loadFailure;
+    }
+    const uploadFailure = await dispatch(runStep(uploadReadings(signal)));
+    const pullFailure = await dispatch(runStep(pullChanges(signal)));
+    if (pullFailure?.status === 403) {
+      // Not awaited, because ending the session waits for this sync.
+      dispatch(endSession('deactivated'));
+    }
+    return (
+      uploadFailure ?? pullFailure ?? dispatch(runStep(uploadPhotos(signal)))
+    );
+  };
+}
+
+/** One sync: readings, then the pull even if the upload failed, then photos. Resolves true on success. */
+export function runSync(signal: AbortSignal): AppThunk<Promise<boolean>> {
+  return async dispatch => {
+    dispatch(syncStarted());
+    const failure = await dispatch(runSteps(signal));
+    dispatch(syncFinished(failure));
+    return failure === null;
+  };
+}
