@@ -1,0 +1,58 @@
+import {
+  type CheckInstance,
+  getInstanceStatus,
+  type Instant,
+  isScheduled,
+} from '@trivet/domain';
+import { t } from 'i18next';
+import type { BadgeProps } from '../components/Badge';
+import type { Check } from './Check';
+
+const BADGE_STYLES = {
+  upcoming: { tone: 'neutral' },
+  due: { tone: 'info', icon: 'time' },
+  overdue: { tone: 'warning', icon: 'alert-circle' },
+  missed: { tone: 'fail', icon: 'close-circle' },
+  pass: { tone: 'pass', icon: 'checkmark-circle' },
+  fail: { tone: 'fail', icon: 'warning' },
+  skipped: { tone: 'neutral', icon: 'remove-circle' },
+  late: { tone: 'warning', icon: 'time' },
+  early: { tone: 'warning', icon: 'time' },
+  adhoc: { tone: 'info', icon: 'add-circle' },
+  conflict: { tone: 'warning', icon: 'copy' },
+  unsynced: { tone: 'neutral', icon: 'cloud-upload' },
+  voided: { tone: 'neutral', icon: 'ban' },
+} as const satisfies Record<string, Omit<BadgeProps, 'label'>>;
+
+type BadgeName = keyof typeof BADGE_STYLES;
+
+export function getBadge(name: BadgeName): BadgeProps {
+  return { ...BADGE_STYLES[name], label: t(`checks.badges.${name}`) };
+}
+
+/** Shows a completed check's outcome, and any other check's status. */
+export function getStatusBadge(
+  instance: CheckInstance,
+  now: Instant,
+  reminderLeadMins: number,
+): BadgeProps {
+  const status = getInstanceStatus(instance, now, reminderLeadMins);
+  return getBadge(
+    status === 'completed' ? (instance.outcome ?? 'missed') : status,
+  );
+}
+
+export function listCheckTags({ instance, records }: Check): BadgeProps[] {
+  const validRecords = records.filter(record => record.voidedAt === null);
+  const conditions: [BadgeName, boolean][] = [
+    ['adhoc', !isScheduled(instance)],
+    [instance.outcome === 'skipped' ? 'skipped' : 'late', instance.isLate],
+    ['early', validRecords.some(record => record.flags.includes('early'))],
+    ['conflict', validRecords.length > 1],
+    ['voided', validRecords.length < records.length],
+    ['unsynced', records.some(record => record.syncState === 'pending')],
+  ];
+  return conditions
+    .filter(([, isMet]) => isMet)
+    .map(([name]) => getBadge(name));
+}

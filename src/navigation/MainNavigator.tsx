@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
+import SettingsScreen from '../settings/screens/SettingsScreen';
+import SiteEditorScreen from '../sites/screens/SiteEditorScreen';
+import SitePickerScreen from '../sites/screens/SitePickerScreen';
+import type { MainStackParamList } from '../types/navigation';
+import MainTabs from './MainTabs';
+
+const Stack = createNativeStackNavigator<MainStackParamList>();
+
+const MainNavigator = () => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="Tabs" component={MainTabs} />
+    <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
+    <Stack.Screen name="SitePicker" component={SitePickerScreen} />
+  </Stack.Navigator>
+);
+
+export default MainNavigator;

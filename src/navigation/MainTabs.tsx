@@ -1,0 +1,38 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import MoreScreen from '../settings/screens/MoreScreen';
+import { useLayout } from '../theme';
+import TodayScreen from '../today/screens/TodayScreen';
+import type { MainTabParamList } from '../types/navigation';
+import TabBar from './TabBar';
+import TabInsets from './TabInsets';
+
+const Tab = createBottomTabNavigator<MainTabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const renderScreenLayout = ({ children }: { children: ReactNode }) => (
+  <TabInsets>{children}</TabInsets>
+);
+
+const MainTabs = () => {
+  const { isTablet } = useLayout();
+
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isTablet ? 'left' : 'bottom',
+      }}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+};
+
+export default MainTabs;

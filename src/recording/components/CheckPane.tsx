@@ -1,0 +1,74 @@
+import { type CheckInstance, getLocalDate, type Site } from '@trivet/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildCheck, type Check } from '../../checks/Check';
+import { showSuccessMessage } from '../../components/feedback/flashMessages';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAppSelector } from '../../store/hooks';
+import { selectTemplateVersions } from '../../sync/cache/cacheSelectors';
+import { useNow } from '../../sync/useNow';
+import { selectTodayChecks } from '../../today/todaySelectors';
+import { findNextCheck } from '../nextCheck';
+import RecordForm from './RecordForm';
+
+type Props = {
+  /** As it was when opened, so that a sync cannot change the limits under the user. */
+  instance: CheckInstance;
+  site: Site;
+  /** Receives the instance to show next, or null to close. */
+  onFinish: (nextInstance: CheckInstance | null) => void;
+  onDirtyChange: (isDirty: boolean) => void;
+  onBack?: () => void;
+};
+
+/** The form for `instance`, as a whole screen or as Today's detail pane. */
+const CheckPane = ({
+  instance,
+  site,
+  onFinish,
+  onDirtyChange,
+  onBack,
+}: Props) => {
+  const { t } = useTranslation();
+  const now = useNow();
+  const check = buildCheck(instance, useAppSelector(selectTemplateVersions));
+  const todayChecks = useAppSelector(state =>
+    selectTodayChecks(state, site.id, getLocalDate(now, site.timezone)),
+  );
+
+  // Shown inside the next form, where a flash message would cover that check's name.
+  const [confirmation, setConfirmation] = useState<{
+    instanceId: string;
+    message: string;
+  }>();
+  useAnnouncement(confirmation?.message);
+
+  const finishCheck = (nextCheck?: Check) => {
+    const message = t('recording.saved', { name: check.name });
+    if (nextCheck) {
+      setConfirmation({ instanceId: nextCheck.instance.id, message });
+    } else {
+      showSuccessMessage(message);
+    }
+    onFinish(nextCheck?.instance ?? null);
+  };
+
+  return (
+    <RecordForm
+      key={instance.id}
+      check={check}
+      timezone={site.timezone}
+      nextCheck={findNextCheck(todayChecks, check, now)}
+      savedMessage={
+        confirmation?.instanceId === instance.id
+          ? confirmation.message
+          : undefined
+      }
+      onSaved={finishCheck}
+      onDirtyChange={onDirtyChange}
+      onBack={onBack}
+    />
+  );
+};
+
+export default CheckPane;

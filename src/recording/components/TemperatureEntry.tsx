@@ -1,0 +1,88 @@
+import {
+  formatReading,
+  isMinusSignLikelyMissing,
+  type TemperatureLimits,
+} from '@trivet/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Notice from '../../components/Notice';
+import { commonStyles, spacing, useLayout } from '../../theme';
+import { applyKey, type KeypadKey } from '../keypad';
+import { parseTemperature } from '../readingValues';
+import Keypad from './Keypad';
+import ReadingCard from './ReadingCard';
+
+/** Below this window height, as on a phone in landscape, the keypad sits beside the reading. */
+const MIN_STACKED_HEIGHT = 540;
+
+type Props = {
+  valueText: string;
+  limits: TemperatureLimits;
+  onChange: (valueText: string) => void;
+  /** Shown between the reading and the keypad. */
+  children?: ReactNode;
+};
+
+const TemperatureEntry = ({ valueText, limits, onChange, children }: Props) => {
+  const { t } = useTranslation();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
+  const gap = useLayout().isShort ? spacing.sm : spacing.md;
+  const { valueC } = parseTemperature(valueText);
+
+  const pressKey = (key: KeypadKey) => onChange(applyKey(valueText, key));
+
+  return (
+    <View
+      style={[
+        commonStyles.fill,
+        isStacked ? commonStyles.narrowColumn : styles.sideBySide,
+      ]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={commonStyles.fill}
+        contentContainerStyle={[styles.section, { gap, paddingVertical: gap }]}
+      >
+        <ReadingCard
+          valueText={valueText}
+          limits={limits}
+          onDelete={() => pressKey('delete')}
+        />
+        {valueC !== null && isMinusSignLikelyMissing(valueC, limits) && (
+          <Notice
+            tone="info"
+            icon="help-circle-outline"
+            message={t('recording.didYouMean', {
+              value: formatReading(-valueC),
+            })}
+            onPress={() => pressKey('sign')}
+          />
+        )}
+        {children}
+      </ScrollView>
+      <View
+        style={[
+          styles.section,
+          isStacked ? { paddingBottom: gap } : styles.sideKeypad,
+        ]}
+      >
+        <Keypad onKeyPress={pressKey} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.gutter },
+  sideBySide: { flexDirection: 'row' },
+  sideKeypad: { flex: 1, justifyContent: 'center' },
+});
+
+export default TemperatureEntry;

@@ -1,0 +1,91 @@
+import type { Site } from '@trivet/domain';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import type { Check } from '../../checks/Check';
+import CheckRow from '../../checks/CheckRow';
+import ListSeparator from '../../components/layout/ListSeparator';
+import { useRefreshControl } from '../../components/layout/useRefreshControl';
+import { useScrollProps } from '../../components/layout/useScrollProps';
+import SectionTitle from '../../components/SectionTitle';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { requestSync } from '../../sync/syncTriggers';
+import { spacing, type Tone } from '../../theme';
+import { groupChecks, type GroupName } from '../groupChecks';
+import EmptyDay from './EmptyDay';
+import TodayNotices from './TodayNotices';
+
+const GROUP_TONES: Record<GroupName, Tone> = {
+  overdue: 'warning',
+  due: 'info',
+  upcoming: 'neutral',
+  done: 'pass',
+};
+
+/** Fills a tablet's screen, counting each section's header and footer. */
+const INITIAL_CELL_COUNT = 24;
+
+type Props = {
+  site: Site;
+  checks: Check[];
+  now: string;
+  selectedInstanceId: string | undefined;
+  onOpenCheck: (check: Check) => void;
+};
+
+const TodayList = ({
+  site,
+  checks,
+  now,
+  selectedInstanceId,
+  onOpenCheck,
+}: Props) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const reminderLeadMins = useAppSelector(
+    state => state.preferences.reminderLeadMins,
+  );
+  const scrollProps = useScrollProps();
+  const refreshControl = useRefreshControl(() => dispatch(requestSync()));
+
+  return (
+    <SectionList
+      {...scrollProps}
+      sections={groupChecks(checks, now, reminderLeadMins)}
+      keyExtractor={check => check.instance.id}
+      initialNumToRender={INITIAL_CELL_COUNT}
+      stickySectionHeadersEnabled={false}
+      refreshControl={refreshControl}
+      ListHeaderComponent={TodayNotices}
+      ListEmptyComponent={<EmptyDay site={site} />}
+      ItemSeparatorComponent={ListSeparator}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <SectionTitle
+            title={t(`today.groups.${section.key}`)}
+            count={section.data.length}
+            tone={GROUP_TONES[section.key]}
+          />
+        </View>
+      )}
+      renderItem={({ item: check }) => (
+        <CheckRow
+          check={check}
+          now={now}
+          timezone={site.timezone}
+          isSelected={check.instance.id === selectedInstanceId}
+          onPress={
+            check.instance.outcome === null
+              ? () => onOpenCheck(check)
+              : undefined
+          }
+        />
+      )}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+});
+
+export default TodayList;

@@ -1,0 +1,58 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  type CheckInstance,
+  compareInstants,
+  getLocalDate,
+  isScheduled,
+} from '@trivet/domain';
+import { buildCheck, type Check } from '../checks/Check';
+import { compareNames } from '../i18n/formatters';
+import type { RootState } from '../store/types';
+import { selectTemplateVersions } from '../sync/cache/cacheSelectors';
+import {
+  selectRecordsByInstanceId,
+  selectSiteInstances,
+} from '../sync/localDataSelectors';
+
+/** An unrecorded check from an earlier date stays listed when its deadline runs past midnight. */
+function isListedOn(
+  today: string,
+  instance: CheckInstance,
+  timezone: string,
+): boolean {
+  const isUnrecorded = instance.outcome === null;
+  if (
+    instance.cancelledAt !== null ||
+    (isUnrecorded && !isScheduled(instance))
+  ) {
+    return false;
+  }
+  if (instance.localDate < today) {
+    return (
+      isUnrecorded && getLocalDate(instance.missedAfter, timezone) >= today
+    );
+  }
+  return instance.localDate === today;
+}
+
+/** The site's checks for `today`, by due time and then by name. */
+export const selectTodayChecks = createSelector(
+  [
+    selectSiteInstances,
+    selectTemplateVersions,
+    selectRecordsByInstanceId,
+    (state: RootState, siteId: string) => state.cache.sites[siteId],
+    (_state: RootState, _siteId: string, today: string) => today,
+  ],
+  (instances, versions, recordsByInstanceId, site, today): Check[] =>
+    instances
+      .filter(instance => site && isListedOn(today, instance, site.timezone))
+      .map(instance =>
+        buildCheck(instance, versions, recordsByInstanceId[instance.id]),
+      )
+      .sort(
+        (first, second) =>
+          compareInstants(first.instance.dueAt, second.instance.dueAt) ||
+          compareNames(first.name, second.name),
+      ),
+);

@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CheckInstance, SignUp, Site } from '@trivet/domain';
+
+export type SignInStackParamList = {
+  SignIn: undefined;
+  /** `signUp` carries the organisation form across a new code. */
+  CodeEntry: { email: string; signUp?: SignUp };
+  OrganisationSetup: { email: string; code: string };
+};
+
+export type MainTabParamList = {
+  Today: undefined;
+  More: undefined;
+};
+
+export type MainStackParamList = {
+  Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
+  RecordCheck: { instance: CheckInstance; site: Site };
+  Settings: undefined;
+  SiteEditor: undefined;
+  SitePicker: undefined;
+};
+
+export type SignInScreenProps<Name extends keyof SignInStackParamList> =
+  NativeStackScreenProps<SignInStackParamList, Name>;
+
+export type MainScreenProps<Name extends keyof MainStackParamList> =
+  NativeStackScreenProps<MainStackParamList, Name>;
