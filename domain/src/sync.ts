@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Alert } from './alerts/alert';
 import type { InstanceWithStatus } from './instances/status';
 import type { CheckRecord } from './records/record';
@@ -8,6 +9,25 @@ import type { TeamMember } from './sites/teamMember';
 import type { Template, TemplateVersion } from './templates/template';
 import type { Organisation } from './users/organisation';
 import type { User } from './users/user';
+import {
+  idSchema,
+  optionalNameSchema,
+  siteIdsSchema,
+} from './validation/fields';
+
+export const syncQuerySchema = z.object({
+  since: z.string().optional(),
+  /** Comma-separated. Omitted means all of the user's sites, and empty means none. */
+  siteIds: z
+    .string()
+    .transform(text => text.split(',').filter(Boolean))
+    .pipe(siteIdsSchema)
+    .optional(),
+  deviceId: optionalNameSchema,
+  /** The site that the device is showing. */
+  activeSiteId: idSchema.optional(),
+});
+export type SyncQuery = z.output<typeof syncQuerySchema>;
 
 /** One page of `GET /sync`. Each list holds the rows that changed since the request's cursor. */
 export type SyncResponse = {

@@ -2,9 +2,12 @@ import { authRoutes } from './auth/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
 import { organisationRoutes } from './organisation/routes';
+import { overviewRoutes } from './overview/routes';
+import { recordRoutes } from './records/routes';
 import { scheduleRoutes } from './schedules/routes';
 import { siteClosureRoutes } from './siteClosures/routes';
 import { siteRoutes } from './sites/routes';
+import { syncRoutes } from './sync/routes';
 import { teamMemberRoutes } from './teamMembers/routes';
 import { templateRoutes } from './templates/routes';
 import { userRoutes } from './users/routes';
@@ -13,9 +16,12 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...healthRoutes,
   ...organisationRoutes,
+  ...overviewRoutes,
+  ...recordRoutes,
   ...scheduleRoutes,
   ...siteClosureRoutes,
   ...siteRoutes,
+  ...syncRoutes,
   ...teamMemberRoutes,
   ...templateRoutes,
   ...userRoutes,

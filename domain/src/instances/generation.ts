@@ -40,6 +40,18 @@ export type AdhocDetails = Pick<
   | 'dueAt'
 >;
 
+export function getScheduledInstanceId(
+  scheduleId: string,
+  localDate: string,
+  localTime: string,
+): string {
+  return deriveId(scheduleId, localDate, localTime);
+}
+
+export function getRecheckInstanceId(recordId: string): string {
+  return deriveId('recheck', recordId);
+}
+
 export function buildScheduledInstance(
   schedule: Pick<
     Schedule,
@@ -51,7 +63,7 @@ export function buildScheduledInstance(
   const { localDate, localTime, dueAt } = occurrence;
   const { graceMins } = schedule;
   return {
-    id: deriveId(schedule.id, localDate, localTime),
+    id: getScheduledInstanceId(schedule.id, localDate, localTime),
     siteId: schedule.siteId,
     templateId: schedule.templateId,
     templateVersion,
@@ -132,7 +144,7 @@ export function buildRecheckInstance(
   { recordId, dueAt }: { recordId: string; dueAt: string },
   timezone: string,
 ): CheckInstance {
-  const id = deriveId('recheck', recordId);
+  const id = getRecheckInstanceId(recordId);
   return {
     ...buildAdhocInstance(
       { ...failedInstance, id, dueAt, adhocReason: null },

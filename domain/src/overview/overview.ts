@@ -1,4 +1,17 @@
+import { z } from 'zod';
 import type { Totals } from '../instances/totals';
+import { addFieldErrors } from '../validation/fieldErrors';
+import { dateSchema } from '../validation/fields';
+
+/** An omitted date means each site's current date. */
+export const overviewQuerySchema = z
+  .object({ from: dateSchema.optional(), to: dateSchema.optional() })
+  .superRefine(({ from, to }, context) => {
+    if (from && to && to < from) {
+      addFieldErrors(context, { to: 'end_before_start' });
+    }
+  });
+export type OverviewQuery = z.output<typeof overviewQuerySchema>;
 
 /** An item of `GET /overview`. */
 export type SiteOverview = {

@@ -64,6 +64,13 @@ const instanceUploadSchema = instanceFieldsSchema.superRefine(
   },
 );
 
+/** `instance` lets the server create an instance that only the device has generated. */
+export const startRequestSchema = z.object({
+  startedAt: instantSchema,
+  instance: allowOmitted(instanceUploadSchema),
+});
+export type StartRequest = z.output<typeof startRequestSchema>;
+
 export const correctiveActionInputSchema = z.object({
   action: noteSchema,
   responsible: nameSchema,

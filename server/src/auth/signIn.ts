@@ -30,7 +30,7 @@ async function createMultipleInvitationsError(
   );
 }
 
-async function acceptInvitation(
+export async function acceptInvitation(
   context: InTransaction<Dependencies>,
   before: User,
 ): Promise<User> {

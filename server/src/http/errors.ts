@@ -12,6 +12,15 @@ export class HttpError extends Error {
   }
 }
 
+export class ValidationError extends HttpError {
+  constructor(
+    readonly fieldErrors: FieldErrors,
+    message: string,
+  ) {
+    super(422, 'validation_failed', message, { fieldErrors });
+  }
+}
+
 /**
  * Also the response for an entity outside the user's scope, so that its
  * existence is not disclosed. `field` is the body field that held `id`.
@@ -39,5 +48,5 @@ export function createValidationError(
   fieldErrors: FieldErrors,
   message = describeFieldErrors(fieldErrors),
 ): HttpError {
-  return new HttpError(422, 'validation_failed', message, { fieldErrors });
+  return new ValidationError(fieldErrors, message);
 }

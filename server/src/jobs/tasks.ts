@@ -1,4 +1,5 @@
 import type { CronItem } from 'graphile-worker';
+import { raiseAlerts } from '../alerts/raiseAlerts';
 import { deleteExpiredCredentials } from '../auth/deleteExpiredCredentials';
 import type { Dependencies } from '../context';
 import { generateAllInstances } from '../instances/generation';
@@ -8,6 +9,7 @@ import type { Email } from '../mail/mailer';
 export const TASKS = {
   deleteExpiredCredentials,
   generateInstances: generateAllInstances,
+  raiseAlerts,
   sendEmail: ({ mailer }, email: Email) => mailer.sendEmail(email),
 } satisfies Record<
   string,
@@ -24,4 +26,5 @@ export const CRON_ITEMS: (CronItem & { task: TaskName })[] = [
   { task: 'deleteExpiredCredentials', match: '30 2 * * *' },
   // Hourly, because midnight differs between sites.
   { task: 'generateInstances', match: '1 * * * *' },
+  { task: 'raiseAlerts', match: '* * * * *' },
 ];

@@ -1,0 +1,61 @@
+import type { Alert, AlertKind } from '@trivet/domain';
+import { ALERT_COLUMNS } from '../database/columns';
+import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
+
+const DEADLINE_KINDS: AlertKind[] = ['overdue', 'missed'];
+
+/**
+ * Every alert is created here. An alert that exists is left as it is, unless it
+ * was resolved, which reopens it. Returns the created and reopened alerts.
+ */
+export async function createAlerts(
+  transaction: Database,
+  alerts: Alert[],
+): Promise<Alert[]> {
+  if (alerts.length === 0) {
+    return [];
+  }
+  return transaction
+    .insertInto('alerts')
+    .values(alerts)
+    .onConflict(conflict =>
+      conflict
+        .column('id')
+        .doUpdateSet({ resolvedAt: null })
+        .where('alerts.resolvedAt', 'is not', null),
+    )
+    .returning(ALERT_COLUMNS)
+    .execute();
+}
+
+export function buildResolveAlertsQuery(
+  transaction: Database,
+  instanceIds: string[],
+  resolvedAt: string,
+  kinds = DEADLINE_KINDS,
+) {
+  return transaction
+    .updateTable('alerts')
+    .set({ resolvedAt })
+    .where('instanceId', '=', matchAny(instanceIds))
+    .where('kind', '=', matchAny(kinds))
+    .where('resolvedAt', 'is', null);
+}
+
+/** Resolves the overdue and missed alerts of `instanceIds`, or only those of `kinds`. */
+export async function resolveDeadlineAlerts(
+  transaction: Database,
+  instanceIds: string[],
+  resolvedAt: string,
+  kinds = DEADLINE_KINDS,
+): Promise<void> {
+  if (instanceIds.length > 0) {
+    await buildResolveAlertsQuery(
+      transaction,
+      instanceIds,
+      resolvedAt,
+      kinds,
+    ).execute();
+  }
+}

@@ -1,0 +1,86 @@
+import { type CheckRecord, getSyncState, groupBy } from '@trivet/domain';
+import type { Insertable } from 'kysely';
+import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
+import type { Tables } from '../database/tables';
+
+export const RECORD_COLUMNS = [
+  'id',
+  'instanceId',
+  'siteId',
+  'templateId',
+  'templateVersion',
+  'userId',
+  'userName',
+  'teamMemberId',
+  'teamMemberName',
+  'uploadedBy',
+  'uploadedByName',
+  'deviceId',
+  'deviceTime',
+  'serverTime',
+  'itemResults',
+  'valueC',
+  'coolingReadings',
+  'skipReason',
+  'probe',
+  'dishOrSupplier',
+  'note',
+  'photoUri',
+  'outcome',
+  'flags',
+  'voidedAt',
+  'voidedBy',
+  'voidReason',
+] as const;
+
+export type RecordRow = Pick<CheckRecord, (typeof RECORD_COLUMNS)[number]>;
+
+export function serialiseRecord(
+  record: CheckRecord,
+): Insertable<Tables['records']> {
+  const row = {
+    ...record,
+    itemResults: JSON.stringify(record.itemResults),
+    coolingReadings: JSON.stringify(record.coolingReadings),
+    // Not columns. Kysely omits undefined values.
+    syncState: undefined,
+    correctiveActions: undefined,
+  };
+  return row;
+}
+
+/** Completes `rows` with their `syncState` and corrective actions. */
+export async function hydrateRecords(
+  database: Database,
+  rows: RecordRow[],
+): Promise<CheckRecord[]> {
+  const actions = await database
+    .selectFrom('correctiveActions')
+    .selectAll()
+    .where('recordId', '=', matchAny(rows.map(({ id }) => id)))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  const actionsByRecordId = groupBy(actions, ({ recordId }) => recordId);
+  return rows.map(row => ({
+    ...row,
+    syncState: getSyncState(row),
+    correctiveActions: actionsByRecordId.get(row.id) ?? [],
+  }));
+}
+
+/** `instanceIds` come from a scoped query. Records are in `deviceTime` order. */
+export async function listInstanceRecords(
+  database: Database,
+  instanceIds: string[],
+): Promise<CheckRecord[]> {
+  const rows = await database
+    .selectFrom('records')
+    .select(RECORD_COLUMNS)
+    .where('instanceId', '=', matchAny(instanceIds))
+    .orderBy('deviceTime')
+    .orderBy('id')
+    .execute();
+  return hydrateRecords(database, rows);
+}
