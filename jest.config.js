@@ -60,7 +60,7 @@ module.exports = {
       displayName: 'server',
       globalSetup: '<rootDir>/__tests__/support/createTemplateDatabase.ts',
       globalTeardown: '<rootDir>/__tests__/support/dropTemplateDatabase.ts',
-      testMatch: ['<rootDir>/server/**/*.test.ts'],
+      testMatch: ['<rootDir>/{server,dev/demo}/**/*.test.ts'],
     },
     {
       ...reactNativeProject,

@@ -1,0 +1,9 @@
+import type { Dependencies } from '../../server/src/context';
+
+/** Returns a copy of `context` in which services run at `time`. */
+export function fixClock<Context extends Dependencies>(
+  context: Context,
+  time: string,
+): Context {
+  return { ...context, clock: { getCurrentTime: () => new Date(time) } };
+}

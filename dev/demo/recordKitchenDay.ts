@@ -1,0 +1,106 @@
+import {
+  type CheckInstance,
+  compareInstants,
+  groupBy,
+  isAfter,
+  type RecordUploadInput,
+} from '@trivet/domain';
+import type { UserContext } from '../../server/src/context';
+import { INSTANCE_COLUMNS } from '../../server/src/database/columns';
+import { selectInScope } from '../../server/src/database/scope';
+import { startCooling } from '../../server/src/records/startCooling';
+import { uploadRecords } from '../../server/src/records/upload/uploadRecords';
+import { fixClock } from './fixClock';
+import { HOME_KITCHEN, type Kitchen } from './kitchens';
+import type { Caterer } from './loadCaterer';
+import { type KitchenDay, listDeliveries, planUploads } from './planUploads';
+import { OVERDUE_PLAN } from './schedules';
+
+/** Older days go in one request each, which keeps seeding quick. */
+const HOURLY_UPLOAD_DAY_COUNT = 5;
+
+export function getDeviceId({ externalId }: Kitchen): string {
+  return `demo-tablet-${externalId}`;
+}
+
+async function listInstancesToRecord(
+  context: UserContext,
+  caterer: Caterer,
+  day: KitchenDay,
+): Promise<CheckInstance[]> {
+  const { database, user, clock } = context;
+  const storedInstances = await selectInScope(database, user, 'instances')
+    .select(INSTANCE_COLUMNS)
+    .where('siteId', '=', day.site.id)
+    .where('localDate', '=', day.localDate)
+    .execute();
+
+  const isHomeToday = day.kitchen === HOME_KITCHEN && day.daysAgo === 0;
+  const schedules = day.schedules.filter(
+    ({ plan }) => !(isHomeToday && plan === OVERDUE_PLAN),
+  );
+  const openInstances = storedInstances.filter(
+    ({ scheduleId, outcome, cancelledAt }) =>
+      outcome === null &&
+      cancelledAt === null &&
+      schedules.some(({ id }) => id === scheduleId),
+  );
+  if (openInstances.length === 0) {
+    return [];
+  }
+  const deliveries = listDeliveries(
+    day,
+    caterer.findTemplateId('delivery'),
+  ).filter(delivery => !storedInstances.some(({ id }) => id === delivery.id));
+  return [...openInstances, ...deliveries].filter(
+    ({ dueAt }) => !isAfter(dueAt, clock.getCurrentTime()),
+  );
+}
+
+function getSavedAt({
+  coolingReadings,
+  deviceTime,
+}: RecordUploadInput): string {
+  return coolingReadings?.at(-1)?.at ?? deviceTime;
+}
+
+/** Records one kitchen's checks of one date, up to the current time. */
+export async function recordKitchenDay(
+  caterer: Caterer,
+  day: KitchenDay,
+): Promise<void> {
+  const context = { ...caterer.adminContext, user: day.cook };
+  const now = context.clock.getCurrentTime();
+  const instances = await listInstancesToRecord(context, caterer, day);
+  const uploads = instances
+    .flatMap(instance => planUploads(day, instance))
+    .sort((first, second) =>
+      compareInstants(getSavedAt(first), getSavedAt(second)),
+    );
+  const isSaved = (upload: RecordUploadInput) =>
+    !isAfter(getSavedAt(upload), now);
+
+  const requests = groupBy(uploads.filter(isSaved), upload =>
+    day.daysAgo < HOURLY_UPLOAD_DAY_COUNT
+      ? new Date(getSavedAt(upload)).getUTCHours()
+      : 0,
+  );
+  for (const records of requests.values()) {
+    const sentAt = records.map(getSavedAt).at(-1) ?? now.toISOString();
+    await uploadRecords(fixClock(context, sentAt), {
+      deviceId: getDeviceId(day.kitchen),
+      sentAt,
+      records,
+    });
+  }
+
+  const coolingUploads = uploads.filter(
+    upload => !isSaved(upload) && !isAfter(upload.deviceTime, now),
+  );
+  for (const { instance, deviceTime } of coolingUploads) {
+    await startCooling(context, instance.id, {
+      startedAt: deviceTime,
+      instance: null,
+    });
+  }
+}
