@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import {
   buildAppIconSvg,
   buildVectorDrawable,
-  ICON_COLORS,
-  logo,
+  launchBackgroundSvg,
+  launchLogoSvg,
 } from './iconArtwork';
 import { writeOutputFile } from './writeOutputFile';
 
@@ -15,14 +15,12 @@ const VECTOR_DRAWABLES = {
   ic_launcher_foreground: {
     sizeDp: 108,
     logoScale: 0.5,
-    color: ICON_COLORS.foreground,
   },
   ic_notification: {
     sizeDp: 24,
     logoScale: 1.05,
-    color: ICON_COLORS.foreground,
   },
-  launch_logo: { sizeDp: 288, logoScale: 0.42, color: logo.color },
+  launch_logo: { sizeDp: 288, logoScale: 0.42 },
 };
 
 /** Android 7 has no adaptive icons. */
@@ -70,10 +68,14 @@ async function generateIosIcons(): Promise<void> {
     `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`,
     renderSvg(buildAppIconSvg(0), 1024).removeAlpha(),
   );
+  await writePng(
+    `${IOS_ASSETS}/LaunchBackground.imageset/LaunchBackground.png`,
+    renderSvg(launchBackgroundSvg, 256),
+  );
   for (const scale of [2, 3]) {
     await writePng(
       `${IOS_ASSETS}/LaunchLogo.imageset/LaunchLogo@${scale}x.png`,
-      renderSvg(logo.svg, IOS_LAUNCH_LOGO_SIZE_PT * scale),
+      renderSvg(launchLogoSvg, IOS_LAUNCH_LOGO_SIZE_PT * scale),
     );
   }
 }

@@ -1,10 +1,5 @@
 import { readFileSync } from 'node:fs';
-
-export const ICON_COLORS = {
-  gradientStart: '#C94F00',
-  gradientEnd: '#CE2169',
-  foreground: '#FFFFFF',
-};
+import { colors } from '../src/theme/colors';
 
 const logoSvg = readFileSync('assets/logo.svg', 'utf8');
 
@@ -17,38 +12,47 @@ function readLogoAttribute(name: string): string {
 }
 
 /** One stroked path in a viewport of 48 by 48. */
-export const logo = {
+const logo = {
   pathData: readLogoAttribute('d'),
-  color: readLogoAttribute('stroke'),
   strokeWidth: readLogoAttribute('stroke-width'),
-  svg: logoSvg,
 };
 
-/** The logo on the gradient. A `cornerRadius` of 24 gives a circle. */
+function buildSvg(content: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">${content}</svg>`;
+}
+
+function drawGradient(cornerRadius: number): string {
+  return `<linearGradient id="background">
+      <stop stop-color="${colors.gradientStart}"/>
+      <stop stop-color="${colors.gradientEnd}" offset="1"/>
+    </linearGradient>
+    <rect width="48" height="48" rx="${cornerRadius}" fill="url(#background)"/>`;
+}
+
+function drawLogo(scale: number): string {
+  return `<path d="${logo.pathData}" fill="none"
+    transform="translate(24 24) scale(${scale}) translate(-24 -24)"
+    stroke="${colors.inverseText}" stroke-width="${logo.strokeWidth}"
+    stroke-linecap="round" stroke-linejoin="round"/>`;
+}
+
+export const launchLogoSvg = buildSvg(drawLogo(1));
+export const launchBackgroundSvg = buildSvg(drawGradient(0));
+
+/** A `cornerRadius` of 24 gives a circle. */
 export function buildAppIconSvg(cornerRadius: number): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">
-  <linearGradient id="background">
-    <stop stop-color="${ICON_COLORS.gradientStart}"/>
-    <stop stop-color="${ICON_COLORS.gradientEnd}" offset="1"/>
-  </linearGradient>
-  <rect width="48" height="48" rx="${cornerRadius}" fill="url(#background)"/>
-  <path d="${logo.pathData}" transform="translate(6 6) scale(0.75)" fill="none"
-    stroke="${ICON_COLORS.foreground}" stroke-width="${logo.strokeWidth}"
-    stroke-linecap="round" stroke-linejoin="round"/>
-</svg>`;
+  return buildSvg(drawGradient(cornerRadius) + drawLogo(0.75));
 }
 
 interface VectorDrawableOptions {
   sizeDp: number;
   logoScale: number;
-  color: string;
 }
 
 /** Moves the logo's ring, at y = 26, towards the centre of a launcher's circular mask. */
 export function buildVectorDrawable({
   sizeDp,
   logoScale,
-  color,
 }: VectorDrawableOptions): string {
   return `<!-- Generated from assets/logo.svg by "npm run icons". -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
@@ -64,7 +68,7 @@ export function buildVectorDrawable({
         android:translateY="-1.25">
         <path
             android:pathData="${logo.pathData}"
-            android:strokeColor="${color}"
+            android:strokeColor="${colors.inverseText}"
             android:strokeWidth="${logo.strokeWidth}"
             android:strokeLineCap="round"
             android:strokeLineJoin="round" />

@@ -5,6 +5,7 @@
 export function loadNativeNotifications(os: 'android' | 'ios') {
   jest.resetModules();
   const reactNative = require('react-native');
+  require('../../src/i18n');
   const triggers = new Map<string, any>();
   const settings = { authorizationStatus: 1, android: { alarm: 1 }, ios: {} };
   const nativeModule = {

@@ -13,6 +13,7 @@ import {
   formatSelection,
   type DateTimePickerProps,
 } from '../../src/services/DateTimePicker';
+import { colors, typography } from '../../src/theme';
 
 const INPUT_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 const INPUT_LABELS = { date: 'Date (YYYY-MM-DD)', time: 'Time (HH:mm)' };
@@ -63,7 +64,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: 'rgba(15, 23, 42, 0.45)',
+    backgroundColor: colors.scrim,
   },
   dialog: {
     width: 312,
@@ -71,24 +72,23 @@ const styles = StyleSheet.create({
     padding: 24,
     paddingBottom: 12,
     borderRadius: 24,
-    backgroundColor: '#FFFFFF',
+    backgroundColor: colors.surface,
   },
-  title: { marginBottom: 8, fontSize: 18, fontWeight: '700', color: '#1E293B' },
-  label: { fontSize: 14, color: '#5B6B82' },
+  title: { marginBottom: 8, ...typography.subtitle, color: colors.text },
+  label: { ...typography.detail, color: colors.secondaryText },
   input: {
     height: 64,
     borderWidth: 1,
     borderRadius: 12,
-    borderColor: '#E2E8F0',
-    fontSize: 28,
-    fontWeight: '700',
+    borderColor: colors.border,
+    ...typography.display,
     textAlign: 'center',
-    color: '#1E293B',
+    color: colors.text,
   },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
   button: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 16 },
   disabledButton: { opacity: 0.4 },
-  buttonText: { fontSize: 16, fontWeight: '600', color: '#BF4C00' },
+  buttonText: { ...typography.bodyStrong, color: colors.primary },
 });
 
 export default FakeDateTimePicker;

@@ -15,13 +15,10 @@
       body {
         margin: 0;
         padding: 12px;
-        background: #f1f5f9;
       }
       section {
         max-width: 900px;
         margin: 0 auto 12px;
-        background: white;
-        box-shadow: 0 1px 4px rgb(30 41 59 / 18%);
       }
       canvas {
         display: block;

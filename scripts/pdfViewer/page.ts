@@ -11,6 +11,7 @@ import {
   LOADED_MESSAGE,
   READY_MESSAGE,
 } from '../../src/services/pdfViewerMessages';
+import { colors, shadows } from '../../src/theme/colors';
 
 declare global {
   interface Window {
@@ -87,6 +88,14 @@ function renderWhileVisible(section: HTMLElement, render: () => Promise<void>) {
   ).observe(section);
 }
 
+function appendPageSection(aspectRatio: string): HTMLElement {
+  const section = document.createElement('section');
+  section.style.aspectRatio = aspectRatio;
+  section.style.background = colors.surface;
+  section.style.boxShadow = shadows.raised;
+  return document.body.appendChild(section);
+}
+
 async function showDocument(base64Chunks: string[]): Promise<void> {
   const data = base64Chunks.map(chunk => atob(chunk)).join('');
   const pdf = await getDocument({
@@ -97,10 +106,7 @@ async function showDocument(base64Chunks: string[]): Promise<void> {
   const aspectRatio = getAspectRatio(await pdf.getPage(1));
 
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-    const section = document.body.appendChild(
-      document.createElement('section'),
-    );
-    section.style.aspectRatio = aspectRatio;
+    const section = appendPageSection(aspectRatio);
     const render = async () =>
       renderPage(await pdf.getPage(pageNumber), section);
     if (pageNumber === 1) {
@@ -123,4 +129,5 @@ document.addEventListener('message', event => {
   }
 });
 
+document.body.style.background = colors.control;
 postToApp(READY_MESSAGE);

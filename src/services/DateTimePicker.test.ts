@@ -1,6 +1,6 @@
 import { applySelection } from './DateTimePicker';
 
-function select(selection: string, value: string, props = {}) {
+function confirmSelection(selection: string, value: string, props = {}) {
   return applySelection(selection, {
     mode: selection.includes(':') ? 'time' : 'date',
     value: new Date(value),
@@ -31,7 +31,7 @@ describe('applySelection', () => {
       '2027-10-31T01:30Z',
     ],
   ])('applies %s', (_name, selection, value, expected) => {
-    expect(select(selection, value)).toEqual(new Date(expected));
+    expect(confirmSelection(selection, value)).toEqual(new Date(expected));
   });
 
   it.each([
@@ -41,7 +41,7 @@ describe('applySelection', () => {
     const bound = new Date('2027-01-12T10:00Z');
 
     expect(
-      select(selection, '2027-01-12T10:00Z', { [boundName]: bound }),
+      confirmSelection(selection, '2027-01-12T10:00Z', { [boundName]: bound }),
     ).toEqual(bound);
   });
 });

@@ -4,6 +4,7 @@ export { common } from './common';
 export { correctiveAction } from './correctiveAction';
 export { errors, fieldErrors } from './errors';
 export { more } from './more';
+export { notificationChannels } from './notificationChannels';
 export { recording } from './recording';
 export { settings } from './settings';
 export { sites } from './sites';

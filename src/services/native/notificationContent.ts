@@ -2,18 +2,18 @@ import notifee, {
   AndroidImportance,
   type Notification,
 } from '@notifee/react-native';
+import { t } from 'i18next';
 import { Platform } from 'react-native';
+import { colors } from '../../theme';
 import type { LocalNotification } from '../Notifications';
 
-const CHANNEL_NAMES = { reminders: 'Check reminders', alerts: 'Alerts' };
-
-type ChannelId = keyof typeof CHANNEL_NAMES;
+type ChannelId = 'reminders' | 'alerts';
 
 /** Android fixes a channel's importance and sound when it is first created. */
 export async function createChannel(channelId: ChannelId): Promise<void> {
   await notifee.createChannel({
     id: channelId,
-    name: CHANNEL_NAMES[channelId],
+    name: t(`notificationChannels.${channelId}`),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
@@ -38,6 +38,7 @@ export function buildNotification(
     android: {
       channelId,
       smallIcon: 'ic_notification',
+      color: colors.accent,
       // Without a press action, tapping the notification does nothing.
       pressAction: { id: 'default' },
     },

@@ -12,7 +12,7 @@
         android:translateY="-1.25">
         <path
             android:pathData="M10.7 26a13.3 13.3 0 1 0 26.6 0a13.3 13.3 0 1 0 -26.6 0M24 12.7V6M12.5 32.65L6.7 36M35.5 32.65L41.3 36M18.2 26.4l4 4l8 -8.4"
-            android:strokeColor="#E65C00"
+            android:strokeColor="#FFFFFF"
             android:strokeWidth="3.8"
             android:strokeLineCap="round"
             android:strokeLineJoin="round" />

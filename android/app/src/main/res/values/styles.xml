@@ -10,10 +10,10 @@
     </style>
 
     <style name="LaunchTheme" parent="Theme.SplashScreen">
-        <item name="windowSplashScreenBackground">@color/page</item>
+        <item name="windowSplashScreenBackground">@color/gradient_start</item>
         <item name="windowSplashScreenAnimatedIcon">@drawable/launch_logo</item>
         <item name="postSplashScreenTheme">@style/AppTheme</item>
-        <item name="android:windowLightStatusBar">true</item>
+        <item name="android:windowLightStatusBar">false</item>
     </style>
 
 </resources>
