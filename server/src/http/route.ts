@@ -67,8 +67,10 @@ function createHandler<Context, Params, Query, Body>(
   definition: RouteDefinition<Context, Params, Query, Body>,
   maxBodyBytes: number,
 ) {
+  // Any Content-Type is read as JSON; otherwise a mislabelled PATCH would succeed and change nothing.
   const readBody = promisify(
-    definition.bodyParser ?? express.json({ limit: maxBodyBytes }),
+    definition.bodyParser ??
+      express.json({ limit: maxBodyBytes, type: () => true }),
   );
   return async (context: Context, request: Request, response: Response) => {
     if (definition.params?.safeParse(request.params).success === false) {

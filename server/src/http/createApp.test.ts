@@ -1,0 +1,96 @@
+import { MAX_REQUEST_BYTES } from '@trivet/domain';
+import {
+  createApiClient,
+  type SessionClient,
+} from '../../../__tests__/support/apiClient';
+import { createId } from '../../../__tests__/support/builders';
+import { createTestOrganisation } from '../../../__tests__/support/factories';
+import { setUpTestServer } from '../../../__tests__/support/startTestServer';
+import { ROUTES } from '../routes';
+
+const server = setUpTestServer();
+let admin: SessionClient;
+
+beforeAll(async () => {
+  admin = await createTestOrganisation(server);
+});
+
+describe('createApp', () => {
+  it.each(['GET', 'HEAD'])('answers %s /health with 204', async method => {
+    const response = await createApiClient(server.url).sendRequest(
+      method,
+      '/health',
+    );
+
+    expect(response.status).toBe(204);
+  });
+
+  it.each(ROUTES.filter(({ permission }) => permission !== 'public'))(
+    'answers $method $path without a token with 401',
+    async ({ method, path }) => {
+      const response = await createApiClient(server.url).sendRequest(
+        method,
+        path.replace(':id', createId()),
+      );
+
+      expect(response.status).toBe(401);
+    },
+  );
+
+  it('sets security and cache headers', async () => {
+    const { headers } = await admin.get('/sites');
+
+    expect(headers.get('X-Content-Type-Options')).toBe('nosniff');
+    expect(headers.get('Cache-Control')).toBe('no-store');
+    expect(headers.get('X-Powered-By')).toBeNull();
+  });
+
+  it.each([
+    ['/unknown', 404, 'not_found'],
+    ['/sites/not-a-uuid', 404, 'not_found'],
+    ['/sites/%E0', 400, 'invalid_request'],
+    ['/sites?cursor=abc', 422, 'validation_failed'],
+    ['/sites?search=a&search=b', 422, 'validation_failed'],
+    ['/sites?search=%00', 422, 'validation_failed'],
+  ])('answers GET %s with %i %s', async (path, status, code) => {
+    expect(await admin.get(path)).toMatchObject({
+      status,
+      body: { error: { code } },
+    });
+  });
+
+  it.each([
+    ['{"name":', 400, 'invalid_json'],
+    ['null', 400, 'invalid_json'],
+    ['[]', 422, 'validation_failed'],
+    ['', 422, 'validation_failed'],
+  ])('answers the body "%s" with %i %s', async (text, status, code) => {
+    const response = await admin.post('/sites', Buffer.from(text));
+
+    expect(response).toMatchObject({ status, body: { error: { code } } });
+  });
+
+  it('reads a JSON body whatever its Content-Type', async () => {
+    const response = await admin.sendRequest(
+      'PATCH',
+      '/organisation',
+      { name: 'Larkspur' },
+      { 'Content-Type': 'text/plain' },
+    );
+
+    expect(response.body.name).toBe('Larkspur');
+  });
+
+  it.each([
+    ['/sites', MAX_REQUEST_BYTES],
+    ['/auth/request-code', 16_384],
+  ])(
+    'answers a body for %s over %i bytes with a 413 that names the limit',
+    async (path, limit) => {
+      const response = await admin.post(path, { name: 'x'.repeat(limit) });
+
+      expect(response.status).toBe(413);
+      expect(response.body.error.message).toContain(`${limit} bytes`);
+    },
+  );
+});
