@@ -93,6 +93,7 @@ async function reconcileBatch(
   await updateInstances(
     database,
     results.flatMap(result => result.updatedInstances),
+    now,
   );
   await updateScheduleColumn(
     database,

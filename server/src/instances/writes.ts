@@ -1,8 +1,8 @@
 import type { StoredInstance } from '@trivet/domain';
 import { sql } from 'kysely';
+import { resolveDeadlineAlerts } from '../alerts/queries';
 import { splitIntoBatches } from '../database/batches';
 import type { Database } from '../database/connection';
-import { matchAny } from '../database/expressions';
 
 /** An instance that an upload has already created is left as it is. */
 export async function insertInstances(
@@ -22,25 +22,11 @@ export async function insertInstances(
   }
 }
 
-async function resolveTimingAlerts(
-  transaction: Database,
-  instanceIds: string[],
-): Promise<void> {
-  await sql`
-    update alerts set resolved_at = instances.cancelled_at
-    from instances
-    where instances.id = alerts.instance_id
-      and instances.id = ${matchAny(instanceIds)}
-      and instances.cancelled_at is not null
-      and alerts.kind in ('overdue', 'missed')
-      and alerts.resolved_at is null
-  `.execute(transaction);
-}
-
-/** Writes reconciled `instances`, which `transaction` has locked, and keeps their alerts consistent. */
+/** Writes reconciled `instances`, which `transaction` has locked, and resolves the alerts of cancelled ones. */
 export async function updateInstances(
   transaction: Database,
   instances: StoredInstance[],
+  now: string,
 ): Promise<void> {
   for (const batch of splitIntoBatches(instances)) {
     await sql`
@@ -59,9 +45,9 @@ export async function updateInstances(
       )
       where instances.id = changed.id
     `.execute(transaction);
-    await resolveTimingAlerts(
-      transaction,
-      batch.map(({ id }) => id),
-    );
   }
+  const cancelledIds = instances
+    .filter(({ cancelledAt }) => cancelledAt !== null)
+    .map(({ id }) => id);
+  await resolveDeadlineAlerts(transaction, cancelledIds, now);
 }

@@ -80,7 +80,7 @@ async function runUntilAborted(
   }
 }
 
-/** Restarts the runner, which stops for good when the database is unreachable at a cron tick. */
+/** Runs queued and periodic jobs. It restarts the runner, which shuts down when it cannot store a job's result. */
 export function startWorker(dependencies: Dependencies) {
   const controller = new AbortController();
   const completion = runUntilAborted(dependencies, controller.signal);
