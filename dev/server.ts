@@ -18,6 +18,7 @@ type DevServerOptions = {
   clock?: Clock;
   /** Runs after migration and before any job, so that jobs never see half-seeded data. */
   seed?(dependencies: Dependencies): Promise<unknown>;
+  onEmail?(message: InboxMessage): void;
 };
 
 export type DevServer = {
@@ -29,12 +30,6 @@ export type DevServer = {
   stop(): Promise<void>;
 };
 
-function printSignInCode({ to, code }: InboxMessage): void {
-  if (code) {
-    console.log(`Sign-in code for ${to}: ${code}`);
-  }
-}
-
 /** Runs the real server on a development database, with a local inbox as its SMTP server. */
 export async function startDevServer({
   databaseUrl = getDatabaseUrl(),
@@ -42,10 +37,11 @@ export async function startDevServer({
   inboxPort = 0,
   clock = systemClock,
   seed,
+  onEmail,
 }: DevServerOptions = {}): Promise<DevServer> {
   await createDatabaseIfMissing(databaseUrl);
 
-  const inbox = await startSmtpInbox(printSignInCode);
+  const inbox = await startSmtpInbox(onEmail);
   const inboxServer = createServer(createInboxApp(inbox));
   const boundPort = await listenOnPort(inboxServer, inboxPort, LOOPBACK_HOST);
 

@@ -1,0 +1,75 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { build, preview } from 'vite';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseUrl,
+  replaceDatabaseName,
+} from '../databases';
+import { seedDemo } from '../demo/seedDemo';
+import { createFakeClock } from '../fakes/createFakeClock';
+import { buildServerOptions, VITE_CONFIG } from '../preview/viteConfig';
+import { startDevServer } from '../server';
+
+/** A Tuesday morning in term time. */
+export const DEMO_TIME = '2027-01-12T10:12:00.000Z';
+
+export type DemoEnvironment = Awaited<ReturnType<typeof startDemoEnvironment>>;
+export type DemoDeployment = Awaited<
+  ReturnType<DemoEnvironment['startDeployment']>
+>;
+
+function allocateDatabase() {
+  const name = `trivet_demo_${randomBytes(8).toString('hex')}`;
+  return { name, url: replaceDatabaseName(getDatabaseUrl(), name) };
+}
+
+/** Builds the preview and seeds the demo once. Each deployment gets its own copy of the database. */
+export async function startDemoEnvironment() {
+  const template = allocateDatabase();
+  const seededServer = await startDevServer({
+    databaseUrl: template.url,
+    clock: createFakeClock(DEMO_TIME),
+    seed: seedDemo,
+  });
+  await seededServer.stop();
+
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'trivet-preview-'));
+  const config = {
+    ...VITE_CONFIG,
+    build: { ...VITE_CONFIG.build, outDir: outputDirectory, emptyOutDir: true },
+  };
+  await build(config);
+
+  return {
+    async startDeployment() {
+      const databaseUrl = allocateDatabase().url;
+      await createDatabaseIfMissing(databaseUrl, template.name);
+      const clock = createFakeClock(DEMO_TIME);
+      const server = await startDevServer({ databaseUrl, clock });
+      const previewServer = await preview({
+        ...config,
+        preview: buildServerOptions(server, 0),
+      });
+
+      return {
+        server,
+        clock,
+        previewUrl: previewServer.resolvedUrls?.local[0] ?? '',
+        async stop() {
+          await previewServer.close();
+          await server.stop();
+          await dropDatabase(databaseUrl);
+        },
+      };
+    },
+
+    async stop() {
+      await dropDatabase(template.url);
+      await rm(outputDirectory, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import path from 'node:path';
+import type { CommonServerOptions, InlineConfig } from 'vite';
+import { pdfViewerPlugin } from '../fakes/browser/pdfViewerPlugin';
+import type { DevServer } from '../server';
+import { LOOPBACK_HOST } from '../startLocalApi';
+
+/** React Native libraries ship their own `.web.js` files, and JSX in `.js` files. */
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const MODULE_TYPES = { '.js': 'jsx' } as const;
+const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
+
+export const VITE_CONFIG: InlineConfig = {
+  configFile: false,
+  root: __dirname,
+  publicDir: path.join(__dirname, '../../assets'),
+  logLevel: 'warn',
+  plugins: [pdfViewerPlugin],
+  define: GLOBALS,
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      resolve: { extensions: EXTENSIONS },
+      moduleTypes: MODULE_TYPES,
+      transform: { define: GLOBALS },
+    },
+  },
+  build: {
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      checks: { moduleLevelDirective: false },
+    },
+  },
+};
+
+/** Proxies the API and the inbox, so that the server needs no CORS. */
+export function buildServerOptions(
+  { apiUrl, inboxUrl }: DevServer,
+  port: number,
+): CommonServerOptions {
+  return {
+    host: LOOPBACK_HOST,
+    port,
+    strictPort: true,
+    proxy: {
+      '/api/': {
+        target: apiUrl,
+        ws: true,
+        rewrite: url => url.replace('/api', ''),
+      },
+      '/inbox/': {
+        target: inboxUrl,
+        rewrite: url => url.replace('/inbox', ''),
+      },
+    },
+  };
+}
