@@ -179,3 +179,17 @@ export async function createTestKitchen(
 }
 
 export type TestKitchen = Awaited<ReturnType<typeof createTestKitchen>>;
+
+/** Creates a kitchen with one 10:00 fridge schedule for each unit label. */
+export async function createFridgeRound(
+  server: ServerControls,
+  [firstLabel, ...otherLabels]: string[],
+): Promise<TestKitchen> {
+  const kitchen = await createTestKitchen(server, {
+    schedule: { unitLabel: firstLabel },
+  });
+  for (const unitLabel of otherLabels) {
+    await createTestSchedule(kitchen.admin, { ...kitchen.schedule, unitLabel });
+  }
+  return kitchen;
+}
