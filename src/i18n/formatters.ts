@@ -11,6 +11,8 @@ import { t } from 'i18next';
 
 type OptionalText = string | null | undefined | false;
 
+const MAX_LISTED_NAMES = 2;
+
 const nameCollator = new Intl.Collator('en-GB', { numeric: true });
 
 export function compareNames(first: string, second: string): number {
@@ -25,6 +27,15 @@ export function joinLabels(...parts: OptionalText[]): string {
 /** Joins the parts of a subtitle: "Temperature · 10:00". */
 export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns "Oakfield, Riverside and 12 more". */
+export function summariseNames(names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAMES).join(', ');
+  const count = names.length - MAX_LISTED_NAMES;
+  return count > 0
+    ? t('common.andMore', { names: listedNames, count })
+    : listedNames;
 }
 
 /** Returns a phrase such as "between 0 and 5 °C". A template has at least one limit. */

@@ -1,21 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { getDiscardConfirmation } from '../components/sheets/discardConfirmation';
 import { useConfirmation } from '../context/ConfirmationContext';
 
 /** Returns a function that resolves true when the user agrees to lose unsaved changes. */
 export function useDiscardConfirmation(): () => Promise<boolean> {
-  const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
 
-  return () =>
-    requestConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
+  return () => requestConfirmation(getDiscardConfirmation());
 }
 
 /** Asks before the screen is removed while `isDirty`. Call `skipPrompt` after a save, before navigating. */

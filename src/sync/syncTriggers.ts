@@ -7,6 +7,10 @@ export function requestSync(): AppThunk {
     syncScheduler.requestSync();
 }
 
+export function stopSyncing(): AppThunk {
+  return (_dispatch, _getState, { syncScheduler }) => syncScheduler.stop();
+}
+
 /** Syncs on reconnect and on foreground. Returns the function that stops all syncing. */
 export function watchSyncTriggers(): AppThunk<() => void> {
   return (dispatch, getState, { services, syncScheduler }) => {
@@ -31,7 +35,7 @@ export function watchSyncTriggers(): AppThunk<() => void> {
     return () => {
       unsubscribeFromConnectivity();
       appStateSubscription.remove();
-      syncScheduler.stop();
+      dispatch(stopSyncing());
     };
   };
 }

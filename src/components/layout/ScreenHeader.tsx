@@ -23,6 +23,8 @@ type Props = {
   /** Shown when there is no back button. */
   icon?: IconName;
   trailing?: ReactNode;
+  /** Spans the window instead of lining up with the content column. */
+  isFullWidth?: boolean;
   /** Filters or a search field beneath the title. */
   children?: ReactNode;
 };
@@ -33,6 +35,7 @@ const ScreenHeader = ({
   onBack,
   icon,
   trailing,
+  isFullWidth = false,
   children,
 }: Props) => {
   const { t } = useTranslation();
@@ -46,50 +49,51 @@ const ScreenHeader = ({
         { paddingTop: insets.top + padding, paddingBottom: padding },
       ]}
     >
-      <View style={[commonStyles.row, styles.titleRow]}>
-        {onBack && (
-          <IconButton
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={onBack}
-          />
-        )}
-        {icon && !onBack && <IconTile icon={icon} />}
-        <View style={commonStyles.fill}>
-          <AppText
-            variant={onBack ? 'subtitle' : 'headline'}
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {title}
-          </AppText>
-          {subtitle ? (
+      <View style={[styles.content, !isFullWidth && commonStyles.column]}>
+        <View style={[commonStyles.row, styles.titleRow]}>
+          {onBack && (
+            <IconButton
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          )}
+          {icon && !onBack && <IconTile icon={icon} />}
+          <View style={commonStyles.fill}>
             <AppText
-              variant="detail"
-              color={colors.secondaryText}
-              numberOfLines={1}
+              variant={onBack ? 'subtitle' : 'headline'}
+              role="heading"
+              numberOfLines={2}
               maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
-              {subtitle}
+              {title}
             </AppText>
-          ) : null}
+            {subtitle ? (
+              <AppText
+                variant="detail"
+                color={colors.secondaryText}
+                numberOfLines={1}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              >
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {trailing}
         </View>
-        {trailing}
+        {children}
       </View>
-      {children}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   header: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   titleRow: { minHeight: sizes.touchTarget },
 });
 

@@ -54,7 +54,7 @@ const ReadingCard = ({ valueText, limits, onDelete }: Props) => {
             allowFontScaling={false}
             style={isCompact && styles.compactValue}
           >
-            {valueText || '_._'}
+            {valueText || '– –'}
           </AppText>
           <AppText
             variant="display"

@@ -19,6 +19,7 @@ import type { RootState } from '../../store/types';
 import { selectIsSiteCached } from '../../sync/cache/cacheSelectors';
 import { selectSiteInstances } from '../../sync/localDataSelectors';
 import { colors, commonStyles, spacing } from '../../theme';
+import { describeSiteReference } from '../siteOptions';
 
 type Props = {
   site: Site;
@@ -101,8 +102,7 @@ const SiteRow = ({
     shallowEqual,
   );
   const badges = listBadges(totals, isLoading);
-  const reference =
-    site.externalId && t('sites.reference', { externalId: site.externalId });
+  const reference = describeSiteReference(site);
 
   return (
     <Touchable

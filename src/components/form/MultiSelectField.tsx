@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { commonStyles } from '../../theme';
+import Button from '../Button';
+import OptionList from '../sheets/OptionList';
+import Sheet from '../sheets/Sheet';
+import { summariseNames } from '../../i18n/formatters';
+import type { Option } from './Option';
+import PickerField, { type PickerFieldProps } from './PickerField';
+
+type Props<Value> = PickerFieldProps & {
+  options: Option<Value>[];
+  values: Value[];
+  onChange: (values: Value[]) => void;
+};
+
+const MultiSelectField = <Value,>({
+  options,
+  values,
+  onChange,
+  ...fieldProps
+}: Props<Value>) => {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabels = options
+    .filter(option => values.includes(option.value))
+    .map(option => option.label);
+  const isAllSelected = selectedLabels.length === options.length;
+
+  const toggleValue = (value: Value) =>
+    onChange(
+      values.includes(value)
+        ? values.filter(other => other !== value)
+        : [...values, value],
+    );
+
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        valueText={summariseNames(selectedLabels) || undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={fieldProps.label} onClose={() => setIsOpen(false)}>
+          <OptionList
+            role="checkbox"
+            options={options}
+            selectedValues={values}
+            onPress={toggleValue}
+          />
+          <View style={commonStyles.row}>
+            <Button
+              variant="secondary"
+              label={t(
+                isAllSelected ? 'common.selectNone' : 'common.selectAll',
+                { count: options.length },
+              )}
+              onPress={() =>
+                onChange(
+                  isAllSelected ? [] : options.map(option => option.value),
+                )
+              }
+              style={commonStyles.fill}
+            />
+            <Button
+              label={t('common.done')}
+              onPress={() => setIsOpen(false)}
+              style={commonStyles.fill}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+export default MultiSelectField;

@@ -1,0 +1,18 @@
+import type { Site } from '@trivet/domain';
+import { t } from 'i18next';
+import type { Option } from '../components/form/Option';
+
+/** Distinguishes schools that share a name. */
+export function describeSiteReference({
+  externalId,
+}: Pick<Site, 'externalId'>): string | undefined {
+  return externalId === null ? undefined : t('sites.reference', { externalId });
+}
+
+export function toSiteOption(site: Site): Option<string> {
+  return {
+    value: site.id,
+    label: site.name,
+    description: describeSiteReference(site),
+  };
+}
