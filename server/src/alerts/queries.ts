@@ -1,4 +1,5 @@
 import type { Alert, AlertKind } from '@trivet/domain';
+import { sql } from 'kysely';
 import { ALERT_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
@@ -30,17 +31,15 @@ export async function createAlerts(
 }
 
 export function buildResolveAlertsQuery(
-  transaction: Database,
   instanceIds: string[],
   resolvedAt: string,
   kinds = DEADLINE_KINDS,
 ) {
-  return transaction
-    .updateTable('alerts')
-    .set({ resolvedAt })
-    .where('instanceId', '=', matchAny(instanceIds))
-    .where('kind', '=', matchAny(kinds))
-    .where('resolvedAt', 'is', null);
+  return sql`
+    update alerts set resolved_at = ${resolvedAt}
+    where instance_id = ${matchAny(instanceIds)}
+      and kind in (${sql.join(kinds)}) and resolved_at is null
+  `;
 }
 
 /** Resolves the overdue and missed alerts of `instanceIds`, or only those of `kinds`. */
@@ -51,11 +50,8 @@ export async function resolveDeadlineAlerts(
   kinds = DEADLINE_KINDS,
 ): Promise<void> {
   if (instanceIds.length > 0) {
-    await buildResolveAlertsQuery(
+    await buildResolveAlertsQuery(instanceIds, resolvedAt, kinds).execute(
       transaction,
-      instanceIds,
-      resolvedAt,
-      kinds,
-    ).execute();
+    );
   }
 }

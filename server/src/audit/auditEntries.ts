@@ -1,8 +1,6 @@
 import type { AuditAction, AuditEntity, User } from '@trivet/domain';
-import type { Insertable } from 'kysely';
 import type { Database } from '../database/connection';
-import { splitIntoBatches } from '../database/batches';
-import type { Tables } from '../database/tables';
+import { defineBulkInsert } from '../database/defineBulkInsert';
 
 export type AuditChange = {
   entity: AuditEntity;
@@ -14,20 +12,36 @@ export type AuditChange = {
 
 type Actor = Pick<User, 'id' | 'orgId' | 'displayName'>;
 
-export function buildAuditRow(
+const buildInsertQuery = defineBulkInsert('auditEntries', [
+  'orgId',
+  'entity',
+  'entityId',
+  'userId',
+  'userName',
+  'action',
+  'before',
+  'after',
+  'at',
+]);
+
+export function buildAuditQuery(
   user: Actor,
   at: string,
-  { before, after, ...change }: AuditChange,
-): Insertable<Tables['auditEntries']> {
-  return {
-    ...change,
-    orgId: user.orgId,
-    userId: user.id,
-    userName: user.displayName,
-    before: before ? JSON.stringify(before) : null,
-    after: after ? JSON.stringify(after) : null,
-    at,
-  };
+  changes: AuditChange[],
+) {
+  return buildInsertQuery(
+    changes.map(({ entity, entityId, action, before, after }) => ({
+      orgId: user.orgId,
+      entity,
+      entityId,
+      userId: user.id,
+      userName: user.displayName,
+      action,
+      before: before ? { ...before } : null,
+      after: after ? { ...after } : null,
+      at,
+    })),
+  );
 }
 
 /** `transaction` is the one that writes `changes`, so that both commit or neither does. */
@@ -37,10 +51,5 @@ export async function addAuditEntries(
   at: string,
   changes: AuditChange[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(changes)) {
-    await transaction
-      .insertInto('auditEntries')
-      .values(batch.map(change => buildAuditRow(user, at, change)))
-      .execute();
-  }
+  await buildAuditQuery(user, at, changes).execute(transaction);
 }

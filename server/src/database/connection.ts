@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
+import { createPreparingPool } from './preparedStatements';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -44,7 +45,7 @@ export function createPool(
 /** `destroy()` on the result ends `pool`. */
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -6,6 +6,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { Database } from './connection';
+import { matchAny } from './expressions';
 import type { Tables } from './tables';
 
 export type Scope = Pick<User, 'orgId' | 'role' | 'siteIds'>;
@@ -19,7 +20,7 @@ function matchOrganisation(user: Scope, table: string): Condition {
 function matchSites(user: Scope): Condition {
   return hasPermission(user, 'accessAllSites')
     ? sql`sites.org_id = ${user.orgId}`
-    : sql`(sites.org_id = ${user.orgId} and sites.id = any(${user.siteIds}))`;
+    : sql`(sites.org_id = ${user.orgId} and sites.id = ${matchAny(user.siteIds)})`;
 }
 
 function matchSiteId(user: Scope, table: string): Condition {

@@ -2,6 +2,7 @@ import type { CheckInstance } from '@trivet/domain';
 import { sql } from 'kysely';
 import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
+import { defineBulkInsert } from '../database/defineBulkInsert';
 import { matchAny } from '../database/expressions';
 
 /**
@@ -15,7 +16,7 @@ export async function lockInstances(
   // A row lock cannot cover an instance that two requests are about to create.
   await sql`
     select pg_advisory_xact_lock(hashtextextended(id, 0))
-    from unnest(${ids.toSorted()}::text[]) as id
+    from json_array_elements_text(${JSON.stringify(ids.toSorted())}) as id
   `.execute(transaction);
 
   const instances = await transaction
@@ -28,27 +29,22 @@ export async function lockInstances(
   return new Map(instances.map(instance => [instance.id, instance]));
 }
 
+const buildInsertQuery = defineBulkInsert('instances', INSTANCE_COLUMNS);
+
 /** Inserts `instances`, or updates the columns that starting and recording change. */
-export function buildSaveInstancesQuery(
-  transaction: Database,
-  instances: CheckInstance[],
-) {
+export function buildSaveInstancesQuery(instances: CheckInstance[]) {
   // Instance generation also writes in id order, so the two cannot deadlock.
-  const rows = instances.toSorted((first, second) =>
-    first.id < second.id ? -1 : 1,
-  );
-  return transaction
-    .insertInto('instances')
-    .values(rows)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(({ ref }) => ({
-        startedAt: ref('excluded.startedAt'),
-        missedAfter: ref('excluded.missedAfter'),
-        completedRecordId: ref('excluded.completedRecordId'),
-        outcome: ref('excluded.outcome'),
-        isLate: ref('excluded.isLate'),
-        cancelledAt: ref('excluded.cancelledAt'),
-        cancelReason: sql`case when excluded.cancelled_at is not null then instances.cancel_reason end`,
-      })),
-    );
+  return sql`
+    ${buildInsertQuery(instances)} order by id
+    on conflict (id) do update set
+      started_at = excluded.started_at,
+      missed_after = excluded.missed_after,
+      completed_record_id = excluded.completed_record_id,
+      outcome = excluded.outcome,
+      is_late = excluded.is_late,
+      cancelled_at = excluded.cancelled_at,
+      cancel_reason = case
+        when excluded.cancelled_at is not null then instances.cancel_reason
+      end
+  `;
 }

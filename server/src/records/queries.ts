@@ -1,8 +1,7 @@
 import { type CheckRecord, getSyncState, groupBy } from '@trivet/domain';
-import type { Insertable } from 'kysely';
 import type { Database } from '../database/connection';
+import { defineBulkInsert } from '../database/defineBulkInsert';
 import { matchAny } from '../database/expressions';
-import type { Tables } from '../database/tables';
 
 export const RECORD_COLUMNS = [
   'id',
@@ -36,19 +35,10 @@ export const RECORD_COLUMNS = [
 
 export type RecordRow = Pick<CheckRecord, (typeof RECORD_COLUMNS)[number]>;
 
-export function serialiseRecord(
-  record: CheckRecord,
-): Insertable<Tables['records']> {
-  const row = {
-    ...record,
-    itemResults: JSON.stringify(record.itemResults),
-    coolingReadings: JSON.stringify(record.coolingReadings),
-    // Not columns. Kysely omits undefined values.
-    syncState: undefined,
-    correctiveActions: undefined,
-  };
-  return row;
-}
+export const buildInsertRecordsQuery = defineBulkInsert(
+  'records',
+  RECORD_COLUMNS,
+);
 
 /** Completes `rows` with their `syncState` and corrective actions. */
 export async function hydrateRecords(

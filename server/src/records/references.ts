@@ -35,7 +35,7 @@ export async function loadReferences(
   uploads: ReferenceSource[],
 ): Promise<References> {
   const matchIds = (getId: (upload: ReferenceSource) => unknown) =>
-    matchAny(removeDuplicates(uploads.map(getId)));
+    matchAny(removeDuplicates(uploads.map(getId).filter(Boolean)));
 
   const references = sql<References>`json_build_object(
     'sites', array(

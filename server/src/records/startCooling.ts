@@ -76,7 +76,7 @@ export function startCooling(
     const { coolingMaxMins } = getCoolingLimits(template);
     const startedInstance = startInstance(instance, startedAt, coolingMaxMins);
     const status = getInstanceStatus(startedInstance, now);
-    await buildSaveInstancesQuery(transaction, [startedInstance]).execute();
+    await buildSaveInstancesQuery([startedInstance]).execute(transaction);
     if (status !== 'missed') {
       await resolveDeadlineAlerts(transaction, [instance.id], now);
     }

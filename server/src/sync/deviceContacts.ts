@@ -1,10 +1,15 @@
-import { addMinutes, removeDuplicates, type User } from '@trivet/domain';
+import { addMinutes, isAfter, type User } from '@trivet/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
 
 /** Devices sync every minute; storing their contact less often keeps most syncs read-only. */
 const CONTACT_INTERVAL_MINS = 5;
+
+function getStaleThreshold(now: string): string {
+  return addMinutes(now, -CONTACT_INTERVAL_MINS);
+}
 
 /** Filters before the insert, because ON CONFLICT locks even a row that it leaves unchanged. */
 export function buildSaveContactsQuery(
@@ -14,13 +19,13 @@ export function buildSaveContactsQuery(
 ) {
   return sql`
     insert into device_contacts (site_id, device_id, last_contact_at)
-    select site.id, ${deviceId}, ${now}
-    from unnest(${removeDuplicates(siteIds).sort()}::uuid[]) as site (id)
-    where not exists (
+    select id, ${deviceId}, ${now} from sites
+    where id = ${matchAny(siteIds)} and not exists (
       select from device_contacts
-      where site_id = site.id and device_id = ${deviceId}
-        and last_contact_at > ${addMinutes(now, -CONTACT_INTERVAL_MINS)}
+      where site_id = sites.id and device_id = ${deviceId}
+        and last_contact_at > ${getStaleThreshold(now)}
     )
+    order by id
     on conflict (site_id, device_id)
       do update set last_contact_at = excluded.last_contact_at
   `;
@@ -43,7 +48,10 @@ export async function saveSyncContact(
     .select('lastContactAt')
     .where('sites.id', '=', siteId)
     .executeTakeFirst();
-  if (site && (user.role === 'staff' || site.lastContactAt !== null)) {
+  const shouldSave = site?.lastContactAt
+    ? !isAfter(site.lastContactAt, getStaleThreshold(now))
+    : user.role === 'staff';
+  if (site && shouldSave) {
     await buildSaveContactsQuery(deviceId, [siteId], now).execute(database);
   }
 }

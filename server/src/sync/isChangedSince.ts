@@ -1,12 +1,11 @@
 import { type RawBuilder, sql } from 'kysely';
-import type { Tables } from '../database/tables';
 
 /**
  * The condition for rows of `table` whose writer had not committed at
  * `snapshot`, however early it began. A null `snapshot` matches every row.
  */
 export function isChangedSince(
-  table: keyof Tables,
+  table: string,
   snapshot: string | null,
 ): RawBuilder<boolean> {
   if (snapshot === null) {

@@ -1,24 +1,12 @@
-import {
-  addDays,
-  CACHED_DAY_COUNT,
-  getLocalDate,
-  type Site,
-  type SyncQuery,
-  type SyncResponse,
-  type User,
-} from '@trivet/domain';
+import type { SyncQuery, SyncResponse, User } from '@trivet/domain';
 import { sql } from 'kysely';
 import type { UserContext } from '../context';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
-import { loadCheckChanges } from './checkChanges';
-import {
-  loadOrganisationChanges,
-  loadSiteChanges,
-} from './configurationChanges';
 import { decodeCursor, encodeCursor, type SyncPosition } from './cursor';
 import { saveSyncContact } from './deviceContacts';
+import { loadChanges } from './loadChanges';
 
 async function readSnapshot(transaction: Database, { orgId }: User) {
   const { snapshot, databaseEpoch, ...organisation } = await transaction
@@ -52,16 +40,6 @@ function listRequestedSites(
   ).execute();
 }
 
-function getFirstCachedDate(
-  sites: Pick<Site, 'timezone'>[],
-  now: string,
-): string {
-  const [earliestToday = getLocalDate(now, 'UTC')] = sites
-    .map(({ timezone }) => getLocalDate(now, timezone))
-    .sort();
-  return addDays(earliestToday, 1 - CACHED_DAY_COUNT);
-}
-
 async function readPage(
   context: UserContext,
   query: SyncQuery,
@@ -73,27 +51,20 @@ async function readPage(
     user,
   );
   const sites = await listRequestedSites(transaction, user, query.siteIds);
-  const siteIds = sites.map(({ id }) => id);
 
-  const scope = { user, siteIds, databaseEpoch };
+  const scope = { user, siteIds: sites.map(({ id }) => id), databaseEpoch };
   const position = decodeCursor(query.since ?? '', scope, settings);
   const { since = null, paging } = position ?? {};
 
-  const checks = await loadCheckChanges(
-    transaction,
-    { since, paging, siteIds, fromDate: getFirstCachedDate(sites, now) },
-    now,
-  );
+  const changes = await loadChanges(context, sites, { since, paging }, now);
 
   // The next pull starts from the first page's snapshot, so it includes whatever changed between pages.
   const firstPageSnapshot = paging?.firstPageSnapshot ?? snapshot;
-  const lastInstanceId = checks.instances.at(-1)?.id;
+  const lastInstanceId = changes.instances.at(-1)?.id;
   const nextPosition: SyncPosition =
-    checks.hasMore && lastInstanceId
+    changes.hasMore && lastInstanceId
       ? { since, paging: { firstPageSnapshot, lastInstanceId } }
       : { since: firstPageSnapshot };
-  // Configuration is not paged: a later page has only what changed after the first.
-  const configurationSince = paging?.firstPageSnapshot ?? since;
 
   return {
     cursor: encodeCursor(nextPosition, scope, settings),
@@ -101,9 +72,7 @@ async function readPage(
     serverTime: now,
     user,
     organisation,
-    ...(await loadOrganisationChanges(context, configurationSince)),
-    ...(await loadSiteChanges(context, siteIds, configurationSince)),
-    ...checks,
+    ...changes,
   };
 }
 

@@ -117,6 +117,26 @@ describe('GET /sync with a cursor', () => {
     });
   });
 
+  it.each([
+    ['sites', 'update sites set active = false where id = $1'],
+    ['schedules', 'update schedules set active = false where site_id = $1'],
+    [
+      'siteClosures',
+      'update site_closures set deleted_at = now() where site_id = $1',
+    ],
+    ['records', "update records set note = 'Edited' where site_id = $1"],
+    ['alerts', 'update alerts set ack_at = now() where site_id = $1'],
+  ])('returns a change to %s alone', async (field, statement) => {
+    await kitchen.uploadRecord(FAILED_READING);
+    await createTestClosure(admin, { siteId: kitchen.site.id });
+    const { cursor } = await pullChanges(admin, { since });
+    await server.queryRows(statement, [kitchen.site.id]);
+
+    expect((await pullChanges(admin, { since: cursor }))[field]).toHaveLength(
+      1,
+    );
+  });
+
   it('returns a newly published version', async () => {
     await publishTestTemplate(admin, kitchen.template.id, { maxC: 4 });
 

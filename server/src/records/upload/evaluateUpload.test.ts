@@ -1,6 +1,7 @@
 import { addMinutes } from '@trivet/domain';
 import { buildCoolingReadings } from '../../../../__tests__/support/builders';
 import {
+  createTestSchedule,
   createTestTeamMember,
   inviteTestUser,
   publishTestTemplate,
@@ -80,6 +81,24 @@ describe('a record against version 1 (maxC 5) after version 2 (maxC 3) is publis
       expect(await kitchen.listOpenAlertKinds()).toEqual(alertKinds);
     },
   );
+
+  it('is flagged on the day of publication when its instance has version 2', async () => {
+    const { admin, site, template, uploadRecord, findRecord } =
+      await createRecordingKitchen(server);
+    await publishTestTemplate(admin, template.id, { maxC: 3 });
+    await createTestSchedule(admin, {
+      siteId: site.id,
+      templateId: template.id,
+      times: ['10:05'],
+    });
+    const [, instance] = await listStoredInstances(server, site.id);
+
+    const { id } = await uploadRecord({
+      instance: { ...instance, templateVersion: 1 },
+    });
+
+    expect((await findRecord(id)).flags).toEqual(['limits_changed']);
+  });
 });
 
 describe('the people on a record', () => {

@@ -3,6 +3,7 @@ import {
   type CheckRecord,
   evaluateRecord,
   evaluateTemperature,
+  findTemplateVersion,
   findVersionInForce,
   hasClockMismatch,
   isBackdated,
@@ -30,7 +31,10 @@ function findNewerVersion(
     ({ templateId, version }) =>
       templateId === template?.templateId && version > template.version,
   );
-  return findVersionInForce(newerVersions, instance.localDate, timezone);
+  return (
+    findVersionInForce(newerVersions, instance.localDate, timezone) ??
+    findTemplateVersion(newerVersions, instance)
+  );
 }
 
 function listFlags(

@@ -5,17 +5,17 @@ import {
   createAlerts,
   resolveDeadlineAlerts,
 } from '../../alerts/queries';
-import { addAuditEntries } from '../../audit/auditEntries';
+import { buildAuditQuery } from '../../audit/auditEntries';
 import type { Database } from '../../database/connection';
 import { buildSaveContactsQuery } from '../../sync/deviceContacts';
 import { buildSaveInstancesQuery } from '../instanceQueries';
-import { type RecordRow, serialiseRecord } from '../queries';
+import { buildInsertRecordsQuery, type RecordRow } from '../queries';
 import type { UploadBatch } from './uploadBatch';
 
 /** One statement, because every new record needs each of these writes. */
-async function insertRecords(
+async function saveCommonWrites(
   transaction: Database,
-  { writes, deviceId, serverTime }: UploadBatch,
+  { writes, uploader, deviceId, serverTime }: UploadBatch,
 ): Promise<void> {
   const instances = [...writes.recordedInstances.values()];
   const onTimeIds = instances
@@ -23,20 +23,13 @@ async function insertRecords(
     .map(({ id }) => id);
   const siteIds = instances.map(({ siteId }) => siteId);
 
-  await transaction
-    .with('savedInstances', () =>
-      buildSaveInstancesQuery(transaction, instances),
-    )
-    .with('resolvedAlerts', () =>
-      buildResolveAlertsQuery(transaction, onTimeIds, serverTime),
-    )
-    .with(
-      'savedContacts',
-      () => sql`(${buildSaveContactsQuery(deviceId, siteIds, serverTime)})`,
-    )
-    .insertInto('records')
-    .values(writes.newRecords.map(serialiseRecord))
-    .execute();
+  await sql`
+    with saved_instances as (${buildSaveInstancesQuery(instances)}),
+      new_records as (${buildInsertRecordsQuery(writes.newRecords)}),
+      resolved_alerts as (${buildResolveAlertsQuery(onTimeIds, serverTime)}),
+      contacts as (${buildSaveContactsQuery(deviceId, siteIds, serverTime)})
+    ${buildAuditQuery(uploader, serverTime, writes.auditChanges)}
+  `.execute(transaction);
 }
 
 async function updateRecords(
@@ -83,14 +76,12 @@ export async function saveBatch(
   transaction: Database,
   batch: UploadBatch,
 ): Promise<void> {
-  const { uploader, serverTime, writes } = batch;
+  const { writes } = batch;
   const correctiveActions = writes.newRecords.flatMap(
     record => record.correctiveActions,
   );
 
-  if (writes.newRecords.length > 0) {
-    await insertRecords(transaction, batch);
-  }
+  await saveCommonWrites(transaction, batch);
   if (writes.editedRecords.size > 0) {
     await updateRecords(transaction, [...writes.editedRecords]);
   }
@@ -111,5 +102,4 @@ export async function saveBatch(
     await transaction.insertInto('photos').values(writes.photos).execute();
   }
   await saveAlerts(transaction, batch);
-  await addAuditEntries(transaction, uploader, serverTime, writes.auditChanges);
 }

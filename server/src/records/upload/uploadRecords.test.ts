@@ -14,6 +14,7 @@ import {
   listAuditEntries,
   listStoredAlerts,
 } from '../../../../__tests__/support/storedRows';
+import { uploadRecords } from './uploadRecords';
 
 const server = setUpTestServer();
 let kitchen;
@@ -21,6 +22,28 @@ let kitchen;
 beforeEach(async () => {
   kitchen = await createRecordingKitchen(server);
 });
+
+async function countUploadQueries(recordCount) {
+  const transformResult = jest.fn(async ({ result }) => result);
+  const database = server.dependencies.database.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult,
+  });
+  const records = Array.from({ length: recordCount }, () => {
+    const instance = {
+      ...kitchen.instance,
+      id: createId(),
+      scheduleId: null,
+      adhocReason: 'Power cut',
+    };
+    return kitchen.buildUpload({ ...FAILED_READING, instance });
+  });
+  await uploadRecords(
+    { ...server.dependencies, database, user: kitchen.admin.user },
+    { deviceId: 'tablet', sentAt: kitchen.instance.dueAt, records },
+  );
+  return transformResult.mock.calls.length;
+}
 
 describe('POST /records', () => {
   it('stores a pass and completes its instance', async () => {
@@ -95,6 +118,10 @@ describe('POST /records', () => {
     const response = await kitchen.uploadRecords([null]);
 
     expect(response.body.results).toMatchObject([{ status: 'rejected' }]);
+  });
+
+  it('runs as many queries for 100 records as for one', async () => {
+    expect(await countUploadQueries(100)).toBe(await countUploadQueries(1));
   });
 
   it('refuses more than 100 records and names the limit', async () => {

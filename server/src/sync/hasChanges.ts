@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import type { UserContext } from '../context';
+import { matchAny } from '../database/expressions';
+import { isInScope } from '../database/scope';
+import { isChangedSince } from './isChangedSince';
+
+/**
+ * Most pulls find nothing, so this answers for every synced table in one query.
+ * A new template version always comes with a change to its template.
+ */
+export async function hasChanges(
+  { database, user }: UserContext,
+  siteIds: string[],
+  since: string,
+): Promise<boolean> {
+  const { rows } = await sql<{ changeCount: number }>`
+    select count(*) as change_count from (
+      select change_xid from sites where ${isInScope(user, 'sites')}
+      union all select change_xid from templates where ${isInScope(user, 'templates')}
+      union all select change_xid from (
+        select site_id, change_xid from schedules
+        union all select site_id, change_xid from site_closures
+        union all select site_id, change_xid from team_members
+        union all select site_id, change_xid from instances
+        union all select site_id, change_xid from records
+        union all select site_id, change_xid from alerts
+      ) as site_rows where site_id = ${matchAny(siteIds)}
+    ) as synced_rows
+    where ${isChangedSince('syncedRows', since)}
+  `.execute(database);
+  return rows.some(({ changeCount }) => changeCount > 0);
+}
