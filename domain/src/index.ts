@@ -38,6 +38,7 @@ export * from './users/auth';
 export * from './users/organisation';
 export * from './users/permissions';
 export * from './users/user';
+export * from './validation/dateRange';
 export * from './validation/fieldErrors';
 export * from './validation/fields';
 export * from './validation/validate';

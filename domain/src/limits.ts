@@ -10,6 +10,8 @@ export const MAX_SITES_PER_REQUEST = 5000;
 export const MAX_CLOSURE_PERIODS = 200;
 /** Sites multiplied by periods. */
 export const MAX_CLOSURES_PER_REQUEST = 20_000;
+/** Days in a History query or a report, including both ends. */
+export const MAX_RANGE_DAYS = 400;
 export const MAX_UPLOAD_RECORDS = 100;
 export const MAX_REQUEST_BYTES = 4 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_BYTES = 2 * BYTES_PER_MEGABYTE;

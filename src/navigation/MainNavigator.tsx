@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
+import RecordDetailScreen from '../records/screens/RecordDetailScreen';
 import SettingsScreen from '../settings/screens/SettingsScreen';
 import SiteEditorScreen from '../sites/screens/SiteEditorScreen';
 import SitePickerScreen from '../sites/screens/SitePickerScreen';
@@ -12,6 +13,7 @@ const MainNavigator = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Tabs" component={MainTabs} />
     <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
+    <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
     <Stack.Screen name="SitePicker" component={SitePickerScreen} />

@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import HistoryScreen from '../history/screens/HistoryScreen';
 import MoreScreen from '../settings/screens/MoreScreen';
 import { useLayout } from '../theme';
 import TodayScreen from '../today/screens/TodayScreen';
@@ -30,6 +31,7 @@ const MainTabs = () => {
       }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

@@ -20,6 +20,7 @@ const TAB_ICONS: Record<
   { selected: IconName; unselected: IconName }
 > = {
   Today: { selected: 'today', unselected: 'today-outline' },
+  History: { selected: 'time', unselected: 'time-outline' },
   More: { selected: 'grid', unselected: 'grid-outline' },
 };
 

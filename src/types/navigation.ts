@@ -11,12 +11,15 @@ export type SignInStackParamList = {
 
 export type MainTabParamList = {
   Today: undefined;
+  /** Parameters replace the filters. `from` and `to` go together. */
+  History: { siteId?: string; from?: string; to?: string } | undefined;
   More: undefined;
 };
 
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   RecordCheck: { instance: CheckInstance; site: Site };
+  RecordDetail: { recordId: string };
   Settings: undefined;
   SiteEditor: undefined;
   SitePicker: undefined;

@@ -33,6 +33,7 @@ export const FIELD_ERROR_CODES = [
   'one_weekday_required',
   'sites_required',
   'end_before_start',
+  'range_too_long',
   'unanswered',
   'all_not_applicable',
   'readings_out_of_order',

@@ -48,6 +48,7 @@ export const fieldErrors = {
   one_weekday_required: 'Choose one day.',
   sites_required: 'Choose at least one site.',
   end_before_start: 'The last day can’t be before the first.',
+  range_too_long: 'Choose 400 days or fewer.',
   unanswered: 'Answer every item.',
   all_not_applicable: 'At least one item needs a Pass or a Fail.',
   readings_out_of_order: 'Each reading must be later than the one before.',

@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { checks } from './checks';
 export { common } from './common';
 export { correctiveAction } from './correctiveAction';
+export { dateRange } from './dateRange';
 export { errors, fieldErrors } from './errors';
 export { more } from './more';
 export { notificationChannels } from './notificationChannels';

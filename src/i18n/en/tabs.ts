@@ -1,4 +1,5 @@
 export const tabs = {
   Today: 'Today',
+  History: 'History',
   More: 'More',
 } as const;

@@ -1,0 +1,78 @@
+import {
+  addDays,
+  type DateRange,
+  formatDate,
+  getIsoWeekday,
+} from '@trivet/domain';
+import { t } from 'i18next';
+
+export const DATE_RANGE_PRESETS = [
+  'today',
+  'last7Days',
+  'lastWeek',
+  'last28Days',
+  'last90Days',
+] as const;
+type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
+
+/** A preset follows the calendar, so it stays right on a tablet that is left open overnight. */
+export type DateRangeChoice = DateRangePreset | DateRange;
+
+export function resolveDateRange(
+  choice: DateRangeChoice,
+  today: string,
+): DateRange {
+  switch (choice) {
+    case 'today':
+      return { from: today, to: today };
+    case 'last7Days':
+      return { from: addDays(today, -6), to: today };
+    case 'lastWeek': {
+      const sunday = addDays(today, -getIsoWeekday(today));
+      return { from: addDays(sunday, -6), to: sunday };
+    }
+    case 'last28Days':
+      return { from: addDays(today, -27), to: today };
+    case 'last90Days':
+      return { from: addDays(today, -89), to: today };
+    default:
+      return choice;
+  }
+}
+
+/** Returns the preset that equals `range`, or `range` itself. */
+export function toDateRangeChoice(
+  range: DateRange,
+  today: string,
+): DateRangeChoice {
+  const matchingPreset = DATE_RANGE_PRESETS.find(preset => {
+    const { from, to } = resolveDateRange(preset, today);
+    return from === range.from && to === range.to;
+  });
+  return matchingPreset ?? range;
+}
+
+/** Returns "4 Jan to 10 Jan", with years when either date is outside the current one. */
+export function describeDateRange(
+  { from, to }: DateRange,
+  today: string,
+): string {
+  const year = today.slice(0, 4);
+  const style =
+    from.startsWith(year) && to.startsWith(year) ? 'short' : 'shortWithYear';
+  return from === to
+    ? formatDate(from, style)
+    : t('dateRange.fromTo', {
+        from: formatDate(from, style),
+        to: formatDate(to, style),
+      });
+}
+
+export function describeDateRangeChoice(
+  choice: DateRangeChoice,
+  today: string,
+): string {
+  return typeof choice === 'string'
+    ? t(`dateRange.presets.${choice}`)
+    : describeDateRange(choice, today);
+}
