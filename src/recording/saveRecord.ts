@@ -10,16 +10,21 @@ import type { AppThunk } from '../store/types';
 import { getAppTime } from '../sync/correctedTime';
 import type { QueueEntry } from '../sync/queue/queueEntry';
 import { storeEntries } from '../sync/queue/queueThunks';
+import { recorderActed } from '../team/recorderSlice';
+import { selectDeviceFlags } from './deviceFlags';
+import { captureRecordOrigin, type RecordOrigin } from './recordOrigin';
 
 export type NewRecord = Omit<
   RecordUploadInput,
-  'instance' | 'userId' | 'deviceTime' | 'lastServerTime' | 'photoBase64'
+  keyof RecordOrigin | 'instance' | 'photoBase64'
 > & {
   instance: CheckInstance;
   /** The version that the user saw. */
   template: TemplateContent | null;
   timezone: string;
   photoName?: string | null;
+  /** Defaults to the current recorder and time. */
+  origin?: RecordOrigin;
 };
 
 /**
@@ -30,22 +35,24 @@ export function saveRecord({
   template,
   timezone,
   photoName = null,
+  origin: capturedOrigin,
   ...record
 }: NewRecord): AppThunk<Promise<Outcome>> {
   return async (dispatch, getState, { services, syncScheduler }) => {
     const deviceId = await services.getDeviceId();
-    const { session, preferences, queue } = getState();
+    const { session, queue } = getState();
     const { user } = session;
     if (!user) {
       throw new Error('saveRecord requires a signed-in user');
     }
 
-    const upload = recordUploadSchema.parse({
-      ...record,
-      userId: user.id,
-      deviceTime: dispatch(getAppTime()),
-      lastServerTime: preferences.lastSyncAt,
-    });
+    const { instance } = record;
+    const origin =
+      capturedOrigin ?? dispatch(captureRecordOrigin(instance.siteId));
+    const upload = {
+      ...recordUploadSchema.parse({ ...record, ...origin }),
+      instance,
+    };
     const evaluation = evaluateRecord(upload, template);
     if (!evaluation.isValid) {
       throw new Error(
@@ -57,22 +64,23 @@ export function saveRecord({
       sequenceNumber: queue.nextSequenceNumber,
       status: 'pending',
       fieldErrors: {},
-      upload: { ...upload, instance: record.instance },
+      upload,
       photoName,
       timezone,
-      clockOffsetMs: preferences.clockOffsetMs,
+      clockOffsetMs: origin.clockOffsetMs,
       context: {
-        userName: user.displayName,
-        teamMemberName: null,
+        userName: origin.userName,
+        teamMemberName: origin.teamMemberName,
         uploadedBy: user.id,
         uploadedByName: user.displayName,
         deviceId,
         serverTime: null,
         outcome: evaluation.outcome,
-        flags: [],
+        flags: selectDeviceFlags(getState(), upload),
       },
     };
     await dispatch(storeEntries([entry]));
+    dispatch(recorderActed(dispatch(getAppTime())));
     syncScheduler.requestSync();
     return evaluation.outcome;
   };

@@ -7,11 +7,11 @@ import { useAppDispatch } from '../store/hooks';
 import { type NewRecord, saveRecord } from './saveRecord';
 
 /** Saves at most one record for the life of a form, however often `saveOnce` is called. */
-export function useSaveRecord() {
+export function useSaveRecord(existingRecordId?: string) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics, crashReporter } = useServices();
-  const [recordId] = useState(() => generateUuid());
+  const [recordId] = useState(() => existingRecordId ?? generateUuid());
   const [isSaving, setIsSaving] = useState(false);
   // A ref as well as state, because a second tap can arrive before the next render.
   const hasStarted = useRef(false);
@@ -36,5 +36,5 @@ export function useSaveRecord() {
     return true;
   };
 
-  return { saveOnce, isSaving };
+  return { recordId, saveOnce, isSaving };
 }

@@ -5,12 +5,14 @@ import { preferencesSlice } from '../settings/preferencesSlice';
 import { cacheSlice } from '../sync/cache/cacheSlice';
 import { queueSlice } from '../sync/queue/queueSlice';
 import { syncSlice } from '../sync/syncSlice';
+import { recorderSlice } from '../team/recorderSlice';
 
 export const rootReducer = combineSlices(
   baseApi,
   cacheSlice,
   preferencesSlice,
   queueSlice,
+  recorderSlice,
   sessionSlice,
   syncSlice,
 );

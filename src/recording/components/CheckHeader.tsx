@@ -8,6 +8,7 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import { joinDetails } from '../../i18n/formatters';
 import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../../sync/useNow';
+import RecorderSwitch from '../../team/components/RecorderSwitch';
 
 type Props = {
   check: Check;
@@ -46,7 +47,12 @@ const CheckHeader = ({
       subtitle={subtitle}
       icon={getCheckIcon(template)}
       onBack={onBack}
-      trailing={<Badge {...badge} />}
+      trailing={
+        <>
+          <Badge {...badge} />
+          <RecorderSwitch siteId={instance.siteId} />
+        </>
+      }
     />
   );
 };

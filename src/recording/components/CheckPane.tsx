@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppSelector } from '../../store/hooks';
 import { selectTemplateVersions } from '../../sync/cache/cacheSelectors';
 import { useNow } from '../../sync/useNow';
+import RecorderPrompt from '../../team/components/RecorderPrompt';
 import { selectTodayChecks } from '../../today/todaySelectors';
 import { findNextCheck } from '../nextCheck';
 import RecordForm from './RecordForm';
@@ -15,6 +16,8 @@ type Props = {
   /** As it was when opened, so that a sync cannot change the limits under the user. */
   instance: CheckInstance;
   site: Site;
+  /** The items of a custom pass/fail check. */
+  customItems?: string[];
   /** Receives the instance to show next, or null to close. */
   onFinish: (nextInstance: CheckInstance | null) => void;
   onDirtyChange: (isDirty: boolean) => void;
@@ -25,6 +28,7 @@ type Props = {
 const CheckPane = ({
   instance,
   site,
+  customItems,
   onFinish,
   onDirtyChange,
   onBack,
@@ -54,20 +58,23 @@ const CheckPane = ({
   };
 
   return (
-    <RecordForm
-      key={instance.id}
-      check={check}
-      timezone={site.timezone}
-      nextCheck={findNextCheck(todayChecks, check, now)}
-      savedMessage={
-        confirmation?.instanceId === instance.id
-          ? confirmation.message
-          : undefined
-      }
-      onSaved={finishCheck}
-      onDirtyChange={onDirtyChange}
-      onBack={onBack}
-    />
+    <RecorderPrompt siteId={site.id} checkName={check.name} onBack={onBack}>
+      <RecordForm
+        key={instance.id}
+        check={check}
+        items={check.template?.items ?? customItems ?? [check.name]}
+        timezone={site.timezone}
+        nextCheck={findNextCheck(todayChecks, check, now)}
+        savedMessage={
+          confirmation?.instanceId === instance.id
+            ? confirmation.message
+            : undefined
+        }
+        onSaved={finishCheck}
+        onDirtyChange={onDirtyChange}
+        onBack={onBack}
+      />
+    </RecorderPrompt>
   );
 };
 

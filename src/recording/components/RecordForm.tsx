@@ -18,6 +18,7 @@ import SaveBar from './SaveBar';
 
 type Props = {
   check: Check;
+  items: string[];
   timezone: string;
   nextCheck: Check | undefined;
   savedMessage: string | undefined;
@@ -29,6 +30,7 @@ type Props = {
 /** Records one temperature or pass/fail check: the reading, then a corrective action if it fails. */
 const RecordForm = ({
   check,
+  items,
   timezone,
   nextCheck,
   savedMessage,
@@ -37,7 +39,6 @@ const RecordForm = ({
   onBack,
 }: Props) => {
   const { instance, template } = check;
-  const items = template?.items ?? [];
   const limits = template?.type === 'temperature' ? template : null;
 
   const dispatch = useAppDispatch();

@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Chip from '../../components/Chip';
+import ChipScroller from '../../components/ChipScroller';
+import type { IconName } from '../../components/Icon';
+import { joinLabels } from '../../i18n/formatters';
+import { commonStyles } from '../../theme';
+import DetailTextSheet from './DetailTextSheet';
+import PhotoChip from './PhotoChip';
+import {
+  FIELD_BY_TEXT_KIND,
+  type RecordDetails,
+  type TextKind,
+} from './recordDetails';
+
+const ICONS: Record<TextKind, IconName> = {
+  dish: 'restaurant-outline',
+  supplier: 'cube-outline',
+  probe: 'pricetag-outline',
+  note: 'create-outline',
+};
+
+type Props = {
+  siteId: string;
+  textKinds: TextKind[];
+  details: RecordDetails;
+  /** If it returns a promise, a replaced photo is deleted only after that resolves. */
+  onChange: (changes: Partial<RecordDetails>) => unknown;
+  /** Persists the form, because Android can kill the app behind the camera. */
+  onBeforeCamera?: () => Promise<unknown>;
+  /** Scrolls sideways instead of wrapping. */
+  isSingleRow?: boolean;
+  /** Further chips. */
+  children?: ReactNode;
+};
+
+const DetailChips = ({
+  siteId,
+  textKinds,
+  details,
+  onChange,
+  onBeforeCamera,
+  isSingleRow = false,
+  children,
+}: Props) => {
+  const { t } = useTranslation();
+  const [openKind, setOpenKind] = useState<TextKind | null>(null);
+
+  const renderTextChip = (kind: TextKind) => {
+    const title = t(`detailChips.${kind}.title`);
+    const text = details[FIELD_BY_TEXT_KIND[kind]];
+    const summary = text && kind === 'note' ? t('detailChips.noteAdded') : text;
+    return (
+      <Chip
+        key={kind}
+        icon={ICONS[kind]}
+        label={summary ?? title}
+        accessibilityLabel={joinLabels(title, text)}
+        onPress={() => setOpenKind(kind)}
+      />
+    );
+  };
+
+  const chips = (
+    <>
+      {textKinds.map(renderTextChip)}
+      <PhotoChip
+        photoName={details.photoName}
+        onChange={photoName => onChange({ photoName })}
+        onBeforeCamera={onBeforeCamera}
+      />
+      {children}
+    </>
+  );
+
+  return (
+    <>
+      {isSingleRow ? (
+        <ChipScroller>{chips}</ChipScroller>
+      ) : (
+        <View style={commonStyles.wrappingRow}>{chips}</View>
+      )}
+      {openKind && (
+        <DetailTextSheet
+          siteId={siteId}
+          kind={openKind}
+          initialText={details[FIELD_BY_TEXT_KIND[openKind]]}
+          onSubmit={text => onChange({ [FIELD_BY_TEXT_KIND[openKind]]: text })}
+          onClose={() => setOpenKind(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default DetailChips;

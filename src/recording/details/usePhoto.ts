@@ -1,0 +1,64 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorMessage } from '../../components/feedback/flashMessages';
+import { useServices } from '../../context/ServicesContext';
+
+export type PhotoField = {
+  photoName: string | null;
+  onChange: (photoName: string | null) => unknown;
+  onBeforeCamera?: () => Promise<unknown>;
+};
+
+/** Takes, retakes and removes a form's photo, deleting the file that it replaces. */
+export function usePhoto({ photoName, onChange, onBeforeCamera }: PhotoField) {
+  const { t } = useTranslation();
+  const { camera, photos, crashReporter } = useServices();
+  const [canTakePhoto, setCanTakePhoto] = useState(false);
+  const isBusy = useRef(false);
+
+  useEffect(() => {
+    camera
+      .canTakePhoto()
+      .then(setCanTakePhoto, error => crashReporter.recordError(error));
+  }, [camera, crashReporter]);
+
+  const replacePhoto = async (nextPhotoName: string | null) => {
+    await onChange(nextPhotoName);
+    if (photoName !== null) {
+      await photos.deletePhoto(photoName);
+    }
+  };
+
+  const capturePhoto = async () => {
+    await onBeforeCamera?.();
+    const result = await camera.takePhoto();
+    if (result.status === 'taken') {
+      await replacePhoto(result.photoName);
+    } else if (result.status !== 'cancelled') {
+      showErrorMessage(t(`detailChips.photo.errors.${result.status}`));
+      setCanTakePhoto(result.status !== 'denied');
+    }
+  };
+
+  /** Ignores a second tap while `operation` is running. */
+  const runExclusively = async (operation: () => Promise<void>) => {
+    if (isBusy.current) {
+      return;
+    }
+    isBusy.current = true;
+    try {
+      await operation();
+    } catch (error) {
+      crashReporter.recordError(error);
+      showErrorMessage(t('detailChips.photo.errors.failed'));
+    } finally {
+      isBusy.current = false;
+    }
+  };
+
+  return {
+    canTakePhoto,
+    takePhoto: () => runExclusively(capturePhoto),
+    removePhoto: () => runExclusively(() => replacePhoto(null)),
+  };
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import Sheet from '../../components/sheets/Sheet';
+import SheetScrollView from '../../components/sheets/SheetScrollView';
+import Touchable from '../../components/Touchable';
+import { colors, sizes } from '../../theme';
+import { useRecorder } from '../useRecorder';
+import RecorderOptions from './RecorderOptions';
+
+type Props = {
+  siteId: string;
+  backgroundColor?: string;
+};
+
+/** The recorder's avatar, which opens the list of people to switch to. */
+const RecorderSwitch = ({ siteId, backgroundColor }: Props) => {
+  const { t } = useTranslation();
+  const recorder = useRecorder(siteId);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('team.switchRecorder', { name: recorder.name })}
+        hitSlop={(sizes.touchTarget - sizes.iconTile) / 2}
+        onPress={() => setIsOpen(true)}
+      >
+        <Avatar name={recorder.name} backgroundColor={backgroundColor} />
+      </Touchable>
+      {isOpen && (
+        <Sheet title={t('team.whoIsRecording')} onClose={closeSheet}>
+          <SheetScrollView>
+            <RecorderOptions
+              siteId={siteId}
+              currentRecorder={recorder}
+              onSelected={closeSheet}
+            />
+            <AppText variant="detail" color={colors.secondaryText}>
+              {t('team.missingName')}
+            </AppText>
+          </SheetScrollView>
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+export default RecorderSwitch;
