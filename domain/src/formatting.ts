@@ -2,9 +2,12 @@ import moment from 'moment-timezone';
 
 const DATE_PATTERNS = {
   weekday: 'ddd',
+  weekdayAndDay: 'ddd D',
+  month: 'MMM YYYY',
   short: 'D MMM',
   shortWithWeekday: 'ddd D MMM',
   shortWithYear: 'D MMM YYYY',
+  longWeekdayAndDay: 'dddd D',
   long: 'dddd D MMMM',
   longWithYear: 'dddd D MMMM YYYY',
 };

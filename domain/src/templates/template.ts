@@ -59,3 +59,20 @@ export function findVersionInForce(
     .sort((first, second) => second.version - first.version)
     .find(({ publishedAt }) => getLocalDate(publishedAt, timezone) < localDate);
 }
+
+/** Returns the version in force on the instance's date, if it is newer than the `seenVersion` that a record used. */
+export function findNewerVersion(
+  versions: TemplateVersion[],
+  seenVersion: TemplateVersion | null | undefined,
+  instance: VersionReference & { localDate: string },
+  timezone: string,
+): TemplateVersion | undefined {
+  const newerVersions = versions.filter(
+    ({ templateId, version }) =>
+      templateId === seenVersion?.templateId && version > seenVersion.version,
+  );
+  return (
+    findVersionInForce(newerVersions, instance.localDate, timezone) ??
+    findTemplateVersion(newerVersions, instance)
+  );
+}

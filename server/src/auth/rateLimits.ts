@@ -12,6 +12,7 @@ const MAX_REQUEST_COUNTS = {
   codeRequestsPerIp: 300,
   verificationsPerIp: 300,
   invitationsPerUser: 5,
+  reportEmailsPerAddress: 5,
 };
 
 /** Counts one request by `subject` in a fixed window that all processes share, and throws a 429 past the limit. */

@@ -4,6 +4,7 @@ import type {
   CheckRecord,
   CorrectiveAction,
   Organisation,
+  ReportSubscription,
   Schedule,
   Site,
   SiteClosure,
@@ -78,13 +79,11 @@ export type Tables = {
   photos: { recordId: string; contentType: string; content: Buffer };
   alerts: Table<Alert, Synced>;
 
-  reportSubscriptions: GeneratedId & {
-    orgId: string;
-    siteIds: string[];
-    email: string;
-    frequency: 'daily' | 'weekly';
-    active: boolean;
-    createdAt: string;
+  reportSubscriptions: Table<ReportSubscription, GeneratedId>;
+  reportDeliveries: {
+    subscriptionId: string;
+    timezone: string;
+    enqueuedAt: string;
   };
   auditEntries: Table<
     AuditEntry,

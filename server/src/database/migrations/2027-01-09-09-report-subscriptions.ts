@@ -9,8 +9,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       email text not null,
       frequency text not null check (frequency in ('daily', 'weekly')),
       active boolean not null,
-      created_at timestamptz not null
+      effective_from timestamptz not null,
+      unsubscribed_at timestamptz
     );
     create index on report_subscriptions (org_id);
+
+    -- The latest scheduled email for a subscription's sites in one timezone.
+    create table report_deliveries (
+      subscription_id uuid not null references report_subscriptions on delete cascade,
+      timezone text not null,
+      enqueued_at timestamptz not null,
+      primary key (subscription_id, timezone)
+    );
   `.execute(database);
 }

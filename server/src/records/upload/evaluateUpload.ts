@@ -3,8 +3,7 @@ import {
   type CheckRecord,
   evaluateRecord,
   evaluateTemperature,
-  findTemplateVersion,
-  findVersionInForce,
+  findNewerVersion,
   hasClockMismatch,
   isBackdated,
   isEarly,
@@ -22,25 +21,11 @@ import type { UploadBatch } from './uploadBatch';
 
 type UploadTarget = ResolvedInstance & { existingRecords: RecordRow[] };
 
-/** Returns the version in force on the instance's date, if the user saw an older one. */
-function findNewerVersion(
-  { instance, template, timezone }: ResolvedInstance,
-  references: References,
-): TemplateVersion | undefined {
-  const newerVersions = references.templateVersions.filter(
-    ({ templateId, version }) =>
-      templateId === template?.templateId && version > template.version,
-  );
-  return (
-    findVersionInForce(newerVersions, instance.localDate, timezone) ??
-    findTemplateVersion(newerVersions, instance)
-  );
-}
-
 function listFlags(
   { references, serverTime, sentAt }: UploadBatch,
   upload: RecordUpload,
   target: UploadTarget,
+  newerVersion: TemplateVersion | undefined,
 ): RecordFlag[] {
   const { instance, existingRecords } = target;
   const { deviceTime, lastServerTime } = upload;
@@ -59,7 +44,7 @@ function listFlags(
       lastServerTime,
     }),
     backdated: upload.coolingReadings.some(isBackdated),
-    limits_changed: findNewerVersion(target, references) !== undefined,
+    limits_changed: newerVersion !== undefined,
   };
   return RECORD_FLAGS.filter(flag => hasFlag[flag]);
 }
@@ -89,6 +74,12 @@ export function evaluateUpload(
     throw createValidationError(evaluation.fieldErrors);
   }
 
+  const newerVersion = findNewerVersion(
+    references.templateVersions,
+    target.template,
+    target.instance,
+    target.timezone,
+  );
   const record = buildRecord(upload, {
     userName: getReference(references.users, upload.userId, 'userId')
       .displayName,
@@ -98,10 +89,9 @@ export function evaluateUpload(
     deviceId,
     serverTime,
     outcome: evaluation.outcome,
-    flags: listFlags(batch, upload, target),
+    flags: listFlags(batch, upload, target, newerVersion),
   });
 
-  const newerVersion = findNewerVersion(target, references);
   const failsNewerLimits =
     newerVersion !== undefined &&
     record.valueC !== null &&
