@@ -7,6 +7,7 @@ import {
 import FlashMessageHost from './src/components/feedback/FlashMessageHost';
 import { ConfirmationProvider } from './src/context/ConfirmationContext';
 import { ServicesContext } from './src/context/ServicesContext';
+import ErrorBoundary from './src/crash/ErrorBoundary';
 import './src/i18n';
 import RootNavigator from './src/navigation/RootNavigator';
 import type { Services } from './src/services/Services';
@@ -19,11 +20,13 @@ const App = ({ services }: Props) => (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
-        <StoreProvider>
-          <ConfirmationProvider>
-            <RootNavigator />
-          </ConfirmationProvider>
-        </StoreProvider>
+        <ErrorBoundary crashReporter={services.crashReporter}>
+          <StoreProvider>
+            <ConfirmationProvider>
+              <RootNavigator />
+            </ConfirmationProvider>
+          </StoreProvider>
+        </ErrorBoundary>
         <FlashMessageHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

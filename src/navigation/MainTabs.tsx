@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import HistoryScreen from '../history/screens/HistoryScreen';
+import { useNotificationRouter } from '../notification/useNotificationRouter';
+import { usePermissionRequest } from '../notification/usePermissionRequest';
 import MoreScreen from '../settings/screens/MoreScreen';
 import { useLayout } from '../theme';
 import TodayScreen from '../today/screens/TodayScreen';
@@ -20,6 +22,8 @@ const renderScreenLayout = ({ children }: { children: ReactNode }) => (
 
 const MainTabs = () => {
   const { isTablet } = useLayout();
+  usePermissionRequest();
+  useNotificationRouter();
 
   return (
     <Tab.Navigator

@@ -6,6 +6,7 @@ import {
 import { createApiClient } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import { endSession } from '../auth/sessionThunks';
+import { addReminderListeners } from '../notification/reminderListeners';
 import type { Services } from '../services/Services';
 import { addPreferencesListener } from '../settings/preferencesStorage';
 import { runSync } from '../sync/runSync';
@@ -36,6 +37,7 @@ export function createAppStore(services: Services): AppStore {
     onError: error => services.crashReporter.recordError(error),
   });
   addPreferencesListener(listeners.startListening);
+  addReminderListeners(listeners.startListening);
   addSyncListeners(listeners.startListening);
 
   const store: AppStore = configureStore({

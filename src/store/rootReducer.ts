@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { sessionSlice } from '../auth/sessionSlice';
+import { permissionSlice } from '../notification/permissionSlice';
 import { preferencesSlice } from '../settings/preferencesSlice';
 import { cacheSlice } from '../sync/cache/cacheSlice';
 import { queueSlice } from '../sync/queue/queueSlice';
@@ -10,6 +11,7 @@ import { recorderSlice } from '../team/recorderSlice';
 export const rootReducer = combineSlices(
   baseApi,
   cacheSlice,
+  permissionSlice,
   preferencesSlice,
   queueSlice,
   recorderSlice,

@@ -8,6 +8,8 @@ export { errors, fieldErrors } from './errors';
 export { more } from './more';
 export { notificationChannels } from './notificationChannels';
 export { recording } from './recording';
+export { recovery } from './recovery';
+export { reminders } from './reminders';
 export { settings } from './settings';
 export { sites } from './sites';
 export { sync } from './sync';

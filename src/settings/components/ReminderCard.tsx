@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ChoiceChips from '../../components/form/ChoiceChips';
+import ReminderPermissionNotice from '../../notification/components/ReminderPermissionNotice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme';
 import { preferencesChanged } from '../preferencesSlice';
@@ -30,6 +31,7 @@ const ReminderCard = () => {
           dispatch(preferencesChanged({ reminderLeadMins }))
         }
       />
+      <ReminderPermissionNotice />
     </Card>
   );
 };

@@ -1,4 +1,5 @@
 import Stack from '../../components/layout/Stack';
+import ReminderPermissionNotice from '../../notification/components/ReminderPermissionNotice';
 import ClockNotice from '../../sync/components/ClockNotice';
 import SyncBanner from '../../sync/components/SyncBanner';
 
@@ -6,6 +7,7 @@ const TodayNotices = () => (
   <Stack>
     <SyncBanner />
     <ClockNotice />
+    <ReminderPermissionNotice />
   </Stack>
 );
 

@@ -1,0 +1,20 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { NotificationPermission } from '../services/Notifications';
+
+/** Assumed granted until the system has answered, so that no notice precedes its prompt. */
+const initialState: NotificationPermission = {
+  isGranted: true,
+  canScheduleExactAlarms: true,
+};
+
+export const permissionSlice = createSlice({
+  name: 'notificationPermission',
+  initialState,
+  reducers: {
+    permissionRead(state, action: PayloadAction<NotificationPermission>) {
+      Object.assign(state, action.payload);
+    },
+  },
+});
+
+export const { permissionRead } = permissionSlice.actions;

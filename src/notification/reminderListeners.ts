@@ -1,0 +1,59 @@
+import { getLocalDate } from '@trivet/domain';
+import { sessionEnded } from '../auth/sessionSlice';
+import { selectCurrentSite } from '../sites/siteSelectors';
+import type { AppThunk, RootState, StartListening } from '../store/types';
+import { getAppTime } from '../sync/correctedTime';
+import { syncStarted } from '../sync/syncSlice';
+import { planReminders } from './planReminders';
+import { selectReminderChecks } from './reminderSelectors';
+
+/** The slices on which the reminders, or the way that they are scheduled, depend. */
+const SOURCE_SLICES: (keyof RootState)[] = [
+  'cache',
+  'notificationPermission',
+  'preferences',
+  'queue',
+  'session',
+];
+
+function updateReminders(): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const state = getState();
+    const { reminderLeadMins, clockOffsetMs } = state.preferences;
+    const site = selectCurrentSite(state);
+    const now = dispatch(getAppTime());
+
+    return services.notifications.replaceReminders(
+      planReminders({
+        checks: site
+          ? selectReminderChecks(
+              state,
+              site.id,
+              getLocalDate(now, site.timezone),
+            )
+          : [],
+        siteName: site?.name,
+        now,
+        reminderLeadMins,
+        clockOffsetMs,
+      }),
+    );
+  };
+}
+
+export function addReminderListeners(startListening: StartListening): void {
+  // A sync is attempted on launch and on foreground, also offline, so `syncStarted` refills the cap.
+  startListening({
+    predicate: (action, state, previousState) =>
+      state.session.user !== null &&
+      (syncStarted.match(action) ||
+        SOURCE_SLICES.some(name => state[name] !== previousState[name])),
+    effect: (_action, { dispatch }) => dispatch(updateReminders()),
+  });
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: (_action, { extra }) =>
+      extra.services.notifications.replaceReminders([]),
+  });
+}

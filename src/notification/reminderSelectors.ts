@@ -1,0 +1,82 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  addDays,
+  type CheckInstance,
+  generateInstances,
+  listDates,
+} from '@trivet/domain';
+import { buildCheck, type Check } from '../checks/Check';
+import { compareNames } from '../i18n/formatters';
+import { MAX_REMINDER_COUNT } from '../services/Notifications';
+import type { RootState } from '../store/types';
+import {
+  selectSchedules,
+  selectSiteClosures,
+  selectTemplateVersions,
+} from '../sync/cache/cacheSelectors';
+import { selectSiteInstances } from '../sync/localDataSelectors';
+
+/** Longer than a summer holiday, so that the first day of term has its reminders. */
+const MAX_LOOKAHEAD_DAYS = 70;
+
+const selectToday = (_state: RootState, _siteId: string, today: string) =>
+  today;
+
+function countDueTimes(instances: CheckInstance[]): number {
+  return new Set(instances.map(({ dueAt }) => dueAt)).size;
+}
+
+/** The instances after tomorrow, for as many dates as it takes to reach the reminder cap. */
+const selectLaterInstances = createSelector(
+  [
+    (state: RootState, siteId: string) => state.cache.sites[siteId],
+    (state: RootState) => state.cache.templates,
+    selectSchedules,
+    selectSiteClosures,
+    selectToday,
+  ],
+  (site, templates, schedules, closures, today) => {
+    const sources = schedules.flatMap(schedule => {
+      const template = templates[schedule.templateId];
+      return template && schedule.siteId === site?.id
+        ? { schedule, site, template, closures }
+        : [];
+    });
+    const dates = listDates({
+      from: addDays(today, 2),
+      to: addDays(today, MAX_LOOKAHEAD_DAYS),
+    });
+
+    const instances: CheckInstance[] = [];
+    for (const date of dates) {
+      instances.push(
+        ...sources
+          .flatMap(source =>
+            generateInstances(source, { from: date, to: date }),
+          )
+          .filter(({ cancelledAt }) => cancelledAt === null),
+      );
+      if (countDueTimes(instances) >= MAX_REMINDER_COUNT) {
+        break;
+      }
+    }
+    return instances;
+  },
+);
+
+/** The site's checks from yesterday onwards, by name. `today` is the site's current date. */
+export const selectReminderChecks = createSelector(
+  [
+    selectSiteInstances,
+    selectLaterInstances,
+    selectTemplateVersions,
+    selectToday,
+  ],
+  (instances, laterInstances, versions, today): Check[] => {
+    const yesterday = addDays(today, -1);
+    return [...instances, ...laterInstances]
+      .filter(({ localDate }) => localDate >= yesterday)
+      .map(instance => buildCheck(instance, versions))
+      .sort((first, second) => compareNames(first.name, second.name));
+  },
+);
