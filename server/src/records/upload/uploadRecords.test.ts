@@ -180,6 +180,25 @@ describe('a resent record', () => {
     expect(await listAuditEntries(server, upload.id)).toHaveLength(1);
   });
 
+  it('is rejected when a concurrent request uses its id for another instance', async () => {
+    const id = createId();
+    const instances = ['10:05', '10:10', '10:15'].map(localTime => ({
+      ...kitchen.instance,
+      id: createId(),
+      localTime,
+    }));
+
+    const results = await Promise.all(
+      instances.map(instance => kitchen.uploadRecord({ id, instance })),
+    );
+
+    expect(results.map(({ status }) => status).sort()).toEqual([
+      'rejected',
+      'rejected',
+      'synced',
+    ]);
+  });
+
   it('is rejected when its reading differs', async () => {
     const { id } = await kitchen.uploadRecord({ valueC: 3 });
 

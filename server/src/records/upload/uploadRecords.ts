@@ -9,6 +9,7 @@ import {
 } from '@trivet/domain';
 import { z } from 'zod';
 import type { UserContext } from '../../context';
+import { runRetryingTransaction } from '../../database/runRetryingTransaction';
 import { ValidationError } from '../../http/errors';
 import type { RecordRow } from '../queries';
 import { applyUpload } from './applyUpload';
@@ -64,7 +65,7 @@ export async function uploadRecords(
     .filter(parsed => parsed.isValid)
     .map(({ value }) => value);
 
-  const results = await database.transaction().execute(async transaction => {
+  const results = await runRetryingTransaction(database, async transaction => {
     const batch = await loadBatch(transaction, envelope, uploads);
     const appliedRecords = parsedRecords.map(parsed =>
       parsed.isValid ? tryUpload(batch, parsed.value) : parsed,
