@@ -75,6 +75,8 @@ export function createFakeFiles(
       return file;
     },
     getLastReport: async siteId => JSON.parse(store.getValue(siteId) ?? 'null'),
+    deleteReportsExcept: siteIds =>
+      store.removeValues(store.getKeys().filter(id => !siteIds.includes(id))),
     deleteAllFiles: () => store.removeValues(store.getKeys()),
   };
 }

@@ -2,6 +2,7 @@ import {
   AxiosError,
   type AxiosAdapter,
   type AxiosResponse,
+  CanceledError,
   type InternalAxiosRequestConfig,
 } from 'axios';
 
@@ -33,6 +34,14 @@ export const timeOutRequest: NetworkFault = async config => {
   throw new AxiosError(message, AxiosError.ECONNABORTED, config, {});
 };
 
+/** Neither delivers nor fails until the request is aborted. */
+export const stallRequest: NetworkFault = config =>
+  new Promise((_resolve, reject) =>
+    config.signal?.addEventListener?.('abort', () =>
+      reject(new CanceledError()),
+    ),
+  );
+
 export function delayRequest(delayMs: number): NetworkFault {
   return async (config, send) => {
     await new Promise(resolve => setTimeout(resolve, delayMs));
@@ -45,16 +54,14 @@ export function delayResponseUntil(release: Promise<void>): NetworkFault {
   return (config, send) => send(config).finally(() => release);
 }
 
-/** Responds as a captive portal or a proxy does, without reaching the server. */
-export function respondWithHtml(status: number): NetworkFault {
+function respondWith(
+  status: number,
+  contentType: string,
+  data: string,
+): NetworkFault {
   return async config => {
-    const response = {
-      status,
-      statusText: '',
-      headers: { 'content-type': 'text/html; charset=utf-8' },
-      data: '<!doctype html><title>School Wi-Fi</title><h1>Please log in</h1>',
-      config,
-    };
+    const headers = { 'content-type': contentType };
+    const response = { status, statusText: '', headers, data, config };
     if (config.validateStatus?.(status) === false) {
       const message = `Request failed with status code ${status}`;
       const code = AxiosError.ERR_BAD_RESPONSE;
@@ -62,4 +69,23 @@ export function respondWithHtml(status: number): NetworkFault {
     }
     return response;
   };
+}
+
+/** Responds as a captive portal or a proxy does, without reaching the server. */
+export function respondWithHtml(status: number): NetworkFault {
+  return respondWith(
+    status,
+    'text/html; charset=utf-8',
+    '<!doctype html><title>School Wi-Fi</title><h1>Please log in</h1>',
+  );
+}
+
+/** Responds with `body`, without reaching the server. */
+export function respondWithJson(status: number, body: unknown): NetworkFault {
+  return respondWith(status, 'application/json', JSON.stringify(body));
+}
+
+/** Responds with an error in the API's own format, without reaching the server. */
+export function respondWithError(status: number, code: string): NetworkFault {
+  return respondWithJson(status, { error: { code, message: code } });
 }

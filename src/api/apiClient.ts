@@ -6,7 +6,11 @@ import axios, {
 } from 'axios';
 import type { Services } from '../services/Services';
 import { toApiFailure } from './apiFailure';
-import { createTokenManager, type SessionEndReason } from './tokenManager';
+import {
+  createTokenManager,
+  type SessionEndReason,
+  throwIfAborted,
+} from './tokenManager';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 /** For photos and reports: 2 MB in 15 s would need 1.1 Mbit/s. */
@@ -46,11 +50,12 @@ export function createApiClient(
   const tokenManager = createTokenManager({
     secureStorage: services.secureStorage,
     onSessionEnded,
-    requestTokens: refreshToken =>
+    requestTokens: (refreshToken, signal) =>
       sendPublicRequest<SessionResponse>({
         method: 'POST',
         url: '/auth/refresh',
         data: { refreshToken },
+        signal,
       }),
   });
 
@@ -59,6 +64,7 @@ export function createApiClient(
     config: AxiosRequestConfig,
     isRetry = false,
   ): Promise<Body> {
+    throwIfAborted(config.signal);
     const accessToken = await tokenManager.getAccessToken();
     try {
       return await sendPublicRequest<Body>({

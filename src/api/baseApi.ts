@@ -1,17 +1,34 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
+import type { SyncScheduler } from '../sync/syncScheduler';
 import type { ApiClient } from './apiClient';
 import { type ApiFailure, toApiFailure } from './apiFailure';
 
+export type QueryDependencies = {
+  apiClient: ApiClient;
+  syncScheduler: SyncScheduler;
+  showFailure: (failure: ApiFailure) => void;
+};
+
 const sendQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiFailure> = async (
   config,
-  { extra, signal },
+  { extra, signal, type },
 ) => {
-  const { apiClient } = extra as { apiClient: ApiClient };
+  const { apiClient, syncScheduler, showFailure } = extra as QueryDependencies;
   try {
-    return { data: await apiClient.sendRequest({ ...config, signal }) };
+    const data = await apiClient.sendRequest({ ...config, signal });
+    if (type === 'mutation') {
+      syncScheduler.requestSync();
+    }
+    return { data };
   } catch (error) {
-    return { error: toApiFailure(error) };
+    const failure = toApiFailure(error);
+    if (failure.status === 403) {
+      // The user's role has changed, and the pull brings the new one.
+      showFailure(failure);
+      syncScheduler.requestSync();
+    }
+    return { error: failure };
   }
 };
 

@@ -1,5 +1,5 @@
 import type { SessionResponse } from '@trivet/domain';
-import { CanceledError } from 'axios';
+import { CanceledError, type GenericAbortSignal } from 'axios';
 import type { SecureStorage } from '../services/SecureStorage';
 import { toApiFailure } from './apiFailure';
 
@@ -11,11 +11,18 @@ export type SessionEndReason = 'expired' | 'deactivated';
 
 type Dependencies = {
   secureStorage: SecureStorage;
-  requestTokens: (refreshToken: string) => Promise<Tokens>;
+  requestTokens: (refreshToken: string, signal: AbortSignal) => Promise<Tokens>;
   onSessionEnded: (reason: SessionEndReason) => void;
 };
 
 export type TokenManager = ReturnType<typeof createTokenManager>;
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfAborted(signal: GenericAbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new CanceledError('The request was aborted');
+  }
+}
 
 /** Keeps the refresh token in secure storage and the access token in memory. */
 export function createTokenManager({
@@ -25,11 +32,15 @@ export function createTokenManager({
 }: Dependencies) {
   let accessToken: string | null = null;
   let pendingRefresh: Promise<string> | null = null;
-  /** Increases at each sign-in and sign-out, which invalidates a refresh in flight. */
-  let sessionNumber = 0;
+  let refreshController = new AbortController();
+
+  function abortRefresh(): void {
+    refreshController.abort();
+    refreshController = new AbortController();
+  }
 
   function resetSession(): void {
-    sessionNumber += 1;
+    abortRefresh();
     accessToken = null;
   }
 
@@ -39,31 +50,29 @@ export function createTokenManager({
   }
 
   async function rotateTokens(): Promise<string> {
-    const initialSessionNumber = sessionNumber;
+    const { signal } = refreshController;
     const refreshToken = await secureStorage.getItem(REFRESH_TOKEN_KEY);
+    throwIfAborted(signal);
     if (refreshToken === null) {
       onSessionEnded('expired');
       throw new CanceledError('No refresh token is stored');
     }
 
-    const tokens = await requestTokens(refreshToken).catch(error => {
+    const tokens = await requestTokens(refreshToken, signal).catch(error => {
       const { status } = toApiFailure(error);
-      if (
-        sessionNumber === initialSessionNumber &&
-        (status === 401 || status === 403)
-      ) {
+      if (status === 401 || status === 403) {
         onSessionEnded(status === 403 ? 'deactivated' : 'expired');
       }
       throw error;
     });
-    if (sessionNumber !== initialSessionNumber) {
-      throw new CanceledError('The session ended during the token refresh');
-    }
+    throwIfAborted(signal);
     await storeTokens(tokens);
     return tokens.accessToken;
   }
 
   return {
+    abortRefresh,
+
     /** Refreshes when there is no access token. Concurrent callers share one refresh. */
     async getAccessToken(): Promise<string> {
       if (accessToken !== null) {

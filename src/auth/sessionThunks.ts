@@ -37,6 +37,8 @@ export function signInWithCode(request: VerifyRequest): AppThunk {
 export function endSession(reason: SessionEndReason | null): AppThunk {
   return async (dispatch, getState, { services, apiClient, syncScheduler }) => {
     const { storage, files, crashReporter } = services;
+    // Otherwise a sync that is waiting for a refresh would delay this until the timeout.
+    apiClient.tokenManager.abortRefresh();
     await syncScheduler.stop();
     if (getState().session.user === null) {
       return;

@@ -32,6 +32,8 @@ export interface Files {
   /** Copies `file` to the documents directory, replacing the site's previous report. */
   saveLastReport(siteId: string, file: LocalFile): Promise<LocalFile>;
   getLastReport(siteId: string): Promise<LocalFile | null>;
+  /** Deletes the saved report of each site outside `siteIds`, and with it the downloads. */
+  deleteReportsExcept(siteIds: string[]): Promise<void>;
   /** Deletes every download and saved report, as sign-out requires. */
   deleteAllFiles(): Promise<void>;
 }

@@ -4,12 +4,15 @@
  */
 export const MAX_STORAGE_VALUE_LENGTH = 500_000;
 
+/** The most keys that one transaction writes or removes. SQLite before Android 12 binds 999 variables. */
+export const MAX_TRANSACTION_KEYS = 500;
+
 /** Durable storage. A failed read rejects: it never resolves as empty. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   /** A missing key maps to `null`. */
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Up to 500 entries are one transaction; more are written in key insertion order. */
+  /** Up to `MAX_TRANSACTION_KEYS` entries are one transaction; more are written in key insertion order. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }

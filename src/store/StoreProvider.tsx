@@ -1,7 +1,9 @@
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import LaunchScreen from '../auth/screens/LaunchScreen';
+import { showErrorMessage } from '../components/feedback/flashMessages';
 import { useServices } from '../context/ServicesContext';
+import { describeFailure } from '../i18n/errorMessages';
 import { watchSyncTriggers } from '../sync/syncTriggers';
 import { createAppStore } from './createAppStore';
 import { restoreState } from './restoreState';
@@ -11,7 +13,11 @@ type Props = { children: ReactNode };
 /** Creates the store and renders `children` once it is restored from the device. */
 const StoreProvider = ({ children }: Props) => {
   const services = useServices();
-  const [store] = useState(() => createAppStore(services));
+  const [store] = useState(() =>
+    createAppStore(services, failure =>
+      showErrorMessage(describeFailure(failure)),
+    ),
+  );
   const [status, setStatus] = useState<'loading' | 'failed' | 'ready'>(
     'loading',
   );

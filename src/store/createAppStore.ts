@@ -10,21 +10,26 @@ import { addReminderListeners } from '../notification/reminderListeners';
 import type { Services } from '../services/Services';
 import { addPreferencesListener } from '../settings/preferencesStorage';
 import { runSync } from '../sync/runSync';
-import { addSyncListeners } from '../sync/syncListeners';
+import { addReconnectListener, addSyncListeners } from '../sync/syncListeners';
 import { createSyncScheduler } from '../sync/syncScheduler';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState, StoreDependencies } from './types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-export function createAppStore(services: Services): AppStore {
+/** A store without screens needs no `showFailure`. */
+export function createAppStore(
+  services: Services,
+  showFailure: StoreDependencies['showFailure'] = () => {},
+): AppStore {
   const dependencies: StoreDependencies = {
     services,
+    showFailure,
     apiClient: createApiClient(services, reason =>
       store.dispatch(endSession(reason)),
     ),
-    syncScheduler: createSyncScheduler(signal =>
-      store.dispatch(runSync(signal)),
+    syncScheduler: createSyncScheduler(signals =>
+      store.dispatch(runSync(signals)),
     ),
   };
 
@@ -52,5 +57,6 @@ export function createAppStore(services: Services): AppStore {
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
   });
+  addReconnectListener(listeners.startListening, store.dispatch);
   return store;
 }

@@ -1,12 +1,37 @@
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 
+type JsonEntries<Value> = {
+  entries: [key: string, value: Value][];
+  /** The keys whose values cannot be parsed. They stay in storage. */
+  unreadableKeys: string[];
+};
+
 /** Omits the keys that are missing. */
+export async function readJsonEntries<Value>(
+  storage: KeyValueStorage,
+  keys: string[],
+): Promise<JsonEntries<Value>> {
+  const result: JsonEntries<Value> = { entries: [], unreadableKeys: [] };
+  for (const [key, text] of Object.entries(await storage.getMany(keys))) {
+    if (text === null) {
+      continue;
+    }
+    try {
+      result.entries.push([key, JSON.parse(text)]);
+    } catch {
+      result.unreadableKeys.push(key);
+    }
+  }
+  return result;
+}
+
+/** Omits the values that are missing or cannot be parsed. */
 export async function readJsonValues<Value>(
   storage: KeyValueStorage,
   keys: string[],
 ): Promise<Value[]> {
-  const values = Object.values(await storage.getMany(keys));
-  return values.flatMap(value => (value === null ? [] : [JSON.parse(value)]));
+  const { entries } = await readJsonEntries<Value>(storage, keys);
+  return entries.map(([, value]) => value);
 }
 
 export async function readJsonValue<Value>(

@@ -4,8 +4,7 @@ import { preferencesChanged } from '../settings/preferencesSlice';
 import { readPreferences } from '../settings/preferencesStorage';
 import { cacheRestored } from '../sync/cache/cacheSlice';
 import { readCache } from '../sync/cache/cacheStorage';
-import { entriesStored } from '../sync/queue/queueSlice';
-import { readQueueEntries } from '../sync/queue/queueStorage';
+import { restoreQueue } from '../sync/queue/queueThunks';
 import { prepareStorageFormat } from './storageFormat';
 import type { AppThunk } from './types';
 
@@ -14,13 +13,12 @@ export function restoreState(): AppThunk {
   return async (dispatch, _getState, { services, syncScheduler }) => {
     const { storage, crashReporter } = services;
     await prepareStorageFormat(storage);
-    const [preferences, queueEntries, user] = await Promise.all([
+    const [preferences, user] = await Promise.all([
       readPreferences(storage),
-      readQueueEntries(storage),
       readSessionUser(storage),
     ]);
     dispatch(preferencesChanged(preferences));
-    dispatch(entriesStored(queueEntries));
+    await dispatch(restoreQueue());
 
     if (user) {
       dispatch(

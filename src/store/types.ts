@@ -4,16 +4,13 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import type { ApiClient } from '../api/apiClient';
+import type { QueryDependencies } from '../api/baseApi';
 import type { Services } from '../services/Services';
-import type { SyncScheduler } from '../sync/syncScheduler';
 import type { rootReducer } from './rootReducer';
 
 /** The third argument of every thunk. */
-export type StoreDependencies = {
+export type StoreDependencies = QueryDependencies & {
   services: Services;
-  apiClient: ApiClient;
-  syncScheduler: SyncScheduler;
 };
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -13,7 +13,7 @@ import {
 } from '@trivet/domain';
 import type { RootState } from '../store/types';
 import { selectSchedules, selectSiteClosures } from './cache/cacheSelectors';
-import { getEntryRows } from './queue/queueEntry';
+import { getEntryRows, isReadingStored } from './queue/queueEntry';
 import { selectQueueEntries } from './queue/queueSelectors';
 
 /** Keeps the last row for each id. */
@@ -29,13 +29,21 @@ const selectQueuedRows = createSelector([selectQueueEntries], entries =>
   entries.map(entry => getEntryRows(entry)),
 );
 
-/** A queued record takes precedence over the server's copy. */
+/**
+ * A queued record takes precedence over the server's copy until its readings
+ * are stored. From then on a manager can edit or void it, while its photo waits.
+ */
 export const selectRecords = createSelector(
-  [(state: RootState) => state.cache.records, selectQueuedRows],
-  (cachedRecords, queuedRows): CheckRecord[] =>
+  [(state: RootState) => state.cache.records, selectQueueEntries],
+  (cachedRecords, entries): CheckRecord[] =>
     mergeById([
       ...Object.values(cachedRecords),
-      ...queuedRows.map(rows => rows.record),
+      ...entries.map((entry): CheckRecord => {
+        const cachedRecord = cachedRecords[entry.upload.id];
+        return cachedRecord && isReadingStored(entry)
+          ? { ...cachedRecord, syncState: 'pending' }
+          : getEntryRows(entry).record;
+      }),
     ]),
 );
 

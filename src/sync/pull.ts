@@ -8,6 +8,7 @@ import { selectCurrentSite, selectSyncSiteIds } from '../sites/siteSelectors';
 import type { AppThunk } from '../store/types';
 import { type Pull, pullCompleted } from './cache/cacheSlice';
 import { writePull } from './cache/cacheStorage';
+import { evictExpiredChecks } from './cache/eviction';
 import { measureClockOffsetMs } from './correctedTime';
 
 function hasActivity({ instances, records, alerts }: SyncResponse): boolean {
@@ -61,5 +62,9 @@ export function pullChanges(signal: AbortSignal): AppThunk {
     if (pages.some(hasActivity)) {
       dispatch(baseApi.util.invalidateTags(['Activity']));
     }
+    await dispatch(evictExpiredChecks(serverTime));
+    await services.files
+      .deleteReportsExcept(Object.keys(getState().cache.sites))
+      .catch(error => services.crashReporter.recordError(error));
   };
 }

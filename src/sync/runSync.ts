@@ -3,8 +3,9 @@ import { endSession } from '../auth/sessionThunks';
 import type { AppThunk } from '../store/types';
 import { loadRemainingSites } from './cache/loadRemainingSites';
 import { pullChanges } from './pull';
+import type { SyncSignals } from './syncScheduler';
 import { syncFinished, syncStarted } from './syncSlice';
-import { uploadPhotos, uploadReadings } from './upload';
+import { uploadNextPhoto, uploadReadings } from './upload';
 
 function runStep(step: AppThunk): AppThunk<Promise<ApiFailure | null>> {
   return async (dispatch, _getState, { services }) => {
@@ -21,12 +22,12 @@ function runStep(step: AppThunk): AppThunk<Promise<ApiFailure | null>> {
   };
 }
 
-function runSteps(signal: AbortSignal): AppThunk<Promise<ApiFailure | null>> {
+function runSteps({
+  signal,
+  transferSignal,
+}: SyncSignals): AppThunk<Promise<ApiFailure | null>> {
   return async dispatch => {
-    const loadFailure = await dispatch(runStep(loadRemainingSites()));
-    if (loadFailure) {
-      return loadFailure;
-    }
+    await dispatch(loadRemainingSites());
     const uploadFailure = await dispatch(runStep(uploadReadings(signal)));
     const pullFailure = await dispatch(runStep(pullChanges(signal)));
     if (pullFailure?.status === 403) {
@@ -34,16 +35,18 @@ function runSteps(signal: AbortSignal): AppThunk<Promise<ApiFailure | null>> {
       dispatch(endSession('deactivated'));
     }
     return (
-      uploadFailure ?? pullFailure ?? dispatch(runStep(uploadPhotos(signal)))
+      uploadFailure ??
+      pullFailure ??
+      dispatch(runStep(uploadNextPhoto(transferSignal)))
     );
   };
 }
 
-/** One sync: readings, then the pull even if the upload failed, then photos. Resolves true on success. */
-export function runSync(signal: AbortSignal): AppThunk<Promise<boolean>> {
+/** One sync: readings, then the pull even if the upload failed, then a photo. Resolves true on success. */
+export function runSync(signals: SyncSignals): AppThunk<Promise<boolean>> {
   return async dispatch => {
     dispatch(syncStarted());
-    const failure = await dispatch(runSteps(signal));
+    const failure = await dispatch(runSteps(signals));
     dispatch(syncFinished(failure));
     return failure === null;
   };

@@ -1,27 +1,33 @@
-import { isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
-import { baseApi } from '../api/baseApi';
+import { setupListeners } from '@reduxjs/toolkit/query/react';
 import { siteOpened } from '../settings/preferencesSlice';
 import { selectCurrentSite, selectSyncSiteIds } from '../sites/siteSelectors';
-import type { StartListening } from '../store/types';
+import type { AppDispatch, RootState, StartListening } from '../store/types';
+import { entriesStored } from './queue/queueSlice';
 import { selectIsOffline } from './syncSlice';
 
-function isMutationFulfilled(action: UnknownAction): boolean {
+function hasNewSite({ cache }: RootState, previousState: RootState): boolean {
+  const previousSites = previousState.cache.sites;
   return (
-    isFulfilled(action) &&
-    action.type.startsWith(`${baseApi.reducerPath}/executeMutation`)
+    cache.sites !== previousSites &&
+    Object.keys(cache.sites).some(id => !(id in previousSites))
   );
 }
 
 export function addSyncListeners(startListening: StartListening): void {
   // A change of sites can widen the scope to pull, and reveal queue entries to upload.
   startListening({
-    predicate: (action, state, previousState) =>
-      isMutationFulfilled(action) ||
-      Object.keys(state.cache.sites).length >
-        Object.keys(previousState.cache.sites).length ||
+    predicate: (_action, state, previousState) =>
+      hasNewSite(state, previousState) ||
       selectSyncSiteIds(state).join() !==
         selectSyncSiteIds(previousState).join(),
     effect: (_action, { extra }) => extra.syncScheduler.requestSync(),
+  });
+
+  startListening({
+    predicate: action =>
+      entriesStored.match(action) &&
+      action.payload.some(entry => entry.status === 'pending'),
+    effect: (_action, { extra }) => extra.syncScheduler.abortTransfer(),
   });
 
   // A user's only site opens without the picker, and stays open when a second one is added.
@@ -35,12 +41,20 @@ export function addSyncListeners(startListening: StartListening): void {
       }
     },
   });
+}
 
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectIsOffline(previousState) && !selectIsOffline(state),
-    effect: (_action, { dispatch }) => {
-      dispatch(baseApi.internalActions.onOnline());
-    },
-  });
+/** Refetches the open screens' queries when the server is reachable again. */
+export function addReconnectListener(
+  startListening: StartListening,
+  dispatch: AppDispatch,
+): void {
+  setupListeners(dispatch, (_dispatch, { onOnline }) =>
+    startListening({
+      predicate: (_action, state, previousState) =>
+        selectIsOffline(previousState) && !selectIsOffline(state),
+      effect: () => {
+        dispatch(onOnline());
+      },
+    }),
+  );
 }

@@ -1,4 +1,5 @@
-import { MAX_UPLOAD_RECORDS } from '@trivet/domain';
+import { type FieldErrors, MAX_UPLOAD_RECORDS } from '@trivet/domain';
+import { isAxiosError, isCancel } from 'axios';
 import { TRANSFER_TIMEOUT_MS } from '../api/apiClient';
 import { toApiFailure } from '../api/apiFailure';
 import { postRecords } from '../api/syncApi';
@@ -6,11 +7,8 @@ import type { AppThunk } from '../store/types';
 import { getCorrectedTime } from './correctedTime';
 import type { QueueEntry } from './queue/queueEntry';
 import { selectEntriesByStatus } from './queue/queueSelectors';
-import {
-  applyUploadResults,
-  completeEntries,
-  storeEntries,
-} from './queue/queueThunks';
+import { storeEntries } from './queue/queueThunks';
+import { applyUploadResults, completeEntries } from './queue/uploadResults';
 
 type Batch = {
   entries: QueueEntry[];
@@ -35,21 +33,18 @@ function splitIntoBatches(entries: QueueEntry[]): Batch[] {
   return batches;
 }
 
-/** Sends a batch that got a 413 as two halves. A lone entry cannot shrink, so it is rejected. */
-function retryOversizedBatch(batch: Batch, signal: AbortSignal): AppThunk {
+function rejectEntries(
+  entries: QueueEntry[],
+  fieldErrors: FieldErrors,
+): AppThunk {
+  return storeEntries(
+    entries.map(entry => ({ ...entry, status: 'rejected', fieldErrors })),
+  );
+}
+
+function uploadInHalves(batch: Batch, signal: AbortSignal): AppThunk {
   return async dispatch => {
-    const { entries, photoBase64 } = batch;
-    if (entries.length === 1) {
-      const fieldErrors: QueueEntry['fieldErrors'] = photoBase64
-        ? { photoBase64: 'photo_too_large' }
-        : {};
-      await dispatch(
-        storeEntries(
-          entries.map(entry => ({ ...entry, status: 'rejected', fieldErrors })),
-        ),
-      );
-      return;
-    }
+    const { entries } = batch;
     const middleIndex = Math.ceil(entries.length / 2);
     await dispatch(
       uploadBatch({ ...batch, entries: entries.slice(0, middleIndex) }, signal),
@@ -79,10 +74,21 @@ function uploadBatch(batch: Batch, signal: AbortSignal): AppThunk {
         ),
       );
     } catch (error) {
-      if (toApiFailure(error).status !== 413) {
+      if (!isAxiosError(error) || error.response?.status !== 413) {
         throw error;
       }
-      await dispatch(retryOversizedBatch(batch, signal));
+      if (entries.length > 1) {
+        await dispatch(uploadInHalves(batch, signal));
+      } else if (photoBase64) {
+        // A photo follows a successful pull, so a 413 in HTML is a proxy's limit and not a captive portal.
+        await dispatch(
+          rejectEntries(entries, { photoBase64: 'photo_too_large' }),
+        );
+      } else if (toApiFailure(error).status === 413) {
+        await dispatch(rejectEntries(entries, { byteCount: 'out_of_range' }));
+      } else {
+        throw error;
+      }
     }
   };
 }
@@ -98,29 +104,44 @@ export function uploadReadings(signal: AbortSignal): AppThunk {
   };
 }
 
-/** Uploads one photo a request, and stops as soon as a reading is waiting. */
-export function uploadPhotos(signal: AbortSignal): AppThunk {
+function uploadPhoto(entry: QueueEntry, signal: AbortSignal): AppThunk {
   return async (dispatch, getState, { services }) => {
-    for (const entry of selectEntriesByStatus(getState(), 'photo_pending')) {
-      if (selectEntriesByStatus(getState(), 'pending').length > 0) {
-        return;
-      }
-      const photoBase64 =
-        entry.photoName && (await services.photos.readBase64(entry.photoName));
-      if (photoBase64) {
-        await dispatch(
-          uploadBatch(
-            {
-              entries: [entry],
-              clockOffsetMs: entry.clockOffsetMs,
-              photoBase64,
-            },
-            signal,
-          ),
-        );
-      } else {
-        await dispatch(completeEntries([entry]));
+    const { upload, photoName, clockOffsetMs } = entry;
+    // The pull reports a photo whose own response was lost.
+    if (photoName === null || getState().cache.records[upload.id]?.photoUri) {
+      return dispatch(completeEntries([entry]));
+    }
+    const photoBase64 = await services.photos
+      .readBase64(photoName)
+      .catch(error => {
+        services.crashReporter.recordError(error);
+        return null;
+      });
+    return dispatch(
+      photoBase64
+        ? uploadBatch({ entries: [entry], clockOffsetMs, photoBase64 }, signal)
+        : rejectEntries([entry], { photoBase64: 'not_found' }),
+    );
+  };
+}
+
+/**
+ * Uploads one photo and requests another sync, so that readings and pulls run
+ * between photos. A new reading aborts `transferSignal`, which is not a failure.
+ */
+export function uploadNextPhoto(transferSignal: AbortSignal): AppThunk {
+  return async (dispatch, getState, { syncScheduler }) => {
+    const [entry] = selectEntriesByStatus(getState(), 'photo_pending');
+    if (!entry) {
+      return;
+    }
+    try {
+      await dispatch(uploadPhoto(entry, transferSignal));
+    } catch (error) {
+      if (!isCancel(error)) {
+        throw error;
       }
     }
+    syncScheduler.requestSync();
   };
 }

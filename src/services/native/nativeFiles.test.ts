@@ -50,6 +50,16 @@ it("keeps another site's last report", async () => {
   expect(await nativeFiles.getLastReport('site-a')).toEqual(report);
 });
 
+it('deletes the reports of the sites that are not listed', async () => {
+  const report = await saveReport('site-a', 'first.pdf');
+  await saveReport('site-b', 'second.pdf');
+
+  await nativeFiles.deleteReportsExcept(['site-a']);
+
+  expect(await nativeFiles.getLastReport('site-a')).toEqual(report);
+  expect(await nativeFiles.getLastReport('site-b')).toBeNull();
+});
+
 it('keeps the previous report when the copy fails', async () => {
   const report = await saveReport('site-a', 'first.pdf');
   mockBlobUtil.fs.cp.mockRejectedValueOnce(new Error('ENOSPC'));

@@ -39,6 +39,15 @@ export const nativeFiles: Files = {
     return fileName ? describeFile(`${siteDirectory}/${fileName}`) : null;
   },
 
+  async deleteReportsExcept(siteIds) {
+    for (const siteId of await listDirectory(getReportsDirectory())) {
+      if (!siteIds.includes(siteId)) {
+        await deletePath(getCacheDirectory());
+        await deletePath(`${getReportsDirectory()}/${siteId}`);
+      }
+    }
+  },
+
   async deleteAllFiles() {
     await deletePath(getReportsDirectory());
     await deletePath(getCacheDirectory());

@@ -1,16 +1,17 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { assertValueLengths, type KeyValueStorage } from '../KeyValueStorage';
-
-/** The library binds one SQL variable per key, and SQLite before Android 12 allows 999. */
-const MAX_BATCH_SIZE = 500;
+import {
+  assertValueLengths,
+  type KeyValueStorage,
+  MAX_TRANSACTION_KEYS,
+} from '../KeyValueStorage';
 
 // A named store is transactional SQLite; the default export is the legacy store.
 const database = createAsyncStorage('trivet');
 
 function splitIntoBatches<Item>(items: Item[]): Item[][] {
   const batches: Item[][] = [];
-  for (let index = 0; index < items.length; index += MAX_BATCH_SIZE) {
-    batches.push(items.slice(index, index + MAX_BATCH_SIZE));
+  for (let index = 0; index < items.length; index += MAX_TRANSACTION_KEYS) {
+    batches.push(items.slice(index, index + MAX_TRANSACTION_KEYS));
   }
   return batches;
 }

@@ -66,6 +66,11 @@ export const cacheSlice = createSlice({
     },
     rowsCached: (state, action: PayloadAction<CacheRows>) =>
       upsertRows(current(state), [action.payload]),
+    rowsEvicted(state, action: PayloadAction<CacheRows>) {
+      for (const { tableName, row } of listRows([action.payload])) {
+        delete state[tableName][getRowId(row)];
+      }
+    },
   },
   extraReducers: builder =>
     builder
@@ -79,4 +84,5 @@ export const cacheSlice = createSlice({
       ),
 });
 
-export const { cacheRestored, pullCompleted, rowsCached } = cacheSlice.actions;
+export const { cacheRestored, pullCompleted, rowsCached, rowsEvicted } =
+  cacheSlice.actions;

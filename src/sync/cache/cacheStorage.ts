@@ -1,53 +1,48 @@
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import {
   listKeys,
+  readJsonEntries,
   readJsonValue,
-  readJsonValues,
   writeJsonValues,
 } from '../../store/jsonStorage';
-import type { Pull, RestoredCache } from './cacheSlice';
 import {
-  type CacheMetadata,
-  type CacheRows,
-  getRowId,
-  listRows,
-  TABLE_NAMES,
-  type TableName,
-} from './cacheTables';
+  CACHE_PREFIX,
+  mapRowsToKeys,
+  METADATA_KEY,
+  ORGANISATION_PARTITION,
+  parseRowKey,
+  splitIntoTransactions,
+} from './cacheKeys';
+import type { Pull, RestoredCache } from './cacheSlice';
+import type { CacheMetadata, CacheRow, CacheRows } from './cacheTables';
 
-// Each row has its own key: cache/<site id or "organisation">/<table>/<row id>.
-const CACHE_PREFIX = 'cache/';
-const METADATA_KEY = `${CACHE_PREFIX}metadata`;
-const ORGANISATION_PARTITION = 'organisation';
-
-function getTablePrefix(partition: string, tableName: TableName): string {
-  return `${CACHE_PREFIX}${partition}/${tableName}/`;
-}
-
-function mapRowsToKeys(pages: CacheRows[]): Record<string, unknown> {
-  return Object.fromEntries(
-    listRows(pages).map(({ tableName, row }) => {
-      const partition = 'siteId' in row ? row.siteId : ORGANISATION_PARTITION;
-      return [getTablePrefix(partition, tableName) + getRowId(row), row];
-    }),
-  );
-}
-
+/** An unreadable row omits its whole check, and clears the cursor so that a snapshot replaces it. */
 export async function readPartitions(
   storage: KeyValueStorage,
+  metadata: CacheMetadata,
   partitions: string[],
-): Promise<CacheRows> {
+): Promise<{ metadata: CacheMetadata; rows: CacheRows }> {
   const keys = await listKeys(storage, CACHE_PREFIX);
-  const tables = TABLE_NAMES.map(async tableName => {
-    const prefixes = partitions.map(partition =>
-      getTablePrefix(partition, tableName),
-    );
-    const tableKeys = keys.filter(key =>
-      prefixes.some(prefix => key.startsWith(prefix)),
-    );
-    return [tableName, await readJsonValues(storage, tableKeys)];
-  });
-  return Object.fromEntries(await Promise.all(tables));
+  const { entries, unreadableKeys } = await readJsonEntries<CacheRow>(
+    storage,
+    keys.filter(key => partitions.includes(parseRowKey(key).partition)),
+  );
+  const unreadableGroupIds = new Set(
+    unreadableKeys.map(key => parseRowKey(key).groupId),
+  );
+
+  const rows: Record<string, CacheRow[]> = {};
+  for (const [key, row] of entries) {
+    const { tableName, groupId } = parseRowKey(key);
+    if (!unreadableGroupIds.has(groupId)) {
+      (rows[tableName] ??= []).push(row);
+    }
+  }
+  return {
+    metadata:
+      unreadableKeys.length > 0 ? { ...metadata, cursor: null } : metadata,
+    rows,
+  };
 }
 
 /** Reads the organisation's rows and one site's, so that start-up does not slow with each cached site. */
@@ -59,21 +54,48 @@ export async function readCache(
   if (!metadata) {
     return { metadata: null, rows: {}, unloadedSiteIds: [] };
   }
+  const partitions = siteId
+    ? [ORGANISATION_PARTITION, siteId]
+    : [ORGANISATION_PARTITION];
   return {
-    metadata,
-    rows: await readPartitions(
-      storage,
-      siteId ? [ORGANISATION_PARTITION, siteId] : [ORGANISATION_PARTITION],
-    ),
+    ...(await readPartitions(storage, metadata, partitions)),
     unloadedSiteIds: metadata.siteIds.filter(id => id !== siteId),
   };
+}
+
+async function writeRowsByKey(
+  storage: KeyValueStorage,
+  rowsByKey: Record<string, unknown>,
+): Promise<void> {
+  for (const keys of splitIntoTransactions(Object.keys(rowsByKey))) {
+    await writeJsonValues(
+      storage,
+      Object.fromEntries(keys.map(key => [key, rowsByKey[key]])),
+    );
+  }
+}
+
+async function removeRowKeys(
+  storage: KeyValueStorage,
+  rowKeys: string[],
+): Promise<void> {
+  for (const keys of splitIntoTransactions(rowKeys)) {
+    await storage.removeMany(keys);
+  }
 }
 
 export function writeRows(
   storage: KeyValueStorage,
   rows: CacheRows,
 ): Promise<void> {
-  return writeJsonValues(storage, mapRowsToKeys([rows]));
+  return writeRowsByKey(storage, mapRowsToKeys([rows]));
+}
+
+export function removeRows(
+  storage: KeyValueStorage,
+  rows: CacheRows,
+): Promise<void> {
+  return removeRowKeys(storage, Object.keys(mapRowsToKeys([rows])));
 }
 
 /** Writes the cursor last, so that an interrupted write causes the same pull again. */
@@ -82,14 +104,15 @@ export async function writePull(
   { pages, metadata, isFullSnapshot }: Pull,
 ): Promise<void> {
   const rowsByKey = mapRowsToKeys(pages);
-  await writeJsonValues(storage, rowsByKey);
+  await writeRowsByKey(storage, rowsByKey);
   if (isFullSnapshot) {
     // The stored cursor no longer describes the rows once any are removed.
     await writeJsonValues(storage, {
       [METADATA_KEY]: { ...metadata, cursor: null },
     });
     const keys = await listKeys(storage, CACHE_PREFIX);
-    await storage.removeMany(
+    await removeRowKeys(
+      storage,
       keys.filter(key => key !== METADATA_KEY && !(key in rowsByKey)),
     );
   }

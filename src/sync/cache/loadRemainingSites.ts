@@ -6,9 +6,26 @@ import { readPartitions } from './cacheStorage';
 export function loadRemainingSites(): AppThunk {
   return async (dispatch, getState, { services }) => {
     const { metadata, unloadedSiteIds } = getState().cache;
-    if (unloadedSiteIds.length > 0) {
-      const rows = await readPartitions(services.storage, unloadedSiteIds);
-      dispatch(cacheRestored({ metadata, rows, unloadedSiteIds: [] }));
+    if (metadata === null || unloadedSiteIds.length === 0) {
+      return;
+    }
+    try {
+      const cache = await readPartitions(
+        services.storage,
+        metadata,
+        unloadedSiteIds,
+      );
+      dispatch(cacheRestored({ ...cache, unloadedSiteIds: [] }));
+    } catch (error) {
+      services.crashReporter.recordError(error);
+      // Without a cursor, the pull is a snapshot that replaces the unread rows.
+      dispatch(
+        cacheRestored({
+          metadata: { ...metadata, cursor: null },
+          rows: {},
+          unloadedSiteIds,
+        }),
+      );
     }
   };
 }

@@ -27,6 +27,11 @@ export type QueueEntry = {
   clockOffsetMs: number;
 };
 
+/** True when the server has the readings and lacks only the photo. */
+export function isReadingStored({ status, fieldErrors }: QueueEntry): boolean {
+  return status === 'photo_pending' || 'photoBase64' in fieldErrors;
+}
+
 type EntryRows = {
   record: CheckRecord;
   instances: CheckInstance[];

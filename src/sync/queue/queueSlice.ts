@@ -5,9 +5,15 @@ import type { QueueEntry } from './queueEntry';
 type QueueState = {
   entries: Record<string, QueueEntry>;
   nextSequenceNumber: number;
+  /** The storage keys of entries that cannot be parsed. */
+  unreadableKeys: string[];
 };
 
-const initialState: QueueState = { entries: {}, nextSequenceNumber: 1 };
+const initialState: QueueState = {
+  entries: {},
+  nextSequenceNumber: 1,
+  unreadableKeys: [],
+};
 
 export const queueSlice = createSlice({
   name: 'queue',
@@ -22,6 +28,9 @@ export const queueSlice = createSlice({
         );
       }
     },
+    unreadableKeysChanged(state, action: PayloadAction<string[]>) {
+      state.unreadableKeys = action.payload;
+    },
     entriesRemoved(state, action: PayloadAction<QueueEntry[]>) {
       for (const entry of action.payload) {
         delete state.entries[entry.upload.id];
@@ -30,4 +39,5 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { entriesStored, entriesRemoved } = queueSlice.actions;
+export const { entriesStored, entriesRemoved, unreadableKeysChanged } =
+  queueSlice.actions;
