@@ -6,7 +6,14 @@ export const sitesApi = baseApi.injectEndpoints({
     createSite: builder.mutation<Site, Partial<SiteInput>>({
       query: data => ({ method: 'POST', url: '/sites', data }),
     }),
+    updateSite: builder.mutation<Site, Partial<SiteInput> & { id: string }>({
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/sites/${id}`,
+        data,
+      }),
+    }),
   }),
 });
 
-export const { useCreateSiteMutation } = sitesApi;
+export const { useCreateSiteMutation, useUpdateSiteMutation } = sitesApi;

@@ -2,9 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
 import RecordDetailScreen from '../records/screens/RecordDetailScreen';
 import SettingsScreen from '../settings/screens/SettingsScreen';
+import ServiceTimesEditorScreen from '../sites/screens/ServiceTimesEditorScreen';
+import ServiceTimesScreen from '../sites/screens/ServiceTimesScreen';
 import SiteEditorScreen from '../sites/screens/SiteEditorScreen';
 import SitePickerScreen from '../sites/screens/SitePickerScreen';
 import type { MainStackParamList } from '../types/navigation';
+import UserEditorScreen from '../users/screens/UserEditorScreen';
+import UsersAndSitesScreen from '../users/screens/UsersAndSitesScreen';
 import MainTabs from './MainTabs';
 
 const Stack = createNativeStackNavigator<MainStackParamList>();
@@ -15,8 +19,15 @@ const MainNavigator = () => (
     <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
     <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="ServiceTimes" component={ServiceTimesScreen} />
+    <Stack.Screen
+      name="ServiceTimesEditor"
+      component={ServiceTimesEditorScreen}
+    />
     <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
     <Stack.Screen name="SitePicker" component={SitePickerScreen} />
+    <Stack.Screen name="UserEditor" component={UserEditorScreen} />
+    <Stack.Screen name="UsersAndSites" component={UsersAndSitesScreen} />
   </Stack.Navigator>
 );
 

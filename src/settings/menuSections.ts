@@ -16,11 +16,23 @@ type MenuSection = {
 export const MENU_SECTIONS: MenuSection[] = [
   {
     name: 'kitchen',
-    items: [],
+    items: [
+      {
+        screen: 'ServiceTimes',
+        icon: 'restaurant-outline',
+        permission: 'manageMealServices',
+      },
+    ],
   },
   {
     name: 'organisation',
-    items: [],
+    items: [
+      {
+        screen: 'UsersAndSites',
+        icon: 'people-circle-outline',
+        permission: 'manageUsers',
+      },
+    ],
   },
   {
     name: 'device',

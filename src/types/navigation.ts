@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CheckInstance, SignUp, Site } from '@trivet/domain';
+import type { CheckInstance, SignUp, Site, User } from '@trivet/domain';
 
 export type SignInStackParamList = {
   SignIn: undefined;
@@ -21,8 +21,12 @@ export type MainStackParamList = {
   RecordCheck: { instance: CheckInstance; site: Site };
   RecordDetail: { recordId: string };
   Settings: undefined;
-  SiteEditor: undefined;
+  ServiceTimes: undefined;
+  ServiceTimesEditor: { site: Site };
+  SiteEditor: { site: Site } | undefined;
   SitePicker: undefined;
+  UserEditor: { user: User } | undefined;
+  UsersAndSites: undefined;
 };
 
 export type SignInScreenProps<Name extends keyof SignInStackParamList> =

@@ -27,6 +27,16 @@ export const userInputSchema = z.object({
 });
 export type UserInput = z.output<typeof userInputSchema>;
 
+export const USER_STATUSES = ['invited', 'active', 'deactivated'] as const;
+export type UserStatus = (typeof USER_STATUSES)[number];
+
+export function getUserStatus({ active, acceptedAt }: User): UserStatus {
+  if (!active) {
+    return 'deactivated';
+  }
+  return acceptedAt === null ? 'invited' : 'active';
+}
+
 export function isInvitationPending(user: User): boolean {
-  return user.active && user.acceptedAt === null;
+  return getUserStatus(user) === 'invited';
 }

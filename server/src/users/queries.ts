@@ -1,10 +1,23 @@
-import type { Page, User } from '@trivet/domain';
+import { idSchema, type Page, type User, USER_STATUSES } from '@trivet/domain';
+import { sql } from 'kysely';
+import { z } from 'zod';
 import type { UserContext } from '../context';
 import { USER_COLUMNS } from '../database/columns';
 import { selectInScope } from '../database/scope';
 import { createNotFoundError } from '../http/errors';
 import { buildPage, paginateByName } from '../http/pagination';
-import { matchSearch, type SearchQuery } from '../http/search';
+import { matchSearch, searchQuerySchema } from '../http/search';
+
+export const userQuerySchema = searchQuerySchema.extend({
+  status: z.enum(USER_STATUSES).optional(),
+  siteId: idSchema.optional(),
+});
+
+const STATUS_CONDITIONS = {
+  invited: sql<boolean>`active and accepted_at is null`,
+  active: sql<boolean>`active and accepted_at is not null`,
+  deactivated: sql<boolean>`not active`,
+};
 
 export function selectUsers({ database, user }: UserContext) {
   return selectInScope(database, user, 'users').select(USER_COLUMNS);
@@ -12,13 +25,18 @@ export function selectUsers({ database, user }: UserContext) {
 
 export async function listUsers(
   context: UserContext,
-  { search, cursor }: SearchQuery,
+  { search, status, siteId, cursor }: z.output<typeof userQuerySchema>,
 ): Promise<Page<User>> {
-  const users = await paginateByName(
-    selectUsers(context),
-    'displayName',
-    cursor,
-  )
+  let query = selectUsers(context);
+  if (status) {
+    query = query.where(STATUS_CONDITIONS[status]);
+  }
+  if (siteId) {
+    query = query.where(
+      sql<boolean>`(role = 'admin' or ${siteId} = any(site_ids))`,
+    );
+  }
+  const users = await paginateByName(query, 'displayName', cursor)
     .where(matchSearch(['displayName', 'email'], search))
     .execute();
   return buildPage(users, user => [user.displayName, user.id]);

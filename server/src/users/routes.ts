@@ -1,9 +1,8 @@
 import { userInputSchema } from '@trivet/domain';
 import { idParamsSchema, patchSchema } from '../http/input';
 import { defineRoute } from '../http/route';
-import { searchQuerySchema } from '../http/search';
 import { resendInvitation } from './invitations';
-import { getUser, listUsers } from './queries';
+import { getUser, listUsers, userQuerySchema } from './queries';
 import { createUser, updateUser } from './service';
 
 export const userRoutes = [
@@ -11,7 +10,7 @@ export const userRoutes = [
     method: 'get',
     path: '/users',
     permission: 'manageUsers',
-    query: searchQuerySchema,
+    query: userQuerySchema,
     handle: (context, { query }) => listUsers(context, query),
   }),
   defineRoute({

@@ -40,7 +40,7 @@ async function requireOtherAdmin(
       422,
       'last_admin',
       `User ${id} is the organisation's last active admin`,
-      { fieldErrors: { [active ? 'role' : 'active']: 'not_allowed' } },
+      { fieldErrors: { [active ? 'role' : 'active']: 'last_admin' } },
     );
   }
 }

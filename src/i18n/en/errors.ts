@@ -1,5 +1,8 @@
 import type { FieldErrorCode } from '@trivet/domain';
 
+const LAST_ADMIN_MESSAGE =
+  'You’re the only admin. Another admin must sign in before you can step down.';
+
 /** Indexed by `ApiFailure.code`. */
 export const errors = {
   unreachable: 'We can’t reach Trivet. Check your connection and try again.',
@@ -11,6 +14,16 @@ export const errors = {
   rate_limited: 'Too many tries. Wait 15 minutes, then try again.',
   invalid_code:
     'That code is wrong or has expired. Check it, or send a new one.',
+  last_admin: LAST_ADMIN_MESSAGE,
+  invitation_not_pending: 'They have already signed in, or been deactivated.',
+  sso_not_configured:
+    'Single sign-on isn’t set up for this address. Use an emailed code instead.',
+  sso_provider_unavailable:
+    'We can’t reach your organisation’s sign-in page. Use an emailed code instead.',
+  sso_failed:
+    'Single sign-on didn’t finish. Try again, or use an emailed code.',
+  sso_not_invited:
+    'That account doesn’t match an invitation for this address. Ask your admin, or use an emailed code.',
   account_deactivated:
     'This account has been switched off. Ask your admin if that’s a mistake.',
 } as const;
@@ -35,6 +48,14 @@ export const fieldErrors = {
   duplicate: 'That’s already in use.',
   not_found: 'We can’t find that any more.',
   not_allowed: 'That isn’t allowed here.',
+  last_admin: LAST_ADMIN_MESSAGE,
+  invalid_url: 'Enter a web address, like https://login.school.org.uk.',
+  invalid_domain: 'Enter the part after the @, like school.org.uk.',
+  invalid_tenant_id: 'Paste the whole ID: 36 characters, with four dashes.',
+  issuer_not_allowed:
+    'Your Trivet server doesn’t accept this provider. Ask whoever runs it.',
+  issuer_unreachable:
+    'We couldn’t find a sign-in service with these details. Check them and try again.',
   temperature_out_of_range: 'Enter a temperature from −40 to 150 °C.',
   too_many_decimals: 'Use one decimal place, like 4.5.',
   duration_out_of_range: 'Enter up to 1,440 minutes (24 hours).',

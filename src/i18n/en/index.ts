@@ -16,3 +16,4 @@ export { sync } from './sync';
 export { tabs } from './tabs';
 export { team } from './team';
 export { today } from './today';
+export { users } from './users';

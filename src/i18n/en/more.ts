@@ -6,5 +6,13 @@ export const more = {
     organisation: 'Organisation',
     device: 'This device',
   },
+  ServiceTimes: {
+    title: 'Service times',
+    subtitle: 'When each kitchen serves meals',
+  },
+  UsersAndSites: {
+    title: 'Users & sites',
+    subtitle: 'Invite people and add kitchens',
+  },
   Settings: { title: 'Settings', subtitle: 'Reminders, sync and signing out' },
 } as const;

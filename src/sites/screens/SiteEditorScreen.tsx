@@ -1,90 +1,89 @@
-import {
-  DEFAULT_TIMEZONE,
-  listTimezones,
-  siteInputSchema,
-} from '@trivet/domain';
+import { listTimezones } from '@trivet/domain';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateSiteMutation } from '../../api/sitesApi';
-import Button from '../../components/Button';
-import { showSuccessMessage } from '../../components/feedback/flashMessages';
 import FormTextField from '../../components/form/FormTextField';
 import SelectField from '../../components/form/SelectField';
-import { showSubmitFailure } from '../../components/form/showSubmitFailure';
-import { useSchemaForm } from '../../components/form/useSchemaForm';
-import ActionBar from '../../components/layout/ActionBar';
-import Screen from '../../components/layout/Screen';
-import ScreenHeader from '../../components/layout/ScreenHeader';
-import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
+import Stack from '../../components/layout/Stack';
+import Notice from '../../components/Notice';
+import SectionTitle from '../../components/SectionTitle';
 import { describeFieldError } from '../../i18n/errorMessages';
-import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
 import type { MainScreenProps } from '../../types/navigation';
+import MealServiceFields from '../components/MealServiceFields';
+import SiteActivationRow from '../components/SiteActivationRow';
+import { useSiteForm } from '../useSiteForm';
 
 const TIMEZONE_OPTIONS = listTimezones().map(timezone => ({
   value: timezone,
   label: timezone.replaceAll('_', ' '),
 }));
 
-const SiteEditorScreen = ({ navigation }: MainScreenProps<'SiteEditor'>) => {
+const SiteEditorScreen = ({
+  navigation,
+  route,
+}: MainScreenProps<'SiteEditor'>) => {
+  const site = route.params?.site;
   const { t } = useTranslation();
-  const [createSite] = useCreateSiteMutation();
-  const form = useSchemaForm(siteInputSchema, {
-    name: '',
-    timezone: DEFAULT_TIMEZONE,
-  });
-  const { skipPrompt } = useDiscardPrompt(form.formState.isDirty);
-
-  const submitForm = form.handleSubmit(async input => {
-    try {
-      const { name } = await createSite(input).unwrap();
-      showSuccessMessage(t('sites.editor.added', { name }));
-      skipPrompt();
-      navigation.goBack();
-    } catch (error) {
-      showSubmitFailure(error, form);
-    }
-  });
+  const { control, submitProps } = useSiteForm(site);
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={t('sites.editor.addTitle')}
-        onBack={navigation.goBack}
+    <OnlineFormScreen
+      {...submitProps}
+      title={t(site ? 'sites.editor.editTitle' : 'sites.editor.addTitle')}
+      subtitle={site?.name}
+      submitLabel={t(site ? 'sites.editor.save' : 'sites.editor.add')}
+    >
+      {site?.active === false && (
+        <Notice
+          tone="neutral"
+          icon="power-outline"
+          message={t('sites.editor.deactivated')}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('sites.editor.name')}
+        placeholder={t('sites.editor.namePlaceholder')}
+        icon="school-outline"
+        autoCapitalize="words"
+        autoFocus={!site}
       />
-      <ScreenScrollView>
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('sites.editor.name')}
-          placeholder={t('sites.editor.namePlaceholder')}
-          icon="school-outline"
-          autoCapitalize="words"
-          autoFocus
+      <FormTextField
+        control={control}
+        name="externalId"
+        label={t('sites.editor.reference')}
+        hint={t('sites.editor.referenceHint')}
+        icon="pricetag-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Controller
+        control={control}
+        name="timezone"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t('sites.editor.timezone')}
+            hint={t('sites.editor.timezoneHint')}
+            error={describeFieldError(fieldState.error?.message)}
+            icon="globe-outline"
+            options={TIMEZONE_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Stack gap="xs">
+        <SectionTitle title={t('sites.services.title')} />
+        <MealServiceFields control={control} />
+      </Stack>
+      {site && (
+        <SiteActivationRow
+          site={site}
+          onChange={changedSite => navigation.setParams({ site: changedSite })}
         />
-        <Controller
-          control={form.control}
-          name="timezone"
-          render={({ field, fieldState }) => (
-            <SelectField
-              label={t('sites.editor.timezone')}
-              hint={t('sites.editor.timezoneHint')}
-              error={describeFieldError(fieldState.error?.message)}
-              icon="globe-outline"
-              options={TIMEZONE_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </ScreenScrollView>
-      <ActionBar>
-        <Button
-          label={t('sites.editor.add')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
-      </ActionBar>
-    </Screen>
+      )}
+    </OnlineFormScreen>
   );
 };
 

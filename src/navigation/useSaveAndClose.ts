@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { showSuccessMessage } from '../components/feedback/flashMessages';
+import { showSubmitFailure } from '../components/form/showSubmitFailure';
+import { useDiscardPrompt } from './useDiscardPrompt';
+
+/**
+ * Returns the submit props of an `OnlineFormScreen`, and asks before unsaved
+ * changes are lost. `saveInput` resolves with the success message. If it
+ * rejects, the form stays open with the server's field errors.
+ */
+export function useSaveAndClose<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  saveInput: (input: Output) => Promise<string>,
+) {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = form.formState;
+  const { skipPrompt } = useDiscardPrompt(isDirty);
+
+  const onSubmit = form.handleSubmit(async input => {
+    try {
+      showSuccessMessage(await saveInput(input));
+      skipPrompt();
+      // The user can leave while the request is in flight.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } catch (error) {
+      showSubmitFailure(error, form);
+    }
+  });
+
+  return { isSubmitting, onSubmit };
+}

@@ -1,0 +1,86 @@
+import type { User } from '@trivet/domain';
+import { useTranslation } from 'react-i18next';
+import {
+  type UserFilters,
+  useListUsersInfiniteQuery,
+} from '../../api/usersApi';
+import { useDebouncedValue } from '../../components/form/useDebouncedValue';
+import ListSeparator from '../../components/layout/ListSeparator';
+import ScreenList from '../../components/layout/ScreenList';
+import { useRefreshControl } from '../../components/layout/useRefreshControl';
+import EmptyState from '../../components/states/EmptyState';
+import ErrorState from '../../components/states/ErrorState';
+import NoSearchResults from '../../components/states/NoSearchResults';
+import SkeletonList from '../../components/states/SkeletonList';
+import UserRow from './UserRow';
+
+type Props = {
+  searchText: string;
+  filters: UserFilters;
+  onPress: (user: User) => void;
+};
+
+/** The server searches and pages the list, so its size does not matter. */
+const UserList = ({ searchText, filters, onPress }: Props) => {
+  const { t } = useTranslation();
+  const search = useDebouncedValue(searchText.trim());
+  const query = useListUsersInfiniteQuery({ ...filters, search });
+  const refreshControl = useRefreshControl(query.refetch);
+  const users = query.isError
+    ? undefined
+    : query.currentData?.pages.flatMap(page => page.items);
+
+  const loadNextPage = () => {
+    if (users && query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  };
+
+  const renderEmptyList = () => {
+    if (query.isError) {
+      return (
+        <ErrorState
+          error={query.error}
+          offlineMessage={t('users.list.needsConnection')}
+          onRetry={query.refetch}
+        />
+      );
+    }
+    if (!users) {
+      return <SkeletonList />;
+    }
+    return search ? (
+      <NoSearchResults searchText={search} />
+    ) : (
+      <EmptyState
+        icon="people-outline"
+        tone="neutral"
+        title={t('users.list.emptyTitle')}
+        message={t('users.list.emptyMessage')}
+      />
+    );
+  };
+
+  return (
+    <ScreenList
+      data={users}
+      hasFloatingButton
+      refreshControl={refreshControl}
+      onEndReached={loadNextPage}
+      ListEmptyComponent={renderEmptyList()}
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <>
+            <ListSeparator />
+            <SkeletonList rowCount={2} />
+          </>
+        ) : null
+      }
+      renderItem={({ item: user }) => (
+        <UserRow user={user} onPress={() => onPress(user)} />
+      )}
+    />
+  );
+};
+
+export default UserList;
