@@ -10,9 +10,10 @@ import {
   temperatureTextSchema,
   validateInput,
 } from '@trivet/domain';
+import { useEffect, useRef } from 'react';
 import { z } from 'zod';
-import { useCurrentUser } from '../auth/useCurrentUser';
 import { useSchemaForm } from '../components/form/useSchemaForm';
+import { useRecorder } from '../team/useRecorder';
 
 const correctiveActionFormSchema = z
   .object({
@@ -41,14 +42,17 @@ const correctiveActionFormSchema = z
     }
   });
 
+export type CorrectiveActionValues = z.input<typeof correctiveActionFormSchema>;
 export type CorrectiveActionForm = ReturnType<typeof useCorrectiveActionForm>;
 
 /** `limits` is null for a check that has no temperature to re-check. */
 export function useCorrectiveActionForm(
   presetActions: string[],
   limits: TemperatureLimits | null,
+  siteId: string,
+  initialValues?: CorrectiveActionValues,
 ) {
-  const user = useCurrentUser();
+  const recorderName = useRecorder(siteId).name;
   const form = useSchemaForm(correctiveActionFormSchema, {
     presetAction: null,
     isOtherAction: presetActions.length === 0,
@@ -57,8 +61,19 @@ export function useCorrectiveActionForm(
     recheck: limits ? 'later' : 'none',
     recheckValueText: '',
     shouldRecheckAgain: true,
-    responsible: user.displayName,
+    responsible: recorderName,
+    ...initialValues,
   });
+
+  // `responsible` follows the recorder until the user types another name.
+  const defaultName = useRef(recorderName);
+  useEffect(() => {
+    if (form.getValues('responsible') === defaultName.current) {
+      form.setValue('responsible', recorderName);
+    }
+    defaultName.current = recorderName;
+  }, [form, recorderName]);
+
   return { form, presetActions, limits };
 }
 

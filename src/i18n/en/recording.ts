@@ -21,6 +21,32 @@ export const recording = {
   saved: '{{name}} saved',
   saveFailed:
     'This check is not saved yet. Free up some space on this device, then try again.',
+  restored: '{{name}} started this {{time}}. Check that it’s still right.',
+  late: 'Missed, so it will be marked late',
+  early: {
+    badge: 'Not due until {{time}}',
+    title: 'Record this check early?',
+    message: 'It isn’t due until {{time}}, so it will be marked as early.',
+    confirm: 'Record it now',
+  },
+  skip: {
+    title: 'Not needed today',
+    question: 'Why isn’t it needed?',
+    otherReason: 'Another reason',
+    hint: 'The reason goes on the record. It doesn’t count as a pass.',
+    save: 'Save as not needed',
+    kitchenClosed: 'No meals today',
+    reasons: {
+      fridge: 'Fridge is switched off',
+      freezer: 'Freezer is switched off',
+      hot_holding: 'No hot food held',
+      delivery: 'No delivery today',
+      cleaning: 'Area not used',
+      appliance: 'Not in use today',
+      cooking: 'Not on today’s menu',
+      other: 'Nothing to check today',
+    },
+  },
   alreadyRecorded:
     '{{name}} recorded this check at {{time}}. If you save too, both are kept for your manager to review.',
 } as const;

@@ -51,6 +51,7 @@ const RecordForm = ({
   const actionForm = useCorrectiveActionForm(
     template?.correctiveOptions ?? [],
     limits,
+    instance.siteId,
   );
   const readings = toReadings(readingForm.watch(), items);
 
