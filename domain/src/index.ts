@@ -1,6 +1,9 @@
 export * from './alerts/alert';
 export * from './formatting';
 export * from './collections';
+export * from './history/buildHistory';
+export * from './history/history';
+export * from './history/sumTotals';
 export * from './http';
 export * from './ids';
 export * from './instances/deadlines';
@@ -19,6 +22,7 @@ export * from './records/buildRecord';
 export * from './records/evaluation';
 export * from './records/flags';
 export * from './records/record';
+export * from './records/recordDetail';
 export * from './records/upload';
 export * from './reports/emailPeriod';
 export * from './reports/report';

@@ -1,8 +1,10 @@
 import { authRoutes } from './auth/routes';
 import { healthRoutes } from './health/routes';
+import { historyRoutes } from './history/routes';
 import type { Route } from './http/route';
 import { organisationRoutes } from './organisation/routes';
 import { overviewRoutes } from './overview/routes';
+import { recordDetailRoutes } from './records/detail/routes';
 import { recordRoutes } from './records/routes';
 import { scheduleRoutes } from './schedules/routes';
 import { siteClosureRoutes } from './siteClosures/routes';
@@ -15,8 +17,10 @@ import { userRoutes } from './users/routes';
 export const ROUTES: Route[] = [
   ...authRoutes,
   ...healthRoutes,
+  ...historyRoutes,
   ...organisationRoutes,
   ...overviewRoutes,
+  ...recordDetailRoutes,
   ...recordRoutes,
   ...scheduleRoutes,
   ...siteClosureRoutes,

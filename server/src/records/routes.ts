@@ -3,6 +3,7 @@ import {
   uploadRequestSchema,
   type UploadResponse,
 } from '@trivet/domain';
+import { z } from 'zod';
 import { idParamsSchema } from '../http/input';
 import { defineRoute } from '../http/route';
 import { getPhoto } from './photos';
@@ -34,9 +35,14 @@ export const recordRoutes = [
     path: '/records/:id/photo',
     permission: 'viewSiteData',
     params: idParamsSchema,
-    async handle(context, { params, response }) {
+    query: z.object({ encoding: z.literal('base64').optional() }),
+    async handle(context, { params, query, response }) {
       const { contentType, content } = await getPhoto(context, params.id);
-      response.type(contentType).send(content);
+      if (query.encoding) {
+        response.json({ contentType, base64: content.toString('base64') });
+      } else {
+        response.type(contentType).send(content);
+      }
     },
   }),
   defineRoute({

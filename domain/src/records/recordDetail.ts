@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import type { CheckInstance } from '../instances/instance';
+import {
+  noteSchema,
+  optionalNameSchema,
+  optionalNoteSchema,
+} from '../validation/fields';
+import type { AuditEntry } from './auditEntry';
+import type { CheckRecord } from './record';
+
+/** The fields that a manager can edit. Readings, times and outcomes never change. */
+export const recordEditSchema = z.object({
+  note: optionalNoteSchema,
+  probe: optionalNameSchema,
+  dishOrSupplier: optionalNameSchema,
+});
+export type RecordEdit = z.output<typeof recordEditSchema>;
+
+export const EDITABLE_RECORD_FIELDS = recordEditSchema.keyof().options;
+
+/** Returns the editable fields of `values` that differ from those of `reference`. */
+export function pickChangedFields(
+  values: RecordEdit,
+  reference: RecordEdit,
+): Partial<RecordEdit> {
+  return Object.fromEntries(
+    EDITABLE_RECORD_FIELDS.filter(
+      field => values[field] !== reference[field],
+    ).map(field => [field, values[field]]),
+  );
+}
+
+export const voidRequestSchema = z.object({ reason: noteSchema });
+
+export type RecordLinks = {
+  instance: CheckInstance;
+  /** The instance's other records: conflicting ones, voided ones and their replacements. */
+  otherRecords: CheckRecord[];
+  /** The linked re-check that a corrective action asked for. */
+  recheck: { instance: CheckInstance; records: CheckRecord[] } | null;
+};
+
+/** The response of `GET /records/{id}`. */
+export type RecordDetail = CheckRecord &
+  RecordLinks & {
+    /** Oldest first, including those of the record's corrective actions and alerts. */
+    auditEntries: AuditEntry[];
+  };
