@@ -12,6 +12,8 @@ export const MAX_CLOSURE_PERIODS = 200;
 export const MAX_CLOSURES_PER_REQUEST = 20_000;
 /** Days in a History query or a report, including both ends. */
 export const MAX_RANGE_DAYS = 400;
+/** Target sites multiplied by the source site's schedules. */
+export const MAX_SCHEDULES_PER_REQUEST = 20_000;
 export const MAX_UPLOAD_RECORDS = 100;
 export const MAX_REQUEST_BYTES = 4 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_BYTES = 2 * BYTES_PER_MEGABYTE;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_TIMES_PER_DAY } from '../limits';
+import type { Site } from '../sites/site';
 import { addFieldErrors, type FieldErrors } from '../validation/fieldErrors';
 import {
   allowOmitted,
@@ -21,7 +22,13 @@ export const FREQUENCIES = [
 export type Frequency = (typeof FREQUENCIES)[number];
 
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
-const MAX_INTERVAL_WEEKS = 52;
+export const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];
+export const MAX_INTERVAL_WEEKS = 52;
+
+export const weekdaysSchema = buildListSchema(
+  z.int().min(1).max(7),
+  ISO_WEEKDAYS.length,
+).transform(weekdays => removeDuplicates(weekdays).sort());
 
 const scheduleFieldsSchema = z.object({
   siteId: idSchema,
@@ -31,9 +38,7 @@ const scheduleFieldsSchema = z.object({
   times: buildListSchema(timeSchema, MAX_TIMES_PER_DAY)
     .transform(times => removeDuplicates(times).sort())
     .default([]),
-  weekdays: buildListSchema(z.int().min(1).max(7), ISO_WEEKDAYS.length)
-    .transform(weekdays => removeDuplicates(weekdays).sort())
-    .default([]),
+  weekdays: weekdaysSchema.default([]),
   intervalWeeks: z.int().min(1).max(MAX_INTERVAL_WEEKS).default(1),
   /** Null means today at the site. */
   startDate: allowOmitted(dateSchema),
@@ -70,3 +75,15 @@ function findScheduleErrors({
 export const scheduleInputSchema = scheduleFieldsSchema.superRefine(
   (schedule, context) => addFieldErrors(context, findScheduleErrors(schedule)),
 );
+
+/** True for an active per-service schedule that would never be due at `site`. */
+export function lacksServiceTimes(
+  schedule: Pick<Schedule, 'frequency' | 'active'>,
+  site: Pick<Site, 'mealServices'>,
+): boolean {
+  return (
+    schedule.active &&
+    schedule.frequency === 'per_service' &&
+    site.mealServices.length === 0
+  );
+}

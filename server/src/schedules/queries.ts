@@ -33,3 +33,32 @@ export function getSchedule(
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('Schedule', id));
 }
+
+export function listSiteSchedules(
+  context: UserContext,
+  siteIds: string[],
+): Promise<Schedule[]> {
+  return selectSchedules(context)
+    .where('siteId', '=', matchAny(siteIds))
+    .execute();
+}
+
+/** Lists the site's active schedules whose template is published. */
+export function listRunningSchedules(
+  context: UserContext,
+  siteId: string,
+): Promise<Schedule[]> {
+  const publishedIds = selectInScope(
+    context.database,
+    context.user,
+    'templates',
+  )
+    .select('id')
+    .where('status', '=', 'published');
+  return selectSchedules(context)
+    .where('siteId', '=', siteId)
+    .where('active', '=', true)
+    .where('templateId', 'in', publishedIds)
+    .orderBy('id')
+    .execute();
+}

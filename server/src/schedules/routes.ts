@@ -1,10 +1,17 @@
-import { idSchema, scheduleInputSchema } from '@trivet/domain';
+import {
+  idSchema,
+  kitchenSetupSchema,
+  scheduleCopySchema,
+  scheduleInputSchema,
+} from '@trivet/domain';
 import { z } from 'zod';
 import { idParamsSchema, patchSchema } from '../http/input';
 import { buildCursorSchema } from '../http/pagination';
 import { defineRoute } from '../http/route';
+import { copySchedules } from './copySchedules';
 import { listSchedules } from './queries';
 import { createSchedule, updateSchedule } from './service';
+import { setUpKitchen } from './setUpKitchen';
 
 export const scheduleRoutes = [
   defineRoute({
@@ -24,6 +31,20 @@ export const scheduleRoutes = [
     body: scheduleInputSchema,
     status: 201,
     handle: (context, { body }) => createSchedule(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/schedules/copy',
+    permission: 'manageSchedules',
+    body: scheduleCopySchema,
+    handle: (context, { body }) => copySchedules(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/schedules/kitchen-setup',
+    permission: 'manageTemplates',
+    body: kitchenSetupSchema,
+    handle: (context, { body }) => setUpKitchen(context, body),
   }),
   defineRoute({
     method: 'patch',

@@ -1,4 +1,9 @@
-import { type Site, type SiteInput, siteInputSchema } from '@trivet/domain';
+import {
+  lacksServiceTimes,
+  type Site,
+  type SiteInput,
+  siteInputSchema,
+} from '@trivet/domain';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { requirePermission } from '../auth/authentication';
@@ -6,6 +11,7 @@ import type { UserContext } from '../context';
 import { createValidationError } from '../http/errors';
 import { applyPatch, type Patch } from '../http/input';
 import { writeAndReconcile } from '../instances/reconciliation';
+import { listSiteSchedules } from '../schedules/queries';
 import { auditChanges, changeConfiguration } from '../transactions';
 import { getSite, selectSites } from './queries';
 
@@ -26,6 +32,19 @@ async function requireUniqueExternalId(
     .executeTakeFirst();
   if (duplicate) {
     throw createValidationError({ externalId: 'duplicate' });
+  }
+}
+
+async function requireScheduledServices(
+  context: UserContext,
+  site: Site,
+): Promise<void> {
+  const schedules = await listSiteSchedules(context, [site.id]);
+  if (schedules.some(schedule => lacksServiceTimes(schedule, site))) {
+    throw createValidationError(
+      { mealServices: 'service_times_in_use' },
+      `mealServices must not be empty while site ${site.id} has an active per_service schedule`,
+    );
   }
 }
 
@@ -57,6 +76,7 @@ export function updateSite(
       requirePermission(context.user, 'manageSites');
     }
     await requireUniqueExternalId(context, after);
+    await requireScheduledServices(context, after);
 
     await writeAndReconcile(context, { siteIds: [id] }, () =>
       context.database

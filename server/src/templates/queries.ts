@@ -73,6 +73,13 @@ export async function listTemplates(
   return buildPage(rows.map(flattenContent), ({ name, id }) => [name, id]);
 }
 
+export async function listAllTemplates(
+  context: UserContext,
+): Promise<Template[]> {
+  const rows = await selectTemplates(context).orderBy('id').execute();
+  return rows.map(flattenContent);
+}
+
 export async function getTemplate(
   context: UserContext,
   id: string,

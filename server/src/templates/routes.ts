@@ -1,8 +1,13 @@
-import { templateContentSchema, templateRevisionSchema } from '@trivet/domain';
+import {
+  starterSelectionSchema,
+  templateContentSchema,
+  templateRevisionSchema,
+} from '@trivet/domain';
 import { z } from 'zod';
 import { idParamsSchema, patchSchema } from '../http/input';
 import { buildCursorSchema, nameCursorSchema } from '../http/pagination';
 import { defineRoute } from '../http/route';
+import { addStarterTemplates } from './addStarterTemplates';
 import { getTemplate, listTemplates, listTemplateVersions } from './queries';
 import {
   createTemplate,
@@ -42,6 +47,16 @@ export const templateRoutes = [
     body: templateContentSchema,
     status: 201,
     handle: (context, { body }) => createTemplate(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/templates/starters',
+    permission: 'manageTemplates',
+    body: starterSelectionSchema,
+    async handle(context, { body }) {
+      const templates = await addStarterTemplates(context, body.starterKeys);
+      return { items: [...templates.values()], nextCursor: null };
+    },
   }),
   defineRoute({
     method: 'patch',

@@ -94,11 +94,12 @@ async function insertVersion(
 export function createTemplate(
   userContext: UserContext,
   content: TemplateContent,
+  id: string = randomUUID(),
 ): Promise<Template> {
   return changeConfiguration(userContext, async context => {
     const template: Template = {
       ...content,
-      id: randomUUID(),
+      id,
       orgId: context.user.orgId,
       version: 0,
       status: 'draft',

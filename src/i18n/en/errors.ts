@@ -10,6 +10,8 @@ export const errors = {
   validation_failed: 'Some details need another look.',
   forbidden: 'You no longer have permission to do that.',
   not_found: 'We can’t find that any more.',
+  edit_conflict:
+    'Someone else has just changed this. Look it over, then try again.',
   email_unavailable: 'We couldn’t send the email. Try again in a minute.',
   rate_limited: 'Too many tries. Wait 15 minutes, then try again.',
   invalid_code:
@@ -67,6 +69,11 @@ export const fieldErrors = {
   times_required: 'Add at least one time.',
   weekdays_required: 'Choose at least one day.',
   one_weekday_required: 'Choose one day.',
+  service_times_required:
+    'Add this kitchen’s service times first, or choose set times.',
+  service_times_in_use:
+    'Keep at least one service. Some checks here are due at each service.',
+  closing_before_opening: 'Closing must be later than opening.',
   sites_required: 'Choose at least one site.',
   end_before_start: 'The last day can’t be before the first.',
   range_too_long: 'Choose 400 days or fewer.',
