@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import AdhocChoiceScreen from '../adhoc/screens/AdhocChoiceScreen';
+import AdhocDetailsScreen from '../adhoc/screens/AdhocDetailsScreen';
 import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
 import RecordDetailScreen from '../records/screens/RecordDetailScreen';
 import SettingsScreen from '../settings/screens/SettingsScreen';
@@ -6,6 +8,8 @@ import ServiceTimesEditorScreen from '../sites/screens/ServiceTimesEditorScreen'
 import ServiceTimesScreen from '../sites/screens/ServiceTimesScreen';
 import SiteEditorScreen from '../sites/screens/SiteEditorScreen';
 import SitePickerScreen from '../sites/screens/SitePickerScreen';
+import KitchenTeamScreen from '../team/screens/KitchenTeamScreen';
+import TeamMemberEditorScreen from '../team/screens/TeamMemberEditorScreen';
 import type { MainStackParamList } from '../types/navigation';
 import UserEditorScreen from '../users/screens/UserEditorScreen';
 import UsersAndSitesScreen from '../users/screens/UsersAndSitesScreen';
@@ -16,6 +20,10 @@ const Stack = createNativeStackNavigator<MainStackParamList>();
 const MainNavigator = () => (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Tabs" component={MainTabs} />
+    <Stack.Screen name="AdhocChoice" component={AdhocChoiceScreen} />
+    <Stack.Screen name="AdhocDetails" component={AdhocDetailsScreen} />
+    <Stack.Screen name="KitchenTeam" component={KitchenTeamScreen} />
+    <Stack.Screen name="TeamMemberEditor" component={TeamMemberEditorScreen} />
     <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
     <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -4,7 +4,9 @@ import { useDiscardConfirmation } from './useDiscardPrompt';
 import { useHardwareBack } from './useHardwareBack';
 
 /** Holds the selection of a `SplitView`, and asks before replacing a form with unsaved changes. */
-export function useDetailPane<Selection>() {
+export function useDetailPane<Selection>(
+  onDiscard?: (selection: Selection) => void,
+) {
   const { isSplitView } = useLayout();
   const confirmDiscard = useDiscardConfirmation();
   const [selection, setSelection] = useState<Selection | null>(null);
@@ -20,6 +22,9 @@ export function useDetailPane<Selection>() {
   const requestSelection = async (nextSelection: Selection | null) => {
     const isAllowed = !isDirty || (await confirmDiscard());
     if (isAllowed) {
+      if (isDirty && selection !== null) {
+        onDiscard?.(selection);
+      }
       replaceSelection(nextSelection);
     }
     return isAllowed;

@@ -11,13 +11,19 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
 }
 
 /** Asks before the screen is removed while `isDirty`. Call `skipPrompt` after a save, before navigating. */
-export function useDiscardPrompt(isDirty: boolean): { skipPrompt: () => void } {
+export function useDiscardPrompt(
+  isDirty: boolean,
+  onDiscard?: () => void,
+): { skipPrompt: () => void } {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const isPromptSkipped = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isPromptSkipped.current || (await confirmDiscard())) {
+    if (isPromptSkipped.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

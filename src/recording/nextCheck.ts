@@ -1,10 +1,25 @@
-import { isEarly, type Instant } from '@trivet/domain';
+import {
+  addMinutes,
+  compareInstants,
+  groupBy,
+  type Instant,
+  isAfter,
+  isEarly,
+} from '@trivet/domain';
 import type { Check } from '../checks/Check';
 
+/** A unit that was read this recently has had its turn in the round. */
+const ROUND_DURATION_MINS = 15;
+
+function getUnitKey({ instance }: Check): string {
+  return `${instance.templateId}/${instance.unitLabel}`;
+}
+
 /**
- * Returns the check that "Save and next" opens: an unrecorded one of the same
- * type that is not early, so that a fridge round stays on the keypad. It takes
- * the first after `currentCheck` in `checks`, then wraps round.
+ * Returns the check that "Save and next" opens: the next unread unit's check in
+ * the same round, and of the same type, so that the user stays on the keypad. A
+ * unit's check in the round is the one due nearest to `currentCheck`. The search
+ * starts after `currentCheck` in `checks`, then wraps round.
  */
 export function findNextCheck(
   checks: Check[],
@@ -14,16 +29,35 @@ export function findNextCheck(
   const currentIndex = checks.findIndex(
     check => check.instance.id === currentCheck.instance.id,
   );
-  const otherChecks = [
-    ...checks.slice(currentIndex + 1),
-    ...checks.slice(0, Math.max(currentIndex, 0)),
-  ];
+  if (currentIndex === -1) {
+    return undefined;
+  }
+  const checksByUnit = groupBy(checks, getUnitKey);
+  const roundStart = addMinutes(now, -ROUND_DURATION_MINS);
+  const getDistanceMs = ({ instance }: Check) =>
+    Math.abs(compareInstants(instance.dueAt, currentCheck.instance.dueAt));
 
-  return otherChecks.find(
-    ({ instance, template }) =>
-      instance.outcome === null &&
-      instance.recheckOfRecordId === null &&
-      template?.type === currentCheck.template?.type &&
-      !isEarly(instance, now, undefined),
+  const isPendingInRound = (check: Check) => {
+    const unitChecks = checksByUnit.get(getUnitKey(check)) ?? [];
+    const isUnitRead = unitChecks
+      .flatMap(({ records }) => records)
+      .some(({ deviceTime }) => isAfter(deviceTime, roundStart));
+    const isNearest = unitChecks
+      .filter(({ instance }) => instance.scheduleId !== null)
+      .every(other => getDistanceMs(check) <= getDistanceMs(other));
+    return isNearest && !isUnitRead;
+  };
+
+  return [
+    ...checks.slice(currentIndex + 1),
+    ...checks.slice(0, currentIndex),
+  ].find(
+    check =>
+      check.instance.outcome === null &&
+      check.instance.scheduleId !== null &&
+      check.template?.type === currentCheck.template?.type &&
+      getUnitKey(check) !== getUnitKey(currentCheck) &&
+      !isEarly(check.instance, now, undefined) &&
+      isPendingInRound(check),
   );
 }

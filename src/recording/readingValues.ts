@@ -5,13 +5,19 @@ import {
   temperatureTextSchema,
   validateInput,
 } from '@trivet/domain';
+import type { RecordDetails } from './details/recordDetails';
 
 /** The record form's values. */
 export type ReadingValues = {
   valueText: string;
   /** One for each item, null until answered. */
   answers: (ItemAnswer | null)[];
+  details: RecordDetails;
 };
+
+export function hasReading({ valueText, answers }: ReadingValues): boolean {
+  return valueText !== '' || answers.some(answer => answer !== null);
+}
 
 export type ParsedTemperature = {
   valueC: number | null;
@@ -31,7 +37,7 @@ export function parseTemperature(text: string): ParsedTemperature {
 }
 
 export function toReadings(
-  { valueText, answers }: ReadingValues,
+  { valueText, answers }: Omit<ReadingValues, 'details'>,
   items: string[],
 ): Readings {
   return {

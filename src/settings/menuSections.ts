@@ -18,6 +18,11 @@ export const MENU_SECTIONS: MenuSection[] = [
     name: 'kitchen',
     items: [
       {
+        screen: 'KitchenTeam',
+        icon: 'people-outline',
+        permission: 'manageTeam',
+      },
+      {
         screen: 'ServiceTimes',
         icon: 'restaurant-outline',
         permission: 'manageMealServices',

@@ -1,5 +1,6 @@
 import { sessionStarted } from '../auth/sessionSlice';
 import { readSessionUser } from '../auth/sessionStorage';
+import { restoreFormDrafts } from '../recording/drafts/formDraftThunks';
 import { preferencesChanged } from '../settings/preferencesSlice';
 import { readPreferences } from '../settings/preferencesStorage';
 import { cacheRestored } from '../sync/cache/cacheSlice';
@@ -19,6 +20,7 @@ export function restoreState(): AppThunk {
     ]);
     dispatch(preferencesChanged(preferences));
     await dispatch(restoreQueue());
+    await dispatch(restoreFormDrafts());
 
     if (user) {
       dispatch(

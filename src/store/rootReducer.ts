@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { sessionSlice } from '../auth/sessionSlice';
 import { permissionSlice } from '../notification/permissionSlice';
+import { formDraftsSlice } from '../recording/drafts/formDraftsSlice';
 import { preferencesSlice } from '../settings/preferencesSlice';
 import { cacheSlice } from '../sync/cache/cacheSlice';
 import { queueSlice } from '../sync/queue/queueSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   baseApi,
   cacheSlice,
   permissionSlice,
+  formDraftsSlice,
   preferencesSlice,
   queueSlice,
   recorderSlice,

@@ -1,6 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CheckInstance, SignUp, Site, User } from '@trivet/domain';
+import type {
+  CheckInstance,
+  SignUp,
+  Site,
+  TeamMember,
+  Template,
+  User,
+} from '@trivet/domain';
 
 export type SignInStackParamList = {
   SignIn: undefined;
@@ -18,7 +25,12 @@ export type MainTabParamList = {
 
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
-  RecordCheck: { instance: CheckInstance; site: Site };
+  AdhocChoice: { site: Site };
+  /** `template` is null for a custom pass/fail check. */
+  AdhocDetails: { site: Site; template: Template | null };
+  KitchenTeam: undefined;
+  TeamMemberEditor: { site: Site; member?: TeamMember };
+  RecordCheck: { instance: CheckInstance; site: Site; customItems?: string[] };
   RecordDetail: { recordId: string };
   Settings: undefined;
   ServiceTimes: undefined;

@@ -1,16 +1,31 @@
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStyles, tones } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import { useAnnouncement } from '../useAnnouncement';
+import { FieldErrorContext } from './FieldErrorContext';
 
 type Props = { message: string | undefined };
 
 const FieldError = ({ message }: Props) => {
+  const errorViews = useContext(FieldErrorContext);
   useAnnouncement(message);
 
+  const view = useRef<View>(null);
+  useEffect(() => {
+    const errorView = view.current;
+    if (!errorView) {
+      return undefined;
+    }
+    errorViews?.add(errorView);
+    return () => {
+      errorViews?.delete(errorView);
+    };
+  }, [errorViews, message]);
+
   return message ? (
-    <View style={styles.row}>
+    <View ref={view} collapsable={false} style={styles.row}>
       <Icon name="alert-circle" size={18} color={tones.fail.text} />
       <AppText
         role="alert"

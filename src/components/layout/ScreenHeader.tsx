@@ -18,6 +18,8 @@ import IconTile from '../IconTile';
 type Props = {
   title: string;
   subtitle?: string;
+  /** Shown before the subtitle. */
+  subtitleBadge?: ReactNode;
   /** Without it the title is large, as on a tab or a detail pane. */
   onBack?: () => void;
   /** Shown when there is no back button. */
@@ -32,6 +34,7 @@ type Props = {
 const ScreenHeader = ({
   title,
   subtitle,
+  subtitleBadge,
   onBack,
   icon,
   trailing,
@@ -69,14 +72,18 @@ const ScreenHeader = ({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText
-                variant="detail"
-                color={colors.secondaryText}
-                numberOfLines={1}
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              >
-                {subtitle}
-              </AppText>
+              <View style={styles.subtitleRow}>
+                {subtitleBadge}
+                <AppText
+                  style={commonStyles.shrink}
+                  variant="detail"
+                  color={colors.secondaryText}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                >
+                  {subtitle}
+                </AppText>
+              </View>
             ) : null}
           </View>
           {trailing}
@@ -94,6 +101,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   titleRow: { minHeight: sizes.touchTarget },
 });
 

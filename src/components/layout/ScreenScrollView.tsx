@@ -1,8 +1,9 @@
+import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { commonStyles, spacing } from '../../theme';
 import { useScrollProps } from './useScrollProps';
 
-type Props = ScrollViewProps & { isNarrow?: boolean };
+type Props = ScrollViewProps & { ref?: Ref<ScrollView>; isNarrow?: boolean };
 
 const ScreenScrollView = ({
   isNarrow = false,

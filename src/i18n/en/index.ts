@@ -1,3 +1,4 @@
+export { adhoc } from './adhoc';
 export { auth } from './auth';
 export { checks } from './checks';
 export { common } from './common';

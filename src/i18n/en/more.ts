@@ -6,6 +6,10 @@ export const more = {
     organisation: 'Organisation',
     device: 'This device',
   },
+  KitchenTeam: {
+    title: 'Kitchen team',
+    subtitle: 'Who records on the shared tablet',
+  },
   ServiceTimes: {
     title: 'Service times',
     subtitle: 'When each kitchen serves meals',

@@ -9,6 +9,8 @@ import { joinDetails } from '../../i18n/formatters';
 import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../../sync/useNow';
 import RecorderSwitch from '../../team/components/RecorderSwitch';
+import { selectActiveTeamMembers } from '../../team/teamSelectors';
+import { useLayout } from '../../theme';
 
 type Props = {
   check: Check;
@@ -29,28 +31,35 @@ const CheckHeader = ({
   const reminderLeadMins = useAppSelector(
     state => state.preferences.reminderLeadMins,
   );
+  const { isTablet } = useLayout();
+  const hasTeam = useAppSelector(
+    state => selectActiveTeamMembers(state, instance.siteId).length > 0,
+  );
   const isToday = instance.localDate === getLocalDate(now, timezone);
 
   const subtitle = joinDetails(
     instance.recheckOfRecordId && t('checks.recheck'),
     !isToday && formatDate(instance.localDate, 'shortWithWeekday'),
-    instance.localTime,
+    instance.adhocReason ?? instance.localTime,
     progressText ?? (template?.name !== name && template?.name),
   );
   const badge = isScheduled(instance)
     ? getStatusBadge(instance, now, reminderLeadMins)
     : getBadge('adhoc');
+  // A phone has no room for both the badge and the avatar beside the title.
+  const isBadgeBelowTitle = hasTeam && !isTablet;
 
   return (
     <ScreenHeader
       title={name}
       subtitle={subtitle}
+      subtitleBadge={isBadgeBelowTitle && <Badge {...badge} />}
       icon={getCheckIcon(template)}
       onBack={onBack}
       trailing={
         <>
-          <Badge {...badge} />
-          <RecorderSwitch siteId={instance.siteId} />
+          {!isBadgeBelowTitle && <Badge {...badge} />}
+          {hasTeam && <RecorderSwitch siteId={instance.siteId} />}
         </>
       }
     />

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import FormScrollView from '../../components/layout/FormScrollView';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
-import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import { useHardwareBack } from '../../navigation/useHardwareBack';
 import type { FailSummary } from '../describeFailedReadings';
 import type { CorrectiveActionForm } from '../useCorrectiveActionForm';
@@ -13,6 +14,7 @@ type Props = {
   checkName: string;
   failSummary: FailSummary;
   actionForm: CorrectiveActionForm;
+  notices?: ReactNode;
   saveBar: ReactNode;
   onBack: () => void;
 };
@@ -21,10 +23,12 @@ const CorrectiveActionStep = ({
   checkName,
   failSummary,
   actionForm,
+  notices,
   saveBar,
   onBack,
 }: Props) => {
   const { t } = useTranslation();
+  const { submitCount } = useFormState({ control: actionForm.form.control });
   useHardwareBack(true, onBack);
 
   return (
@@ -34,10 +38,11 @@ const CorrectiveActionStep = ({
         subtitle={checkName}
         onBack={onBack}
       />
-      <ScreenScrollView isNarrow>
+      <FormScrollView submitCount={submitCount} isNarrow>
         <FailBanner {...failSummary} />
+        {notices}
         <CorrectiveActionFields {...actionForm} />
-      </ScreenScrollView>
+      </FormScrollView>
       {saveBar}
     </Screen>
   );

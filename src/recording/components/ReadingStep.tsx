@@ -9,7 +9,7 @@ import Button from '../../components/Button';
 import ActionBar from '../../components/layout/ActionBar';
 import Screen from '../../components/layout/Screen';
 import type { ReadingValues } from '../readingValues';
-import AlreadyRecordedNotice from './AlreadyRecordedNotice';
+import { useTimingWarning } from '../useTimingWarning';
 import CheckHeader from './CheckHeader';
 import Checklist from './Checklist';
 import PreviousReading from './PreviousReading';
@@ -23,6 +23,8 @@ type Props = {
   evaluation: Evaluation;
   /** Confirms the previous check of a round. */
   savedMessage: string | undefined;
+  notices: ReactNode;
+  chips: ReactNode;
   saveBar: ReactNode;
   onCorrectiveAction: () => void;
   onBack?: () => void;
@@ -35,6 +37,8 @@ const ReadingStep = ({
   control,
   evaluation,
   savedMessage,
+  notices,
+  chips,
   saveBar,
   onCorrectiveAction,
   onBack,
@@ -49,9 +53,11 @@ const ReadingStep = ({
   const savedBadge = savedMessage ? (
     <Badge tone="pass" icon="checkmark-circle" label={savedMessage} isLarge />
   ) : null;
-  const alreadyRecordedNotice = (
-    <AlreadyRecordedNotice instanceId={instance.id} timezone={timezone} />
-  );
+  const timingWarning = useTimingWarning(instance);
+  const timingBadge = timingWarning ? (
+    <Badge tone="warning" icon="time-outline" label={timingWarning} isLarge />
+  ) : null;
+  const statusBadge = savedBadge ?? timingBadge;
 
   const renderActions = (incompleteLabel: string) =>
     evaluation.isValid && evaluation.outcome !== 'fail' ? (
@@ -79,15 +85,16 @@ const ReadingStep = ({
         limits={template}
         onChange={valueText.onChange}
       >
+        {notices}
         {/* The previous reading appears only after typing, so that it cannot be copied. */}
         <View style={styles.statusLine}>
           {evaluation.isValid ? (
             <PreviousReading instance={instance} timezone={timezone} />
           ) : (
-            valueText.value === '' && savedBadge
+            valueText.value === '' && statusBadge
           )}
         </View>
-        {alreadyRecordedNotice}
+        {chips}
       </TemperatureEntry>
       {renderActions(t('recording.enterTemperature'))}
     </Screen>
@@ -107,8 +114,9 @@ const ReadingStep = ({
         answers={answers.value}
         onChange={answers.onChange}
       >
-        {savedBadge && <View style={styles.statusLine}>{savedBadge}</View>}
-        {alreadyRecordedNotice}
+        {statusBadge && <View style={styles.statusLine}>{statusBadge}</View>}
+        {notices}
+        {chips}
       </Checklist>
       {renderActions(
         unansweredCount > 0

@@ -1,20 +1,26 @@
-import { type CorrectiveActionInput, evaluateReadings } from '@trivet/domain';
-import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import {
+  type CorrectiveActionInput,
+  evaluateReadings,
+  isScheduled,
+} from '@trivet/domain';
+import { useEffect, useEffectEvent } from 'react';
 import type { Check } from '../../checks/Check';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { getAppTime } from '../../sync/correctedTime';
 import { describeFailedReadings } from '../describeFailedReadings';
-import { type ReadingValues, toReadings } from '../readingValues';
-import {
-  toCorrectiveAction,
-  useCorrectiveActionForm,
-} from '../useCorrectiveActionForm';
-import { useSaveRecord } from '../useSaveRecord';
+import DetailChips from '../details/DetailChips';
+import { listTextKinds } from '../details/recordDetails';
+import { hasReading, toReadings } from '../readingValues';
+import { toCorrectiveAction } from '../useCorrectiveActionForm';
+import { useEarlyConfirmation } from '../useEarlyConfirmation';
+import { useRecordForm } from '../useRecordForm';
+import AlreadyRecordedNotice from './AlreadyRecordedNotice';
 import CorrectiveActionStep from './CorrectiveActionStep';
 import ReadingStep from './ReadingStep';
+import RestoredDraftNotice from './RestoredDraftNotice';
 import SaveBar from './SaveBar';
+import SkipChip from './SkipChip';
 
 type Props = {
   check: Check;
@@ -39,37 +45,32 @@ const RecordForm = ({
   onBack,
 }: Props) => {
   const { instance, template } = check;
-  const limits = template?.type === 'temperature' ? template : null;
-
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const { saveOnce, isSaving } = useSaveRecord();
-  const [step, setStep] = useState<'reading' | 'correctiveAction'>('reading');
-  const readingForm = useForm<ReadingValues>({
-    defaultValues: { valueText: '', answers: items.map(() => null) },
-  });
-  const actionForm = useCorrectiveActionForm(
-    template?.correctiveOptions ?? [],
-    limits,
-    instance.siteId,
-  );
-  const readings = toReadings(readingForm.watch(), items);
+  const confirmIfEarly = useEarlyConfirmation(instance);
+  const form = useRecordForm(check, items, timezone);
+  const { actionForm, initialDraft, isDirty, isSaving } = form;
+  const readings = toReadings(form.readingValues, items);
+  // A skip is not offered beside a reading, which it could otherwise hide.
+  const canSkip = isScheduled(instance) && !hasReading(form.readingValues);
 
-  const { isDirty } = readingForm.formState;
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  // A reminder can open this draft in a second form, which shares its record id.
+  const closeForm = useEffectEvent(() => onSaved());
+  useEffect(() => {
+    if (form.isSavedElsewhere) {
+      closeForm();
+    }
+  }, [form.isSavedElsewhere]);
 
   const saveCheck = async (
     correctiveAction: CorrectiveActionInput | null,
     checkToOpen?: Check,
   ) => {
     if (
-      await saveOnce({
-        ...readings,
-        correctiveAction,
-        instance,
-        template,
-        timezone,
-      })
+      (await confirmIfEarly()) &&
+      (await form.storeRecord(readings, correctiveAction))
     ) {
       onSaved(checkToOpen);
     }
@@ -78,24 +79,52 @@ const RecordForm = ({
   const saveWithAction = (checkToOpen?: Check) =>
     actionForm.form.handleSubmit(values =>
       saveCheck(
-        toCorrectiveAction(values, limits, dispatch(getAppTime())),
+        toCorrectiveAction(values, actionForm.limits, dispatch(getAppTime())),
         checkToOpen,
       ),
     )();
 
-  const openCorrectiveAction = () => {
-    haptics.playWarning();
-    setStep('correctiveAction');
+  const skipCheck = async (skipReason: string) => {
+    const isStored = await form.storeRecord({ skipReason }, null);
+    if (isStored) {
+      onSaved();
+    }
+    return isStored;
   };
 
-  return step === 'reading' ? (
+  const openCorrectiveAction = () => {
+    haptics.playWarning();
+    form.setStep('correctiveAction');
+  };
+
+  const notices = (
+    <>
+      {initialDraft && (
+        <RestoredDraftNotice draft={initialDraft} timezone={timezone} />
+      )}
+      <AlreadyRecordedNotice instanceId={instance.id} timezone={timezone} />
+    </>
+  );
+
+  return form.step === 'reading' ? (
     <ReadingStep
       check={check}
       items={items}
       timezone={timezone}
-      control={readingForm.control}
+      control={form.control}
       evaluation={evaluateReadings(readings, template)}
       savedMessage={savedMessage}
+      notices={notices}
+      chips={
+        <DetailChips
+          {...form.detailProps}
+          siteId={instance.siteId}
+          textKinds={listTextKinds(template)}
+          isSingleRow
+        >
+          {canSkip && <SkipChip template={template} onSkip={skipCheck} />}
+        </DetailChips>
+      }
       saveBar={
         <SaveBar
           nextCheck={nextCheck}
@@ -109,8 +138,9 @@ const RecordForm = ({
   ) : (
     <CorrectiveActionStep
       checkName={check.name}
-      failSummary={describeFailedReadings(readings, limits)}
+      failSummary={describeFailedReadings(readings, actionForm.limits)}
       actionForm={actionForm}
+      notices={notices}
       saveBar={
         <SaveBar
           nextCheck={nextCheck}
@@ -118,7 +148,7 @@ const RecordForm = ({
           onSave={saveWithAction}
         />
       }
-      onBack={() => setStep('reading')}
+      onBack={() => form.setStep('reading')}
     />
   );
 };

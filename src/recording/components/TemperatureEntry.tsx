@@ -20,6 +20,8 @@ import ReadingCard from './ReadingCard';
 
 /** Below this window height, as on a phone in landscape, the keypad sits beside the reading. */
 const MIN_STACKED_HEIGHT = 540;
+/** Below this window height the chips fit above the keypad only with the smallest gaps. */
+const MIN_SPACED_HEIGHT = 664;
 
 type Props = {
   valueText: string;
@@ -31,8 +33,10 @@ type Props = {
 
 const TemperatureEntry = ({ valueText, limits, onChange, children }: Props) => {
   const { t } = useTranslation();
-  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
-  const gap = useLayout().isShort ? spacing.sm : spacing.md;
+  const { height } = useWindowDimensions();
+  const isStacked = height >= MIN_STACKED_HEIGHT;
+  const shortGap = height < MIN_SPACED_HEIGHT ? spacing.xs : spacing.sm;
+  const gap = useLayout().isShort ? shortGap : spacing.md;
   const { valueC } = parseTemperature(valueText);
 
   const pressKey = (key: KeypadKey) => onChange(applyKey(valueText, key));

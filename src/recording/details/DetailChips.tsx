@@ -13,6 +13,7 @@ import {
   type RecordDetails,
   type TextKind,
 } from './recordDetails';
+import type { PhotoField } from './usePhoto';
 
 const ICONS: Record<TextKind, IconName> = {
   dish: 'restaurant-outline',
@@ -21,14 +22,12 @@ const ICONS: Record<TextKind, IconName> = {
   note: 'create-outline',
 };
 
-type Props = {
+type Props = Pick<PhotoField, 'onBeforeCamera' | 'onCameraCancelled'> & {
   siteId: string;
   textKinds: TextKind[];
   details: RecordDetails;
   /** If it returns a promise, a replaced photo is deleted only after that resolves. */
   onChange: (changes: Partial<RecordDetails>) => unknown;
-  /** Persists the form, because Android can kill the app behind the camera. */
-  onBeforeCamera?: () => Promise<unknown>;
   /** Scrolls sideways instead of wrapping. */
   isSingleRow?: boolean;
   /** Further chips. */
@@ -40,9 +39,9 @@ const DetailChips = ({
   textKinds,
   details,
   onChange,
-  onBeforeCamera,
   isSingleRow = false,
   children,
+  ...cameraCallbacks
 }: Props) => {
   const { t } = useTranslation();
   const [openKind, setOpenKind] = useState<TextKind | null>(null);
@@ -68,7 +67,7 @@ const DetailChips = ({
       <PhotoChip
         photoName={details.photoName}
         onChange={photoName => onChange({ photoName })}
-        onBeforeCamera={onBeforeCamera}
+        {...cameraCallbacks}
       />
       {children}
     </>

@@ -6,11 +6,19 @@ import { useServices } from '../../context/ServicesContext';
 export type PhotoField = {
   photoName: string | null;
   onChange: (photoName: string | null) => unknown;
+  /** Persists the form, because Android can kill the app behind the camera. */
   onBeforeCamera?: () => Promise<unknown>;
+  /** Called when the camera closes without a photo. */
+  onCameraCancelled?: () => void;
 };
 
 /** Takes, retakes and removes a form's photo, deleting the file that it replaces. */
-export function usePhoto({ photoName, onChange, onBeforeCamera }: PhotoField) {
+export function usePhoto({
+  photoName,
+  onChange,
+  onBeforeCamera,
+  onCameraCancelled,
+}: PhotoField) {
   const { t } = useTranslation();
   const { camera, photos, crashReporter } = useServices();
   const [canTakePhoto, setCanTakePhoto] = useState(false);
@@ -34,7 +42,10 @@ export function usePhoto({ photoName, onChange, onBeforeCamera }: PhotoField) {
     const result = await camera.takePhoto();
     if (result.status === 'taken') {
       await replacePhoto(result.photoName);
-    } else if (result.status !== 'cancelled') {
+      return;
+    }
+    onCameraCancelled?.();
+    if (result.status !== 'cancelled') {
       showErrorMessage(t(`detailChips.photo.errors.${result.status}`));
       setCanTakePhoto(result.status !== 'denied');
     }

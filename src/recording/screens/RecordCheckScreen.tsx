@@ -1,22 +1,33 @@
-import type { CheckInstance } from '@trivet/domain';
+import { type CheckInstance, isScheduled } from '@trivet/domain';
 import { useState } from 'react';
 import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
+import { useAppDispatch } from '../../store/hooks';
 import type { MainScreenProps } from '../../types/navigation';
 import CheckPane from '../components/CheckPane';
+import { removeFormDraft } from '../drafts/formDraftThunks';
 
 const RecordCheckScreen = ({
   navigation,
   route,
 }: MainScreenProps<'RecordCheck'>) => {
+  const { instance } = route.params;
+  const dispatch = useAppDispatch();
   const [isDirty, setIsDirty] = useState(false);
-  const { skipPrompt } = useDiscardPrompt(isDirty);
+  const { skipPrompt } = useDiscardPrompt(isDirty, () =>
+    dispatch(removeFormDraft(instance.id)),
+  );
 
   const finishCheck = (nextInstance: CheckInstance | null) => {
     if (nextInstance) {
       navigation.setParams({ instance: nextInstance });
-    } else {
-      skipPrompt();
+      return;
+    }
+    skipPrompt();
+    if (isScheduled(instance)) {
       navigation.goBack();
+    } else {
+      // Also closes the screens that set up the ad-hoc check.
+      navigation.popToTop();
     }
   };
 

@@ -4,14 +4,17 @@ import {
   getLocalDate,
   type Site,
 } from '@trivet/domain';
+import AddCheckButton from '../../adhoc/components/AddCheckButton';
 import type { Check } from '../../checks/Check';
 import Screen from '../../components/layout/Screen';
 import SplitView from '../../components/layout/SplitView';
 import { useDetailPane } from '../../navigation/useDetailPane';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import CheckPane from '../../recording/components/CheckPane';
+import { removeFormDraft } from '../../recording/drafts/formDraftThunks';
+import { useDraftResumption } from '../../recording/drafts/useDraftResumption';
 import { selectActiveSites } from '../../sites/siteSelectors';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useNow } from '../../sync/useNow';
 import { useLayout } from '../../theme';
 import { selectTodayChecks } from '../todaySelectors';
@@ -22,6 +25,7 @@ import TodayList from './TodayList';
 type Props = { site: Site };
 
 const TodayAtSite = ({ site }: Props) => {
+  const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
   const { isSplitView } = useLayout();
   const now = useNow();
@@ -32,7 +36,10 @@ const TodayAtSite = ({ site }: Props) => {
   const hasOtherSites = useAppSelector(
     state => selectActiveSites(state).length > 1,
   );
-  const pane = useDetailPane<CheckInstance>();
+  const pane = useDetailPane<CheckInstance>(({ id }) =>
+    dispatch(removeFormDraft(id)),
+  );
+  useDraftResumption(site);
 
   const openCheck = ({ instance }: Check) => {
     if (!isSplitView) {
@@ -53,6 +60,7 @@ const TodayAtSite = ({ site }: Props) => {
       list={
         <Screen>
           <TodayHeader
+            siteId={site.id}
             title={site.name}
             subtitle={formatDate(today, 'long')}
             checks={checks}
@@ -65,6 +73,7 @@ const TodayAtSite = ({ site }: Props) => {
             selectedInstanceId={pane.selection?.id}
             onOpenCheck={openCheck}
           />
+          <AddCheckButton site={site} />
         </Screen>
       }
       detail={

@@ -10,6 +10,7 @@ import LightStatusBar from '../../components/brand/LightStatusBar';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { joinLabels } from '../../i18n/formatters';
+import RecorderSwitch from '../../team/components/RecorderSwitch';
 import {
   colors,
   commonStyles,
@@ -23,11 +24,19 @@ import DayProgress from './DayProgress';
 type Props = {
   title: string;
   subtitle: string;
+  /** Makes the avatar switch who is recording at this site. */
+  siteId?: string;
   checks?: Check[];
   onSwitchSite?: () => void;
 };
 
-const TodayHeader = ({ title, subtitle, checks = [], onSwitchSite }: Props) => {
+const TodayHeader = ({
+  title,
+  subtitle,
+  siteId,
+  checks = [],
+  onSwitchSite,
+}: Props) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isTablet, isShort } = useLayout();
@@ -73,7 +82,11 @@ const TodayHeader = ({ title, subtitle, checks = [], onSwitchSite }: Props) => {
             {subtitle}
           </AppText>
         </Touchable>
-        <Avatar name={user.displayName} backgroundColor={colors.surface} />
+        {siteId ? (
+          <RecorderSwitch siteId={siteId} backgroundColor={colors.surface} />
+        ) : (
+          <Avatar name={user.displayName} backgroundColor={colors.surface} />
+        )}
       </View>
       {checks.length > 0 && <DayProgress checks={checks} />}
     </View>

@@ -44,7 +44,7 @@ const TodayList = ({
   const reminderLeadMins = useAppSelector(
     state => state.preferences.reminderLeadMins,
   );
-  const scrollProps = useScrollProps();
+  const scrollProps = useScrollProps({ hasFloatingButton: true });
   const refreshControl = useRefreshControl(() => dispatch(requestSync()));
 
   return (

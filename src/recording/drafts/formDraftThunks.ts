@@ -1,0 +1,80 @@
+import { compareInstants } from '@trivet/domain';
+import {
+  listKeys,
+  readJsonValues,
+  writeJsonValues,
+} from '../../store/jsonStorage';
+import type { AppThunk, RootState } from '../../store/types';
+import {
+  type FormDraft,
+  formDraftRemoved,
+  formDraftsChanged,
+} from './formDraftsSlice';
+
+const DRAFT_PREFIX = 'formDraft/';
+
+export function selectIsRecordSaved(
+  { queue, cache }: RootState,
+  recordId: string,
+): boolean {
+  return recordId in queue.entries || recordId in cache.records;
+}
+
+export function restoreFormDrafts(): AppThunk {
+  return async (dispatch, _getState, { services: { storage } }) => {
+    const keys = await listKeys(storage, DRAFT_PREFIX);
+    dispatch(formDraftsChanged(await readJsonValues(storage, keys)));
+  };
+}
+
+/** Never rejects: the form on screen still holds the values. */
+export function storeFormDraft(draft: FormDraft): AppThunk {
+  return (dispatch, _getState, { services: { storage, crashReporter } }) => {
+    dispatch(formDraftsChanged([draft]));
+    return writeJsonValues(storage, {
+      [DRAFT_PREFIX + draft.instance.id]: draft,
+    }).catch(error => crashReporter.recordError(error));
+  };
+}
+
+/** Also deletes the draft's photo, unless its record was saved. Never rejects. */
+export function removeFormDraft(instanceId: string): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    const draft = getState().formDrafts[instanceId];
+    if (!draft) {
+      return;
+    }
+    const { photoName } = draft.readingValues.details;
+    dispatch(formDraftRemoved(instanceId));
+    try {
+      await services.storage.removeMany([DRAFT_PREFIX + instanceId]);
+      if (
+        photoName !== null &&
+        !selectIsRecordSaved(getState(), draft.recordId)
+      ) {
+        await services.photos.deletePhoto(photoName);
+      }
+    } catch (error) {
+      services.crashReporter.recordError(error);
+    }
+  };
+}
+
+/** Returns the site's latest unsaved draft, and removes those left by a crash just after their save. */
+export function findDraftToResume(
+  siteId: string,
+): AppThunk<FormDraft | undefined> {
+  return (dispatch, getState) => {
+    for (const draft of Object.values(getState().formDrafts)) {
+      if (selectIsRecordSaved(getState(), draft.recordId)) {
+        dispatch(removeFormDraft(draft.instance.id));
+      }
+    }
+    return Object.values(getState().formDrafts)
+      .filter(draft => draft.instance.siteId === siteId)
+      .sort((first, second) =>
+        compareInstants(first.startedAt, second.startedAt),
+      )
+      .at(-1);
+  };
+}
