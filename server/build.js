@@ -10,5 +10,9 @@ buildSync({
   bundle: true,
   platform: 'node',
   target: 'node20',
+  // Reports locate their fonts with require.resolve, which an ES module lacks.
+  banner: {
+    js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
+  },
   external: Object.keys(dependencies).filter(name => name !== '@trivet/domain'),
 });

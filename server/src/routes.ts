@@ -6,6 +6,8 @@ import { organisationRoutes } from './organisation/routes';
 import { overviewRoutes } from './overview/routes';
 import { recordDetailRoutes } from './records/detail/routes';
 import { recordRoutes } from './records/routes';
+import { reportRoutes } from './reports/routes';
+import { reportSubscriptionRoutes } from './reportSubscriptions/routes';
 import { scheduleRoutes } from './schedules/routes';
 import { siteClosureRoutes } from './siteClosures/routes';
 import { siteRoutes } from './sites/routes';
@@ -22,6 +24,8 @@ export const ROUTES: Route[] = [
   ...overviewRoutes,
   ...recordDetailRoutes,
   ...recordRoutes,
+  ...reportRoutes,
+  ...reportSubscriptionRoutes,
   ...scheduleRoutes,
   ...siteClosureRoutes,
   ...siteRoutes,

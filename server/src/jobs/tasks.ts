@@ -4,12 +4,14 @@ import { deleteExpiredCredentials } from '../auth/deleteExpiredCredentials';
 import type { Dependencies } from '../context';
 import { generateAllInstances } from '../instances/generation';
 import type { Email } from '../mail/mailer';
+import { sendDueReports } from '../reportSubscriptions/sendReports';
 
 /** A task that throws is retried with backoff, so each must be safe to repeat. */
 export const TASKS = {
   deleteExpiredCredentials,
   generateInstances: generateAllInstances,
   raiseAlerts,
+  sendDueReports,
   sendEmail: ({ mailer }, email: Email) => mailer.sendEmail(email),
 } satisfies Record<
   string,
@@ -27,4 +29,5 @@ export const CRON_ITEMS: (CronItem & { task: TaskName })[] = [
   // Hourly, because midnight differs between sites.
   { task: 'generateInstances', match: '1 * * * *' },
   { task: 'raiseAlerts', match: '* * * * *' },
+  { task: 'sendDueReports', match: '* * * * *' },
 ];

@@ -1,0 +1,124 @@
+import {
+  addMinutes,
+  calculateTotals,
+  type EmailPeriod,
+  getInstanceCategory,
+  groupBy,
+  type InstanceCategory,
+  type Site,
+  type Totals,
+} from '@trivet/domain';
+import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
+import {
+  isFail,
+  isVoided,
+  listInstances,
+  listRecords,
+  loadChecks,
+  type ReportCheck,
+  type ReportRecord,
+  selectInstances,
+} from '../reports/loadChecks';
+import type { ReportPeriod } from '../reports/loadReport';
+
+/** An upload that was still committing when the previous email was built has an earlier `serverTime`. */
+const UPLOAD_OVERLAP_MINS = 1;
+
+const PAST_DUE_CATEGORIES: (InstanceCategory | null)[] = [
+  'missed',
+  'late',
+  'overdue',
+];
+
+export type SiteSummary = {
+  site: Site;
+  totals: Totals;
+  fails: ReportRecord[];
+  /** Fails from before the period that arrived since the previous email. */
+  earlierFails: ReportRecord[];
+  pastDueChecks: ReportCheck[];
+};
+
+/** Every fail has an alert, including a reading that fails only newer limits. */
+function selectFailedInstanceIds(database: Database, siteIds: string[]) {
+  return database
+    .selectFrom('alerts')
+    .innerJoin('records', 'records.id', 'alerts.refId')
+    .select('alerts.instanceId')
+    .where('alerts.siteId', '=', matchAny(siteIds))
+    .where('alerts.kind', '=', 'fail');
+}
+
+function countFails({ fails, earlierFails }: SiteSummary): number {
+  return [...fails, ...earlierFails].filter(record => !isVoided(record)).length;
+}
+
+function compareWorstFirst(first: SiteSummary, second: SiteSummary): number {
+  return (
+    countFails(second) - countFails(first) ||
+    (first.totals.completionPercent ?? 100) -
+      (second.totals.completionPercent ?? 100) ||
+    second.pastDueChecks.length - first.pastDueChecks.length ||
+    first.site.name.localeCompare(second.site.name, 'en-GB')
+  );
+}
+
+/** Returns a summary for each of `sites`, worst first. */
+export async function loadSiteSummaries(
+  database: Database,
+  sites: Site[],
+  period: EmailPeriod & ReportPeriod,
+  earlierFailsSince: string | null,
+): Promise<SiteSummary[]> {
+  const { from, to, timezone, dueAt: now } = period;
+  const context = { database, timezone, now };
+  const siteIds = sites.map(({ id }) => id);
+  const failedIds = selectFailedInstanceIds(database, siteIds);
+  const loadFails = async (query: ReturnType<typeof selectInstances>) =>
+    listRecords(await loadChecks(context, await query.execute())).filter(
+      isFail,
+    );
+
+  const instances = await listInstances(database, siteIds, period);
+  const pastDueChecks = await loadChecks(
+    context,
+    instances.filter(instance =>
+      PAST_DUE_CATEGORIES.includes(getInstanceCategory(instance, now)),
+    ),
+  );
+  const fails = await loadFails(
+    selectInstances(database)
+      .where('localDate', '>=', from)
+      .where('localDate', '<=', to)
+      .where('id', 'in', failedIds),
+  );
+  const earlierFails = earlierFailsSince
+    ? await loadFails(
+        selectInstances(database)
+          .where('localDate', '<', from)
+          .where(
+            'id',
+            'in',
+            failedIds.where(
+              'serverTime',
+              '>',
+              addMinutes(earlierFailsSince, -UPLOAD_OVERLAP_MINS),
+            ),
+          ),
+      )
+    : [];
+
+  const instancesBySiteId = groupBy(instances, ({ siteId }) => siteId);
+  return sites
+    .map(site => ({
+      site,
+      totals: calculateTotals(instancesBySiteId.get(site.id) ?? [], now),
+      fails: fails.filter(({ siteId }) => siteId === site.id),
+      earlierFails: earlierFails.filter(({ siteId }) => siteId === site.id),
+      pastDueChecks: pastDueChecks.filter(
+        ({ instance }) => instance.siteId === site.id,
+      ),
+    }))
+    .sort(compareWorstFirst);
+}

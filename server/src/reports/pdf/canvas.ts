@@ -1,0 +1,37 @@
+import { readFile } from 'node:fs/promises';
+
+export type Canvas = {
+  document: PDFKit.PDFDocument;
+  hasGlyph(character: string): boolean;
+};
+
+const FONT_PATHS = {
+  regular:
+    require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  bold: require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
+};
+
+/** Returns a document that has no page yet. */
+export async function createCanvas(info: PDFKit.DocumentInfo): Promise<Canvas> {
+  // Imported on first use, so that a process that makes no PDF does not hold them in memory.
+  const { default: PDFDocument } = await import('pdfkit');
+  const { create: parseFont } = await import('fontkit');
+
+  const font = parseFont(await readFile(FONT_PATHS.regular));
+  const characters = new Set('characterSet' in font ? font.characterSet : []);
+  const document = new PDFDocument({
+    size: 'A4',
+    margin: 0,
+    autoFirstPage: false,
+    lang: 'en-GB',
+    displayTitle: true,
+    info,
+  });
+  document.registerFont('regular', FONT_PATHS.regular);
+  document.registerFont('bold', FONT_PATHS.bold);
+
+  return {
+    document,
+    hasGlyph: character => characters.has(character.codePointAt(0) ?? 0),
+  };
+}

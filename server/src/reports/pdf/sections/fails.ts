@@ -1,0 +1,83 @@
+import { getRecorderName } from '@trivet/domain';
+import {
+  describeFindings,
+  describeRechecks,
+  describeRecordLimits,
+  describeResult,
+} from '../../describeRecord';
+import { formatInstant } from '../../formatPeriod';
+import {
+  failsOnlyNewerLimits,
+  isFail,
+  isVoided,
+  listRecords,
+  type ReportRecord,
+} from '../../loadChecks';
+import type { Report, ReportPeriod } from '../../loadReport';
+import type { Canvas } from '../canvas';
+import type { Row } from '../table';
+import { emphasise } from '../text';
+import { buildTableSection, getResultEmphasis } from './tableSection';
+
+function buildFailRow(record: ReportRecord, period: ReportPeriod): Row {
+  const { correctiveActions, note, voidReason } = record;
+  const emphasis = getResultEmphasis(record);
+  const needsResult = isVoided(record) || failsOnlyNewerLimits(record);
+  const findings = [
+    ...describeFindings(record),
+    needsResult && describeResult(record),
+  ];
+  const actions = correctiveActions.flatMap(
+    ({ action, responsible, createdAt }, index) => {
+      const isAddedLater = index > 0 || record.outcome !== 'fail';
+      return [
+        action,
+        emphasise(
+          'muted',
+          isAddedLater
+            ? `${responsible}, ${formatInstant(createdAt, period)}`
+            : responsible,
+        ),
+      ];
+    },
+  );
+  const hasAction = actions.length > 0;
+  const rechecks = describeRechecks(record, period);
+
+  return {
+    cells: [
+      [
+        formatInstant(record.deviceTime, period),
+        emphasise('muted', getRecorderName(record)),
+      ],
+      [
+        record.checkName,
+        record.dishOrSupplier,
+        emphasise('muted', describeRecordLimits(record)),
+      ],
+      findings.map(finding => emphasise(emphasis, finding)),
+      hasAction ? actions : [emphasise(emphasis, 'No action recorded')],
+      rechecks.length > 0 ? rechecks : [hasAction ? 'Not needed' : 'None'],
+    ],
+    notes: [
+      emphasise('muted', note && `Note: ${note}`),
+      emphasise('muted', voidReason && `Reason for voiding: ${voidReason}`),
+    ],
+  };
+}
+
+export function buildFails(canvas: Canvas, { checks, period }: Report) {
+  return buildTableSection(canvas, {
+    title: 'Fails and what was done',
+    emptyText: 'No check failed in this period.',
+    columns: [
+      { title: 'When', weight: 18 },
+      { title: 'Check', weight: 20 },
+      { title: 'Found', weight: 20 },
+      { title: 'Action', weight: 24 },
+      { title: 'Re-check', weight: 20 },
+    ],
+    items: listRecords(checks).filter(isFail),
+    buildRow: record => buildFailRow(record, period),
+  });
+}

@@ -1,0 +1,130 @@
+import { formatDate, getRecorderName, isScheduled } from '@trivet/domain';
+import { listRecordChanges } from '../../describeChanges';
+import {
+  CATEGORY_LABELS,
+  describeFindings,
+  describeLimits,
+  describeRecordLimits,
+  describeResult,
+} from '../../describeRecord';
+import { formatInstant } from '../../formatPeriod';
+import type { ReportCheck, ReportRecord } from '../../loadChecks';
+import type { Report } from '../../loadReport';
+import type { Canvas } from '../canvas';
+import type { Row } from '../table';
+import { emphasise, type Paragraph } from '../text';
+import { TEXT_STYLES } from '../theme';
+import { buildTableSection, getResultEmphasis } from './tableSection';
+
+type LogEntry = { check: ReportCheck; record?: ReportRecord };
+
+/** A missed or overdue check has an entry too, so that the log has no unexplained gap. */
+function listEntries(check: ReportCheck): LogEntry[] {
+  const entries = check.records.map(record => ({ check, record }));
+  const isPastDue = check.category === 'missed' || check.category === 'overdue';
+  return isPastDue && check.instance.outcome === null
+    ? [...entries, { check }]
+    : entries;
+}
+
+function listNotes(
+  { instance }: ReportCheck,
+  record: ReportRecord,
+  report: Report,
+): Paragraph[] {
+  const listItems = (expectedResult: string) =>
+    record.itemResults
+      .filter(({ result }) => result === expectedResult)
+      .map(({ item }) => item)
+      .join('; ');
+  const valuesByLabel = {
+    'Ad-hoc reason': instance.adhocReason,
+    Location: instance.location,
+    // A template's items are listed once, after the log.
+    Passed: !record.template && listItems('pass'),
+    'Not applicable': listItems('na'),
+    Note: record.note,
+    Action: record.correctiveActions
+      .map(({ action, responsible }) => `${action} (${responsible})`)
+      .join('; '),
+    'Uploaded by': record.uploadedBy !== record.userId && record.uploadedByName,
+  };
+  return [
+    ...Object.entries(valuesByLabel).map(([label, value]) =>
+      emphasise('muted', value && `${label}: ${value}`),
+    ),
+    ...listRecordChanges(record, report).map(({ description }) =>
+      emphasise('muted', description),
+    ),
+  ];
+}
+
+function buildLogRow({ check, record }: LogEntry, report: Report): Row {
+  const { instance, category } = check;
+  const groupTitle = formatDate(instance.localDate, 'longWithYear');
+  const checkCells = [
+    [isScheduled(instance) ? instance.localTime : 'Ad-hoc'],
+    [
+      check.name,
+      emphasise('muted', instance.recheckOfRecordId && 'Re-check'),
+      emphasise('muted', record?.dishOrSupplier),
+    ],
+  ];
+  if (!record) {
+    const status = emphasise('late', category && CATEGORY_LABELS[category]);
+    return {
+      groupTitle,
+      cells: [
+        ...checkCells,
+        ['Not recorded'],
+        [describeLimits(check.template)],
+        [status],
+      ],
+    };
+  }
+
+  const emphasis = getResultEmphasis(record);
+  const formatTime = (instant: string | null) =>
+    instant && formatInstant(instant, report.period, instance.localDate);
+  return {
+    groupTitle,
+    cells: [
+      ...checkCells,
+      [
+        ...describeFindings(record).map(finding =>
+          emphasise(emphasis, finding),
+        ),
+        emphasise('muted', record.probe),
+      ],
+      [describeRecordLimits(record)],
+      [
+        emphasise(emphasis, describeResult(record)),
+        emphasise('late', record.flags.includes('late') && 'Late'),
+      ],
+      [getRecorderName(record)],
+      [formatTime(record.deviceTime)],
+      [formatTime(record.serverTime)],
+    ],
+    notes: listNotes(check, record, report),
+  };
+}
+
+export function buildRecordLog(canvas: Canvas, report: Report) {
+  return buildTableSection(canvas, {
+    title: 'Full record log',
+    startsPage: true,
+    style: TEXT_STYLES.log,
+    columns: [
+      { title: 'Due', weight: 38 },
+      { title: 'Check', weight: 104 },
+      { title: 'Found', weight: 84 },
+      { title: 'Limits', weight: 78 },
+      { title: 'Result', weight: 52 },
+      { title: 'Recorded by', weight: 77 },
+      { title: 'Device time', weight: 40 },
+      { title: 'Server time', weight: 40 },
+    ],
+    items: report.checks.flatMap(listEntries),
+    buildRow: entry => buildLogRow(entry, report),
+  });
+}

@@ -1,0 +1,43 @@
+import { formatDate, getLocalDate, removeDuplicates } from '@trivet/domain';
+import { describeLimits } from '../../describeRecord';
+import { listRecords } from '../../loadChecks';
+import type { Report } from '../../loadReport';
+import type { Canvas } from '../canvas';
+import { emphasise } from '../text';
+import { TEXT_STYLES } from '../theme';
+import { buildTableSection } from './tableSection';
+
+/** Shows what each record was checked against, including the items behind "6 items passed". */
+export function buildTemplateList(canvas: Canvas, { checks, site }: Report) {
+  const versions = removeDuplicates(
+    listRecords(checks).flatMap(({ template }) => template ?? []),
+  ).sort(
+    (first, second) =>
+      first.name.localeCompare(second.name, 'en-GB') ||
+      first.version - second.version,
+  );
+
+  return buildTableSection(canvas, {
+    title: 'Checklists and limits used',
+    style: TEXT_STYLES.log,
+    columns: [
+      { title: 'Check', weight: 28 },
+      { title: 'Items or limits', weight: 48 },
+      { title: 'Published', weight: 26 },
+    ],
+    items: versions,
+    buildRow: version => ({
+      cells: [
+        [version.name, emphasise('muted', `Version ${version.version}`)],
+        [describeLimits(version), ...version.items.map(item => `• ${item}`)],
+        [
+          formatDate(
+            getLocalDate(version.publishedAt, site.timezone),
+            'shortWithYear',
+          ),
+          emphasise('muted', version.publishedByName),
+        ],
+      ],
+    }),
+  });
+}

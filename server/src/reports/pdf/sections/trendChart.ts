@@ -1,0 +1,211 @@
+import {
+  formatLimit,
+  formatReading,
+  groupBy,
+  removeDuplicates,
+  type TemperatureLimits,
+} from '@trivet/domain';
+import { REPORT_COLORS } from '../../colors';
+import { formatCount } from '../../describeRecord';
+import { formatDay } from '../../formatPeriod';
+import {
+  isFail,
+  isVoided,
+  listRecords,
+  type ReportCheck,
+} from '../../loadChecks';
+import type { ReportPeriod } from '../../loadReport';
+import { type Block, buildTextBlock } from '../blocks';
+import type { Canvas } from '../canvas';
+import { drawLines } from '../text';
+import { CONTENT_RIGHT, PAGE_MARGIN, TEXT_STYLES } from '../theme';
+
+const PLOT_LEFT = PAGE_MARGIN + 38;
+const PLOT_WIDTH = CONTENT_RIGHT - PLOT_LEFT;
+const PLOT_HEIGHT = 76;
+const DATE_AXIS_HEIGHT = 14;
+const MAX_DATE_LABELS = 7;
+/** With more points than this, only fails get a marker. */
+const MAX_MARKED_POINTS = 100;
+
+/** A reading, centred between `left` and `right`, with the limits in force for it. */
+type Point = TemperatureLimits & {
+  left: number;
+  right: number;
+  valueC: number;
+  isFail: boolean;
+};
+
+/** Gives each day an equal width, which its readings share. */
+function listPoints(checksByDay: ReportCheck[][]): Point[] {
+  const dayWidth = PLOT_WIDTH / checksByDay.length;
+  return checksByDay.flatMap((checks, dayIndex) => {
+    const readings = listRecords(checks).flatMap(record => {
+      const { valueC } = record;
+      const { minC = null, maxC = null } =
+        record.newerTemplate ?? record.template ?? {};
+      return valueC === null || isVoided(record)
+        ? []
+        : { valueC, minC, maxC, isFail: isFail(record) };
+    });
+    const getX = (index: number) =>
+      PLOT_LEFT + (dayIndex + index / readings.length) * dayWidth;
+    return readings.map((reading, index) => ({
+      ...reading,
+      left: getX(index),
+      right: getX(index + 1),
+    }));
+  });
+}
+
+function listLimits(points: Point[]): number[] {
+  return removeDuplicates(
+    points.flatMap(({ minC, maxC }) => [minC, maxC]),
+  ).filter(limitC => limitC !== null);
+}
+
+/** Returns a function from °C to y that fits every reading and limit in the plot. */
+function createScale(points: Point[], top: number) {
+  const values = [...points.map(({ valueC }) => valueC), ...listLimits(points)];
+  const highestC = Math.max(...values);
+  const spanC = Math.max(highestC - Math.min(...values), 1);
+  const paddingC = spanC / 8;
+  return (valueC: number) =>
+    top +
+    ((highestC + paddingC - valueC) / (spanC + 2 * paddingC)) * PLOT_HEIGHT;
+}
+
+/** Shades the allowed range, with a step wherever the limits changed. */
+function drawLimits(canvas: Canvas, points: Point[], top: number): void {
+  const { document } = canvas;
+  const getY = createScale(points, top);
+  const steps = points.filter(
+    ({ minC, maxC }, index) =>
+      minC !== points[index - 1]?.minC || maxC !== points[index - 1]?.maxC,
+  );
+
+  steps.forEach((step, index) => {
+    const left = index === 0 ? PLOT_LEFT : step.left;
+    const right = steps[index + 1]?.left ?? CONTENT_RIGHT;
+    const bandTop = step.maxC === null ? top : getY(step.maxC);
+    const bandBottom = step.minC === null ? top + PLOT_HEIGHT : getY(step.minC);
+    document
+      .rect(left, bandTop, right - left, bandBottom - bandTop)
+      .fill(REPORT_COLORS.passTint);
+    for (const limitC of listLimits([step])) {
+      document.moveTo(left, getY(limitC)).lineTo(right, getY(limitC));
+    }
+    document
+      .lineWidth(0.5)
+      .dash(2, { space: 2 })
+      .stroke(REPORT_COLORS.highCompletion)
+      .undash();
+  });
+  for (const limitC of listLimits(steps)) {
+    const label = {
+      text: `${formatLimit(limitC)} °C`,
+      style: TEXT_STYLES.caption,
+    };
+    drawLines(canvas, [label], PLOT_LEFT - 5, getY(limitC) - 5, 'right');
+  }
+}
+
+function drawReadings(
+  { document }: Canvas,
+  points: Point[],
+  top: number,
+): void {
+  const getY = createScale(points, top);
+  const isDense = points.length > MAX_MARKED_POINTS;
+  const markers = points.map(point => ({
+    ...point,
+    x: (point.left + point.right) / 2,
+    y: getY(point.valueC),
+  }));
+
+  markers.forEach(({ x, y }, index) =>
+    index === 0 ? document.moveTo(x, y) : document.lineTo(x, y),
+  );
+  document
+    .lineWidth(isDense ? 0.5 : 1)
+    .lineJoin('round')
+    .stroke(REPORT_COLORS.secondaryText);
+  for (const marker of markers) {
+    if (marker.isFail) {
+      document
+        .circle(marker.x, marker.y, isDense ? 2.5 : 4)
+        .fill(REPORT_COLORS.fail);
+    } else if (!isDense) {
+      document.circle(marker.x, marker.y, 2).fill(REPORT_COLORS.secondaryText);
+    }
+  }
+}
+
+function drawDates(
+  canvas: Canvas,
+  dates: string[],
+  period: ReportPeriod,
+  top: number,
+): void {
+  const interval = Math.ceil(dates.length / MAX_DATE_LABELS);
+  const offset = Math.floor(interval / 2);
+  dates.forEach((date, index) => {
+    if (index % interval === offset && index + offset < dates.length) {
+      const x = PLOT_LEFT + ((index + 0.5) * PLOT_WIDTH) / dates.length;
+      const label = {
+        text: formatDay(date, period),
+        style: TEXT_STYLES.caption,
+      };
+      drawLines(canvas, [label], x, top, 'center');
+    }
+  });
+}
+
+function summarisePoints(points: Point[]): string {
+  const values = points.map(({ valueC }) => valueC);
+  const failCount = points.filter(point => point.isFail).length;
+  return [
+    formatCount(points.length, 'reading'),
+    `lowest ${formatReading(Math.min(...values))} °C`,
+    `highest ${formatReading(Math.max(...values))} °C`,
+    failCount === 0
+      ? 'all within the shaded limits'
+      : `${failCount} outside the shaded limits`,
+  ].join(' · ');
+}
+
+export function* buildTrendChart(
+  canvas: Canvas,
+  unitName: string,
+  checks: ReportCheck[],
+  period: ReportPeriod,
+): Generator<Block> {
+  const checksByDate = groupBy(checks, ({ instance }) => instance.localDate);
+  const points = listPoints([...checksByDate.values()]);
+  if (points.length === 0) {
+    return;
+  }
+  yield {
+    ...buildTextBlock(canvas, [unitName], TEXT_STYLES.subheading),
+    marginTop: 12,
+    keepWithNext: true,
+  };
+  yield {
+    ...buildTextBlock(canvas, [summarisePoints(points)], TEXT_STYLES.caption),
+    keepWithNext: true,
+  };
+  yield {
+    height: PLOT_HEIGHT + DATE_AXIS_HEIGHT,
+    marginTop: 4,
+    draw(top) {
+      drawLimits(canvas, points, top);
+      drawReadings(canvas, points, top);
+      drawDates(
+        canvas,
+        [...checksByDate.keys()],
+        period,
+        top + PLOT_HEIGHT + 4,
+      );
+    },
+  };
+}
