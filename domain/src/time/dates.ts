@@ -1,5 +1,7 @@
 // Calendar arithmetic on YYYY-MM-DD strings, which Date parses as UTC midnight.
 
+import moment from 'moment-timezone';
+
 const MS_PER_DAY = 86_400_000;
 
 /** Both ends are inclusive. */
@@ -9,6 +11,11 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * MS_PER_DAY)
     .toISOString()
     .slice(0, 10);
+}
+
+/** A day that the resulting month lacks becomes that month's last day. */
+export function addMonths(date: string, monthCount: number): string {
+  return moment.utc(date).add(monthCount, 'months').format('YYYY-MM-DD');
 }
 
 export function countDaysBetween(from: string, to: string): number {

@@ -7,6 +7,7 @@ import CustomRangeForm from './CustomRangeForm';
 import {
   DATE_RANGE_PRESETS,
   type DateRangeChoice,
+  type DateRangePreset,
   describeDateRange,
   resolveDateRange,
 } from './dateRangeChoice';
@@ -15,13 +16,20 @@ export type DateRangeProps = {
   value: DateRangeChoice;
   /** The site's current date, which is the latest that can be chosen. */
   today: string;
+  presets?: readonly DateRangePreset[];
   onChange: (choice: DateRangeChoice) => void;
 };
 
 type Props = DateRangeProps & { onClose: () => void };
 
 /** Chooses a preset or a custom range, then closes. */
-const DateRangeSheet = ({ value, today, onChange, onClose }: Props) => {
+const DateRangeSheet = ({
+  value,
+  today,
+  presets = DATE_RANGE_PRESETS,
+  onChange,
+  onClose,
+}: Props) => {
   const { t } = useTranslation();
   const [isEditingCustomRange, setIsEditingCustomRange] = useState(false);
   const isCustom = typeof value !== 'string';
@@ -41,7 +49,7 @@ const DateRangeSheet = ({ value, today, onChange, onClose }: Props) => {
         />
       ) : (
         <SheetScrollView>
-          {DATE_RANGE_PRESETS.map(preset => (
+          {presets.map(preset => (
             <OptionRow
               key={preset}
               label={t(`dateRange.presets.${preset}`)}

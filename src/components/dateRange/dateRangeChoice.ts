@@ -1,10 +1,12 @@
 import {
   addDays,
+  addMonths,
   type DateRange,
   formatDate,
   getIsoWeekday,
 } from '@trivet/domain';
 import { t } from 'i18next';
+import type { dateRange } from '../../i18n/en';
 
 export const DATE_RANGE_PRESETS = [
   'today',
@@ -13,7 +15,7 @@ export const DATE_RANGE_PRESETS = [
   'last28Days',
   'last90Days',
 ] as const;
-type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
+export type DateRangePreset = keyof typeof dateRange.presets;
 
 /** A preset follows the calendar, so it stays right on a tablet that is left open overnight. */
 export type DateRangeChoice = DateRangePreset | DateRange;
@@ -32,9 +34,14 @@ export function resolveDateRange(
       return { from: addDays(sunday, -6), to: sunday };
     }
     case 'last28Days':
+    case 'last4Weeks':
       return { from: addDays(today, -27), to: today };
     case 'last90Days':
       return { from: addDays(today, -89), to: today };
+    case 'last3Months':
+      return { from: addDays(addMonths(today, -3), 1), to: today };
+    case 'last12Months':
+      return { from: addDays(addMonths(today, -12), 1), to: today };
     default:
       return choice;
   }
@@ -44,8 +51,9 @@ export function resolveDateRange(
 export function toDateRangeChoice(
   range: DateRange,
   today: string,
+  presets: readonly DateRangePreset[] = DATE_RANGE_PRESETS,
 ): DateRangeChoice {
-  const matchingPreset = DATE_RANGE_PRESETS.find(preset => {
+  const matchingPreset = presets.find(preset => {
     const { from, to } = resolveDateRange(preset, today);
     return from === range.from && to === range.to;
   });
