@@ -14,6 +14,7 @@ export * from './instances/status';
 export * from './instances/totals';
 export * from './limits';
 export * from './outcomes/cooling';
+export * from './outcomes/coolingProgress';
 export * from './outcomes/passFail';
 export * from './outcomes/temperature';
 export * from './overview/overview';

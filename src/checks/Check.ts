@@ -5,6 +5,7 @@ import {
   getCheckName,
   type TemplateVersion,
 } from '@trivet/domain';
+import type { CoolingDraft } from '../cooling/coolingDraft';
 
 /** An instance joined with what a screen shows of it. */
 export type Check = {
@@ -13,6 +14,8 @@ export type Check = {
   template: TemplateVersion | null;
   name: string;
   records: CheckRecord[];
+  /** Set while this device holds the check's open batch. */
+  coolingDraft?: CoolingDraft;
 };
 
 export function buildCheck(
@@ -26,6 +29,13 @@ export function buildCheck(
     template,
     name: getCheckName(instance, template),
     records,
+  };
+}
+
+export function buildBatchCheck(coolingDraft: CoolingDraft): Check {
+  return {
+    ...buildCheck(coolingDraft.instance, [coolingDraft.template]),
+    coolingDraft,
   };
 }
 

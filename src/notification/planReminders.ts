@@ -1,12 +1,20 @@
 import {
   addMinutes,
+  type CheckInstance,
   DEFAULT_REMINDER_LEAD_MINS,
+  formatLimit,
+  getLocalTime,
   groupBy,
   isAfter,
   isScheduled,
 } from '@trivet/domain';
 import { t } from 'i18next';
 import type { Check } from '../checks/Check';
+import {
+  COOLING_LEAD_MINS,
+  type CoolingDraft,
+  getDraftProgress,
+} from '../cooling/coolingDraft';
 import { joinDetails, summariseNames } from '../i18n/formatters';
 import {
   type Reminder,
@@ -16,6 +24,7 @@ import type { NotificationTarget } from './notificationTarget';
 
 export type ReminderSource = {
   checks: Check[];
+  coolingDrafts: CoolingDraft[];
   siteName: string | undefined;
   /** The corrected time. */
   now: string;
@@ -35,6 +44,10 @@ function needsReminder({ instance }: Check, now: string): boolean {
     instance.cancelledAt === null &&
     !isAfter(now, instance.missedAfter)
   );
+}
+
+function buildTarget({ id, siteId }: CheckInstance): NotificationTarget {
+  return { screen: 'check', siteId, instanceId: id };
 }
 
 function getReminderName({ instance, name }: Check): string {
@@ -71,19 +84,40 @@ function planCheckReminders(source: ReminderSource): Reminder[] {
         time: instance.localTime,
       }),
       body: joinDetails(group.length > 1 && names, siteName),
-      data: {
-        screen: 'check',
-        siteId: instance.siteId,
-        instanceId: instance.id,
-      } satisfies NotificationTarget,
+      data: buildTarget(instance),
       fireAt: new Date(addMinutes(instance.dueAt, -leadMins)),
     };
   });
 }
 
+function planBatchReminders(draft: CoolingDraft, now: string): Reminder[] {
+  const { status, stages } = getDraftProgress(draft, now);
+  if (status !== 'cooling') {
+    return [];
+  }
+  return stages
+    .filter(({ metBy }) => !metBy)
+    .map(({ limitC, durationMins, deadline }) => ({
+      id: `cooling/${draft.recordId}/${durationMins}`,
+      title: t('reminders.coolingTitle', {
+        dish: draft.dish,
+        time: getLocalTime(deadline, draft.timezone),
+      }),
+      body: t('reminders.coolingBody', { limit: formatLimit(limitC) }),
+      data: buildTarget(draft.instance),
+      fireAt: new Date(addMinutes(deadline, -COOLING_LEAD_MINS)),
+    }));
+}
+
 /** Returns the earliest reminders that the platform can hold, with `fireAt` on the device's uncorrected clock. */
 export function planReminders(source: ReminderSource): Reminder[] {
-  return selectEarliestReminders(planCheckReminders(source)).map(reminder => ({
+  const reminders = [
+    ...source.coolingDrafts.flatMap(draft =>
+      planBatchReminders(draft, source.now),
+    ),
+    ...planCheckReminders(source),
+  ];
+  return selectEarliestReminders(reminders).map(reminder => ({
     ...reminder,
     fireAt: new Date(reminder.fireAt.getTime() - source.clockOffsetMs),
   }));

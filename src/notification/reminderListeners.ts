@@ -1,5 +1,6 @@
 import { getLocalDate } from '@trivet/domain';
 import { sessionEnded } from '../auth/sessionSlice';
+import { selectOpenDrafts } from '../cooling/coolingSelectors';
 import { selectCurrentSite } from '../sites/siteSelectors';
 import type { AppThunk, RootState, StartListening } from '../store/types';
 import { getAppTime } from '../sync/correctedTime';
@@ -10,6 +11,7 @@ import { selectReminderChecks } from './reminderSelectors';
 /** The slices on which the reminders, or the way that they are scheduled, depend. */
 const SOURCE_SLICES: (keyof RootState)[] = [
   'cache',
+  'coolingDrafts',
   'notificationPermission',
   'preferences',
   'queue',
@@ -32,6 +34,7 @@ function updateReminders(): AppThunk {
               getLocalDate(now, site.timezone),
             )
           : [],
+        coolingDrafts: selectOpenDrafts(state),
         siteName: site?.name,
         now,
         reminderLeadMins,

@@ -6,6 +6,7 @@ import {
 import { createApiClient } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import { endSession } from '../auth/sessionThunks';
+import { addClosedDraftListener } from '../cooling/coolingThunks';
 import { addReminderListeners } from '../notification/reminderListeners';
 import type { Services } from '../services/Services';
 import { addPreferencesListener } from '../settings/preferencesStorage';
@@ -41,6 +42,7 @@ export function createAppStore(
     extra: dependencies,
     onError: error => services.crashReporter.recordError(error),
   });
+  addClosedDraftListener(listeners.startListening);
   addPreferencesListener(listeners.startListening);
   addReminderListeners(listeners.startListening);
   addSyncListeners(listeners.startListening);

@@ -1,6 +1,8 @@
 import { sessionStarted } from '../auth/sessionSlice';
 import { readSessionUser } from '../auth/sessionStorage';
 import { restoreFormDrafts } from '../recording/drafts/formDraftThunks';
+import { coolingDraftsStored } from '../cooling/coolingSlice';
+import { readCoolingDrafts } from '../cooling/coolingStorage';
 import { preferencesChanged } from '../settings/preferencesSlice';
 import { readPreferences } from '../settings/preferencesStorage';
 import { cacheRestored } from '../sync/cache/cacheSlice';
@@ -21,6 +23,7 @@ export function restoreState(): AppThunk {
     dispatch(preferencesChanged(preferences));
     await dispatch(restoreQueue());
     await dispatch(restoreFormDrafts());
+    dispatch(coolingDraftsStored(await readCoolingDrafts(storage)));
 
     if (user) {
       dispatch(

@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { sessionSlice } from '../auth/sessionSlice';
+import { coolingSlice } from '../cooling/coolingSlice';
 import { permissionSlice } from '../notification/permissionSlice';
 import { formDraftsSlice } from '../recording/drafts/formDraftsSlice';
 import { preferencesSlice } from '../settings/preferencesSlice';
@@ -12,6 +13,7 @@ import { recorderSlice } from '../team/recorderSlice';
 export const rootReducer = combineSlices(
   baseApi,
   cacheSlice,
+  coolingSlice,
   permissionSlice,
   formDraftsSlice,
   preferencesSlice,

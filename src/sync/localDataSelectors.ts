@@ -11,6 +11,7 @@ import {
   generateInstances,
   getLocalDate,
 } from '@trivet/domain';
+import { selectOpenDrafts } from '../cooling/coolingSelectors';
 import type { RootState } from '../store/types';
 import { selectSchedules, selectSiteClosures } from './cache/cacheSelectors';
 import { getEntryRows, isReadingStored } from './queue/queueEntry';
@@ -110,6 +111,7 @@ export const selectSiteInstances = createSelector(
     selectGeneratedInstances,
     selectQueuedRows,
     (state: RootState) => state.cache.instances,
+    selectOpenDrafts,
     selectRecordsByInstanceId,
     selectSiteId,
   ],
@@ -117,6 +119,7 @@ export const selectSiteInstances = createSelector(
     generatedInstances,
     queuedRows,
     cachedInstances,
+    coolingDrafts,
     recordsByInstanceId,
     siteId,
   ): CheckInstance[] => {
@@ -124,6 +127,7 @@ export const selectSiteInstances = createSelector(
       ...generatedInstances,
       ...queuedRows.flatMap(rows => rows.instances),
       ...Object.values(cachedInstances),
+      ...coolingDrafts.map(draft => draft.instance),
     ];
 
     return mergeById(

@@ -1,5 +1,6 @@
 import { type ApiFailure, toApiFailure } from '../api/apiFailure';
 import { endSession } from '../auth/sessionThunks';
+import { uploadCoolingStarts } from '../cooling/uploadCoolingStarts';
 import type { AppThunk } from '../store/types';
 import { loadRemainingSites } from './cache/loadRemainingSites';
 import { pullChanges } from './pull';
@@ -28,7 +29,9 @@ function runSteps({
 }: SyncSignals): AppThunk<Promise<ApiFailure | null>> {
   return async dispatch => {
     await dispatch(loadRemainingSites());
-    const uploadFailure = await dispatch(runStep(uploadReadings(signal)));
+    const uploadFailure =
+      (await dispatch(runStep(uploadReadings(signal)))) ??
+      (await dispatch(runStep(uploadCoolingStarts(signal))));
     const pullFailure = await dispatch(runStep(pullChanges(signal)));
     if (pullFailure?.status === 403) {
       // Not awaited, because ending the session waits for this sync.
@@ -42,7 +45,7 @@ function runSteps({
   };
 }
 
-/** One sync: readings, then the pull even if the upload failed, then a photo. Resolves true on success. */
+/** One sync: readings and cooling starts, then the pull even if the upload failed, then a photo. Resolves true on success. */
 export function runSync(signals: SyncSignals): AppThunk<Promise<boolean>> {
   return async dispatch => {
     dispatch(syncStarted());

@@ -1,12 +1,11 @@
 import {
-  type CheckInstance,
   getInstanceStatus,
   type InstanceStatus,
   type Instant,
 } from '@trivet/domain';
 import type { Check } from '../checks/Check';
 
-const GROUP_NAMES = ['overdue', 'due', 'upcoming', 'done'] as const;
+const GROUP_NAMES = ['cooling', 'overdue', 'due', 'upcoming', 'done'] as const;
 export type GroupName = (typeof GROUP_NAMES)[number];
 
 type CheckGroup = { key: GroupName; data: Check[] };
@@ -21,10 +20,13 @@ const GROUP_BY_STATUS: Record<InstanceStatus, GroupName> = {
 
 /** A check skipped after its deadline has the status missed, but needs nothing more. */
 function getGroupName(
-  instance: CheckInstance,
+  { instance, coolingDraft }: Check,
   now: Instant,
   reminderLeadMins: number,
 ): GroupName {
+  if (coolingDraft) {
+    return 'cooling';
+  }
   return instance.outcome === null
     ? GROUP_BY_STATUS[getInstanceStatus(instance, now, reminderLeadMins)]
     : 'done';
@@ -39,7 +41,7 @@ export function groupChecks(
   return GROUP_NAMES.map(key => ({
     key,
     data: checks.filter(
-      check => getGroupName(check.instance, now, reminderLeadMins) === key,
+      check => getGroupName(check, now, reminderLeadMins) === key,
     ),
   })).filter(group => group.data.length > 0);
 }

@@ -5,7 +5,8 @@ import {
   getLocalDate,
   isScheduled,
 } from '@trivet/domain';
-import { buildCheck, type Check } from '../checks/Check';
+import { buildBatchCheck, buildCheck, type Check } from '../checks/Check';
+import { selectOpenDrafts } from '../cooling/coolingSelectors';
 import { compareNames } from '../i18n/formatters';
 import type { RootState } from '../store/types';
 import { selectTemplateVersions } from '../sync/cache/cacheSelectors';
@@ -36,7 +37,7 @@ function isListedOn(
 }
 
 /** The site's checks for `today`, by due time and then by name. */
-export const selectTodayChecks = createSelector(
+const selectListedChecks = createSelector(
   [
     selectSiteInstances,
     selectTemplateVersions,
@@ -55,4 +56,22 @@ export const selectTodayChecks = createSelector(
           compareInstants(first.instance.dueAt, second.instance.dueAt) ||
           compareNames(first.name, second.name),
       ),
+);
+
+/** The site's checks for `today`, followed by its open cooling batches of any date. */
+export const selectTodayChecks = createSelector(
+  [
+    selectListedChecks,
+    selectOpenDrafts,
+    (_state: RootState, siteId: string) => siteId,
+  ],
+  (checks, drafts, siteId): Check[] => [
+    ...checks.filter(
+      ({ instance }) =>
+        !drafts.some(draft => draft.instance.id === instance.id),
+    ),
+    ...drafts
+      .filter(draft => draft.instance.siteId === siteId)
+      .map(buildBatchCheck),
+  ],
 );

@@ -2,6 +2,7 @@ export { adhoc } from './adhoc';
 export { auth } from './auth';
 export { checks } from './checks';
 export { common } from './common';
+export { cooling } from './cooling';
 export { correctiveAction } from './correctiveAction';
 export { dateRange } from './dateRange';
 export { detailChips } from './detailChips';

@@ -3,6 +3,7 @@ export const today = {
   progressCount: '{{doneCount}} of {{totalCount}}',
   progressLabel: 'checks done',
   groups: {
+    cooling: 'Cooling now',
     overdue: 'Overdue',
     due: 'Due now',
     upcoming: 'Upcoming',

@@ -1,9 +1,11 @@
 import { type CheckInstance, getLocalDate, type Site } from '@trivet/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildCheck, type Check } from '../../checks/Check';
+import { buildBatchCheck, buildCheck, type Check } from '../../checks/Check';
 import { showSuccessMessage } from '../../components/feedback/flashMessages';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import CoolingPane from '../../cooling/components/CoolingPane';
+import { selectOpenDraft } from '../../cooling/coolingSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectTemplateVersions } from '../../sync/cache/cacheSelectors';
 import { useNow } from '../../sync/useNow';
@@ -35,7 +37,13 @@ const CheckPane = ({
 }: Props) => {
   const { t } = useTranslation();
   const now = useNow();
-  const check = buildCheck(instance, useAppSelector(selectTemplateVersions));
+  const versions = useAppSelector(selectTemplateVersions);
+  const coolingDraft = useAppSelector(state =>
+    selectOpenDraft(state, instance.id),
+  );
+  const check = coolingDraft
+    ? buildBatchCheck(coolingDraft)
+    : buildCheck(instance, versions);
   const todayChecks = useAppSelector(state =>
     selectTodayChecks(state, site.id, getLocalDate(now, site.timezone)),
   );
@@ -59,21 +67,32 @@ const CheckPane = ({
 
   return (
     <RecorderPrompt siteId={site.id} checkName={check.name} onBack={onBack}>
-      <RecordForm
-        key={instance.id}
-        check={check}
-        items={check.template?.items ?? customItems ?? [check.name]}
-        timezone={site.timezone}
-        nextCheck={findNextCheck(todayChecks, check, now)}
-        savedMessage={
-          confirmation?.instanceId === instance.id
-            ? confirmation.message
-            : undefined
-        }
-        onSaved={finishCheck}
-        onDirtyChange={onDirtyChange}
-        onBack={onBack}
-      />
+      {check.template?.type === 'cooling' ? (
+        <CoolingPane
+          key={instance.id}
+          check={check}
+          timezone={site.timezone}
+          onFinish={onFinish}
+          onDirtyChange={onDirtyChange}
+          onBack={onBack}
+        />
+      ) : (
+        <RecordForm
+          key={instance.id}
+          check={check}
+          items={check.template?.items ?? customItems ?? [check.name]}
+          timezone={site.timezone}
+          nextCheck={findNextCheck(todayChecks, check, now)}
+          savedMessage={
+            confirmation?.instanceId === instance.id
+              ? confirmation.message
+              : undefined
+          }
+          onSaved={finishCheck}
+          onDirtyChange={onDirtyChange}
+          onBack={onBack}
+        />
+      )}
     </RecorderPrompt>
   );
 };

@@ -10,12 +10,23 @@ import { describeFieldError } from '../../i18n/errorMessages';
 import { describeLimits, joinLabels } from '../../i18n/formatters';
 import type { ParsedTemperature } from '../readingValues';
 
-type Props = ParsedTemperature & { limits: TemperatureLimits };
+type Props = ParsedTemperature & {
+  limits: TemperatureLimits;
+  verdict?: BadgeProps;
+};
 
-function getLimitBadge({ valueC, errorCode, limits }: Props): BadgeProps {
+function getLimitBadge({
+  valueC,
+  errorCode,
+  limits,
+  verdict,
+}: Props): BadgeProps {
   const errorMessage = describeFieldError(errorCode);
   if (errorMessage) {
     return { tone: 'warning', icon: 'alert-circle', label: errorMessage };
+  }
+  if (verdict) {
+    return verdict;
   }
   if (valueC === null) {
     return {

@@ -2,6 +2,7 @@ import { evaluateTemperature, type TemperatureLimits } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import type { BadgeProps } from '../../components/Badge';
 import IconButton from '../../components/IconButton';
 import { joinLabels } from '../../i18n/formatters';
 import {
@@ -23,17 +24,18 @@ const MAX_FULL_SIZE_LENGTH = 4;
 type Props = {
   valueText: string;
   limits: TemperatureLimits;
+  verdict?: BadgeProps;
   onDelete: () => void;
 };
 
-const ReadingCard = ({ valueText, limits, onDelete }: Props) => {
+const ReadingCard = ({ valueText, limits, verdict, onDelete }: Props) => {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const { valueC, errorCode } = parseTemperature(valueText);
   const color =
     valueC === null
       ? colors.text
-      : tones[evaluateTemperature(valueC, limits)].text;
+      : tones[verdict?.tone ?? evaluateTemperature(valueC, limits)].text;
   const isCompact = isShort || valueText.length > MAX_FULL_SIZE_LENGTH;
 
   return (
@@ -74,9 +76,16 @@ const ReadingCard = ({ valueText, limits, onDelete }: Props) => {
         />
       </View>
       <View style={styles.badgeRow}>
-        <LimitBadge valueC={valueC} errorCode={errorCode} limits={limits} />
+        <LimitBadge
+          valueC={valueC}
+          errorCode={errorCode}
+          limits={limits}
+          verdict={verdict}
+        />
       </View>
-      <LimitGauge limits={limits} valueC={valueC} markerColor={color} />
+      {(limits.minC !== null || limits.maxC !== null) && (
+        <LimitGauge limits={limits} valueC={valueC} markerColor={color} />
+      )}
     </View>
   );
 };

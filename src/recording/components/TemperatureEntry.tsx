@@ -11,6 +11,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import type { BadgeProps } from '../../components/Badge';
 import Notice from '../../components/Notice';
 import { commonStyles, spacing, useLayout } from '../../theme';
 import { applyKey, type KeypadKey } from '../keypad';
@@ -26,12 +27,20 @@ const MIN_SPACED_HEIGHT = 664;
 type Props = {
   valueText: string;
   limits: TemperatureLimits;
+  /** Replaces the comparison with `limits`, for a reading whose outcome also depends on its time. */
+  verdict?: BadgeProps;
   onChange: (valueText: string) => void;
   /** Shown between the reading and the keypad. */
   children?: ReactNode;
 };
 
-const TemperatureEntry = ({ valueText, limits, onChange, children }: Props) => {
+const TemperatureEntry = ({
+  valueText,
+  limits,
+  verdict,
+  onChange,
+  children,
+}: Props) => {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const isStacked = height >= MIN_STACKED_HEIGHT;
@@ -57,6 +66,7 @@ const TemperatureEntry = ({ valueText, limits, onChange, children }: Props) => {
         <ReadingCard
           valueText={valueText}
           limits={limits}
+          verdict={verdict}
           onDelete={() => pressKey('delete')}
         />
         {valueC !== null && isMinusSignLikelyMissing(valueC, limits) && (

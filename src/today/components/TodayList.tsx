@@ -7,6 +7,7 @@ import ListSeparator from '../../components/layout/ListSeparator';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { useScrollProps } from '../../components/layout/useScrollProps';
 import SectionTitle from '../../components/SectionTitle';
+import BatchRow from '../../cooling/components/BatchRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestSync } from '../../sync/syncTriggers';
 import { spacing, type Tone } from '../../theme';
@@ -15,6 +16,7 @@ import EmptyDay from './EmptyDay';
 import TodayNotices from './TodayNotices';
 
 const GROUP_TONES: Record<GroupName, Tone> = {
+  cooling: 'info',
   overdue: 'warning',
   due: 'info',
   upcoming: 'neutral',
@@ -67,19 +69,28 @@ const TodayList = ({
           />
         </View>
       )}
-      renderItem={({ item: check }) => (
-        <CheckRow
-          check={check}
-          now={now}
-          timezone={site.timezone}
-          isSelected={check.instance.id === selectedInstanceId}
-          onPress={
-            check.instance.outcome === null
-              ? () => onOpenCheck(check)
-              : undefined
-          }
-        />
-      )}
+      renderItem={({ item: check }) =>
+        check.coolingDraft ? (
+          <BatchRow
+            draft={check.coolingDraft}
+            now={now}
+            isSelected={check.instance.id === selectedInstanceId}
+            onPress={() => onOpenCheck(check)}
+          />
+        ) : (
+          <CheckRow
+            check={check}
+            now={now}
+            timezone={site.timezone}
+            isSelected={check.instance.id === selectedInstanceId}
+            onPress={
+              check.instance.outcome === null
+                ? () => onOpenCheck(check)
+                : undefined
+            }
+          />
+        )
+      }
     />
   );
 };
