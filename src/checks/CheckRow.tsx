@@ -7,6 +7,7 @@ import { t } from 'i18next';
 import WorkCard from '../components/WorkCard';
 import { joinDetails } from '../i18n/formatters';
 import { useAppSelector } from '../store/hooks';
+import { useSyncTags } from '../sync/useSyncTags';
 import { type Check, findOutcomeRecord } from './Check';
 import { getStatusBadge, listCheckTags } from './checkBadges';
 import { getCheckIcon } from './checkIcons';
@@ -33,6 +34,7 @@ const CheckRow = ({ check, now, timezone, isSelected, onPress }: Props) => {
     state => state.preferences.reminderLeadMins,
   );
   const record = findOutcomeRecord(check);
+  const syncTags = useSyncTags(check.records);
 
   return (
     <WorkCard
@@ -50,7 +52,7 @@ const CheckRow = ({ check, now, timezone, isSelected, onPress }: Props) => {
           : joinDetails(describeCheckKind(check), check.instance.localTime)
       }
       badge={getStatusBadge(check.instance, now, reminderLeadMins)}
-      tags={listCheckTags(check)}
+      tags={[...listCheckTags(check), ...syncTags]}
       isSelected={isSelected}
       onPress={onPress}
     />

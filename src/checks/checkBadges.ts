@@ -21,6 +21,7 @@ const BADGE_STYLES = {
   adhoc: { tone: 'info', icon: 'add-circle' },
   conflict: { tone: 'warning', icon: 'copy' },
   unsynced: { tone: 'neutral', icon: 'cloud-upload' },
+  needsAttention: { tone: 'fail', icon: 'alert-circle' },
   voided: { tone: 'neutral', icon: 'ban' },
 } as const satisfies Record<string, Omit<BadgeProps, 'label'>>;
 
@@ -50,7 +51,6 @@ export function listCheckTags({ instance, records }: Check): BadgeProps[] {
     ['early', validRecords.some(record => record.flags.includes('early'))],
     ['conflict', validRecords.length > 1],
     ['voided', validRecords.length < records.length],
-    ['unsynced', records.some(record => record.syncState === 'pending')],
   ];
   return conditions
     .filter(([, isMet]) => isMet)

@@ -10,6 +10,7 @@ import SiteEditorScreen from '../sites/screens/SiteEditorScreen';
 import SitePickerScreen from '../sites/screens/SitePickerScreen';
 import KitchenTeamScreen from '../team/screens/KitchenTeamScreen';
 import TeamMemberEditorScreen from '../team/screens/TeamMemberEditorScreen';
+import CorrectRecordScreen from '../sync/screens/CorrectRecordScreen';
 import type { MainStackParamList } from '../types/navigation';
 import UserEditorScreen from '../users/screens/UserEditorScreen';
 import UsersAndSitesScreen from '../users/screens/UsersAndSitesScreen';
@@ -24,6 +25,7 @@ const MainNavigator = () => (
     <Stack.Screen name="AdhocDetails" component={AdhocDetailsScreen} />
     <Stack.Screen name="KitchenTeam" component={KitchenTeamScreen} />
     <Stack.Screen name="TeamMemberEditor" component={TeamMemberEditorScreen} />
+    <Stack.Screen name="CorrectRecord" component={CorrectRecordScreen} />
     <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
     <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

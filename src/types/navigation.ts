@@ -8,6 +8,7 @@ import type {
   Template,
   User,
 } from '@trivet/domain';
+import type { QueueEntry } from '../sync/queue/queueEntry';
 
 export type SignInStackParamList = {
   SignIn: undefined;
@@ -31,6 +32,7 @@ export type MainStackParamList = {
   KitchenTeam: undefined;
   TeamMemberEditor: { site: Site; member?: TeamMember };
   RecordCheck: { instance: CheckInstance; site: Site; customItems?: string[] };
+  CorrectRecord: { entry: QueueEntry };
   RecordDetail: { recordId: string };
   Settings: undefined;
   ServiceTimes: undefined;

@@ -17,6 +17,7 @@ export const checks = {
     adhoc: 'Ad-hoc',
     conflict: 'Recorded twice',
     unsynced: 'Unsynced',
+    needsAttention: 'Needs attention',
     voided: 'Voided',
   },
   answers: { pass: 'Pass', fail: 'Fail', na: 'N/A' },

@@ -48,7 +48,9 @@ export const getEntryRows = weakMapMemoize(
       alerts: [],
     };
 
-    if (correctiveAction?.recheckDueAt) {
+    const isTemperatureFail =
+      context.outcome === 'fail' && upload.valueC !== null;
+    if (isTemperatureFail && correctiveAction?.recheckDueAt) {
       rows.instances.push(
         buildRecheckInstance(
           instance,

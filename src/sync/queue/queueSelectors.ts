@@ -21,3 +21,11 @@ export const selectEntriesByStatus = createSelector(
   ],
   (entries, status) => entries.filter(entry => entry.status === status),
 );
+
+/** Counts the entries that no sync will resolve without the user. */
+export function selectAttentionCount(state: RootState): number {
+  return (
+    selectEntriesByStatus(state, 'rejected').length +
+    state.queue.unreadableKeys.length
+  );
+}
