@@ -1,4 +1,5 @@
 export * from './alerts/alert';
+export * from './alerts/alertList';
 export * from './formatting';
 export * from './collections';
 export * from './history/buildHistory';
@@ -18,6 +19,8 @@ export * from './outcomes/coolingProgress';
 export * from './outcomes/passFail';
 export * from './outcomes/temperature';
 export * from './overview/overview';
+export * from './overview/ranking';
+export * from './push';
 export * from './records/auditEntry';
 export * from './records/buildRecord';
 export * from './records/evaluation';

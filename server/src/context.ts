@@ -2,12 +2,14 @@ import type { Clock, User } from '@trivet/domain';
 import type { Database } from './database/connection';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
+import type { ChangePublisher } from './push/createChangePublisher';
 import type { Settings } from './settings';
 
 export type Dependencies = {
   database: Database;
   clock: Clock;
   mailer: Mailer;
+  changePublisher: ChangePublisher;
   logger: Logger;
   settings: Settings;
 };

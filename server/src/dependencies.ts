@@ -7,6 +7,7 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { buildWorkerOptions } from './jobs/worker';
 import type { Logger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
+import { createChangePublisher } from './push/createChangePublisher';
 import type { Settings } from './settings';
 
 /** Opens no connection. Release the result with `database.destroy()`. */
@@ -18,8 +19,10 @@ export function createDependencies(
   const pool = createPool(settings.databaseUrl, error =>
     logger.error({ error }, 'Database connection failed'),
   );
+  const database = createDatabase(pool);
   return {
-    database: createDatabase(pool),
+    database,
+    changePublisher: createChangePublisher(database, logger),
     mailer: createSmtpMailer(settings),
     clock,
     logger,

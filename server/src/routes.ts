@@ -1,9 +1,11 @@
+import { alertRoutes } from './alerts/routes';
 import { authRoutes } from './auth/routes';
 import { healthRoutes } from './health/routes';
 import { historyRoutes } from './history/routes';
 import type { Route } from './http/route';
 import { organisationRoutes } from './organisation/routes';
 import { overviewRoutes } from './overview/routes';
+import { pushRoutes } from './push/routes';
 import { recordDetailRoutes } from './records/detail/routes';
 import { recordRoutes } from './records/routes';
 import { reportRoutes } from './reports/routes';
@@ -17,11 +19,13 @@ import { templateRoutes } from './templates/routes';
 import { userRoutes } from './users/routes';
 
 export const ROUTES: Route[] = [
+  ...alertRoutes,
   ...authRoutes,
   ...healthRoutes,
   ...historyRoutes,
   ...organisationRoutes,
   ...overviewRoutes,
+  ...pushRoutes,
   ...recordDetailRoutes,
   ...recordRoutes,
   ...reportRoutes,

@@ -1,7 +1,10 @@
 import { deriveId } from '../ids';
 
-export const ALERT_KINDS = ['fail', 'conflict', 'missed', 'overdue'] as const;
+/** In listing order. An overdue check can still be recorded on time, so it precedes a missed one. */
+export const ALERT_KINDS = ['fail', 'conflict', 'overdue', 'missed'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const DEADLINE_ALERT_KINDS: AlertKind[] = ['overdue', 'missed'];
 
 export type Alert = {
   id: string;
@@ -37,6 +40,10 @@ export function buildAlert(
   };
 }
 
+export function getAlertClosedAt(alert: Alert): string | null {
+  return alert.ackAt ?? alert.resolvedAt;
+}
+
 export function isAlertOpen(alert: Alert): boolean {
-  return alert.ackAt === null && alert.resolvedAt === null;
+  return getAlertClosedAt(alert) === null;
 }

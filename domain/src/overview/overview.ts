@@ -1,11 +1,20 @@
 import { z } from 'zod';
 import type { Totals } from '../instances/totals';
+import { MAX_RANGE_DAYS } from '../limits';
+import { addDays, type DateRange } from '../time/dates';
 import { addFieldErrors } from '../validation/fieldErrors';
 import { dateSchema } from '../validation/fields';
 
-/** An omitted date means each site's current date. */
+/** A whole week, so that it always includes five school days. */
+export const RECENT_DAY_COUNT = 7;
+
+/** `to` defaults to each site's current date, and `from` to the first of the last `dayCount` dates. */
 export const overviewQuerySchema = z
-  .object({ from: dateSchema.optional(), to: dateSchema.optional() })
+  .object({
+    from: dateSchema.optional(),
+    to: dateSchema.optional(),
+    dayCount: z.coerce.number().int().min(1).max(MAX_RANGE_DAYS).default(1),
+  })
   .superRefine(({ from, to }, context) => {
     if (from && to && to < from) {
       addFieldErrors(context, { to: 'end_before_start' });
@@ -13,11 +22,26 @@ export const overviewQuerySchema = z
   });
 export type OverviewQuery = z.output<typeof overviewQuerySchema>;
 
+export type RecentDay = { date: string } & Pick<
+  Totals,
+  'completedCount' | 'missedCount' | 'failedCount'
+>;
+
 /** An item of `GET /overview`. */
 export type SiteOverview = {
   siteId: string;
-  /** For the requested range, or for the site's current date when none is given. */
+  /** For the requested range. */
   totals: Totals;
+  todayTotals: Totals;
+  /** The last `RECENT_DAY_COUNT` dates, ending with the site's current date. */
+  recentDays: RecentDay[];
+  isClosedToday: boolean;
   openAlertCount: number;
+  openFailCount: number;
   lastDeviceContactAt: string | null;
+  isDeviceSilent: boolean;
 };
+
+export function getTrailingRange(today: string, dayCount: number): DateRange {
+  return { from: addDays(today, 1 - dayCount), to: today };
+}

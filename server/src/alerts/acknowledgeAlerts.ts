@@ -1,8 +1,14 @@
-import type { Alert } from '@trivet/domain';
+import {
+  type Alert,
+  DEADLINE_ALERT_KINDS,
+  type SiteAcknowledgementResult,
+} from '@trivet/domain';
 import type { UserContext } from '../context';
 import { ALERT_COLUMNS } from '../database/columns';
 import { matchAny } from '../database/expressions';
-import { isInScope } from '../database/scope';
+import { isInScope, selectInScope } from '../database/scope';
+import { createNotFoundError } from '../http/errors';
+import { getSite } from '../sites/queries';
 import { auditChanges, runInTransaction } from '../transactions';
 
 /** The first acknowledgement stands, so this returns only the alerts that had none. */
@@ -30,4 +36,37 @@ export function acknowledgeAlerts(
     );
     return alerts;
   });
+}
+
+/** Returns the alert with the acknowledgement that stands, which can be another user's. */
+export async function acknowledgeAlert(
+  context: UserContext,
+  id: string,
+): Promise<Alert> {
+  await acknowledgeAlerts(context, [id]);
+  return selectInScope(context.database, context.user, 'alerts')
+    .select(ALERT_COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Alert', id));
+}
+
+/** Leaves fails and conflicts open, because each needs its own review. */
+export async function acknowledgeDeadlineAlerts(
+  context: UserContext,
+  siteId: string,
+): Promise<SiteAcknowledgementResult> {
+  const site = await getSite(context, siteId, 'siteId');
+  const openAlerts = await context.database
+    .selectFrom('alerts')
+    .select('id')
+    .where('siteId', '=', site.id)
+    .where('kind', 'in', DEADLINE_ALERT_KINDS)
+    .where('ackAt', 'is', null)
+    .where('resolvedAt', 'is', null)
+    .execute();
+  const alerts = await acknowledgeAlerts(
+    context,
+    openAlerts.map(({ id }) => id),
+  );
+  return { acknowledgedCount: alerts.length };
 }

@@ -1,10 +1,8 @@
-import type { Alert, AlertKind } from '@trivet/domain';
+import { type Alert, DEADLINE_ALERT_KINDS } from '@trivet/domain';
 import { sql } from 'kysely';
 import { ALERT_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
-
-const DEADLINE_KINDS: AlertKind[] = ['overdue', 'missed'];
 
 /**
  * Every alert is created here. An alert that exists is left as it is, unless it
@@ -33,7 +31,7 @@ export async function createAlerts(
 export function buildResolveAlertsQuery(
   instanceIds: string[],
   resolvedAt: string,
-  kinds = DEADLINE_KINDS,
+  kinds = DEADLINE_ALERT_KINDS,
 ) {
   return sql`
     update alerts set resolved_at = ${resolvedAt}
@@ -47,7 +45,7 @@ export async function resolveDeadlineAlerts(
   transaction: Database,
   instanceIds: string[],
   resolvedAt: string,
-  kinds = DEADLINE_KINDS,
+  kinds = DEADLINE_ALERT_KINDS,
 ): Promise<void> {
   if (instanceIds.length > 0) {
     await buildResolveAlertsQuery(instanceIds, resolvedAt, kinds).execute(

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../context';
 import type { Database } from '../database/connection';
 import { buildCategoryExpression } from '../overview/totals';
+import { notifySitesChanged } from '../push/changeChannel';
 import { buildInstanceAlert } from './buildInstanceAlert';
 import { createAlerts, resolveDeadlineAlerts } from './queries';
 
@@ -37,10 +38,11 @@ function lockUnalertedInstances(transaction: Database, now: string) {
     .execute();
 }
 
+/** Returns the site id of each instance that it alerted. */
 async function raiseAlertBatch(
   transaction: Database,
   now: string,
-): Promise<number> {
+): Promise<string[]> {
   const instances = await lockUnalertedInstances(transaction, now);
   const missedIds = instances
     .filter(({ kind }) => kind === 'missed')
@@ -51,7 +53,7 @@ async function raiseAlertBatch(
     instances.map(instance => buildInstanceAlert(instance.kind, instance, now)),
   );
   await resolveDeadlineAlerts(transaction, missedIds, now, ['overdue']);
-  return instances.length;
+  return instances.map(({ siteId }) => siteId);
 }
 
 /** Gives each overdue or missed instance its alert. It keeps no position, so it catches up after downtime. */
@@ -60,10 +62,11 @@ export async function raiseAlerts({
   clock,
 }: Pick<Dependencies, 'database' | 'clock'>): Promise<void> {
   const now = clock.getCurrentTime().toISOString();
-  let instanceCount: number;
+  let siteIds: string[];
   do {
-    instanceCount = await database
+    siteIds = await database
       .transaction()
       .execute(transaction => raiseAlertBatch(transaction, now));
-  } while (instanceCount === BATCH_SIZE);
+    await notifySitesChanged(database, siteIds);
+  } while (siteIds.length === BATCH_SIZE);
 }

@@ -38,13 +38,20 @@ export async function loadUserContext(
   return { ...dependencies, user };
 }
 
-export async function authenticateRequest(
+/** Returns the user's id, or undefined when the request has no valid access token. */
+export async function verifyBearerToken(
   dependencies: Dependencies,
   { headers }: IncomingMessage,
-): Promise<UserContext> {
+): Promise<string | undefined> {
   const accessToken = headers.authorization?.match(BEARER_TOKEN)?.[1];
-  const userId =
-    accessToken && (await verifyAccessToken(dependencies, accessToken));
+  return accessToken && verifyAccessToken(dependencies, accessToken);
+}
+
+export async function authenticateRequest(
+  dependencies: Dependencies,
+  request: IncomingMessage,
+): Promise<UserContext> {
+  const userId = await verifyBearerToken(dependencies, request);
   if (!userId) {
     throw createAccessTokenError();
   }

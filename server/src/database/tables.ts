@@ -77,7 +77,13 @@ export type Tables = {
   >;
   correctiveActions: Table<CorrectiveAction, GeneratedId>;
   photos: { recordId: string; contentType: string; content: Buffer };
-  alerts: Table<Alert, Synced>;
+  alerts: Table<Alert, Synced & { isEmailed: Generated<boolean> }>;
+  pushRegistrations: {
+    orgId: string;
+    deviceToken: string;
+    userId: string;
+    registeredAt: string;
+  };
 
   reportSubscriptions: Table<ReportSubscription, GeneratedId>;
   reportDeliveries: {

@@ -104,6 +104,9 @@ export function defineRoute<Params, Query, Body>(
       const context = await authenticateRequest(dependencies, request);
       requirePermission(context.user, definition.permission);
       await handleRequest(context, request, response);
+      if (definition.method !== 'get') {
+        context.changePublisher.publishChange(context.user.orgId);
+      }
     },
   };
 }

@@ -1,19 +1,41 @@
 import {
+  calculateTotals,
   getLocalDate,
+  getTrailingRange,
+  isDeviceSilent,
+  listDates,
   type OverviewQuery,
   type Page,
+  RECENT_DAY_COUNT,
   type SiteOverview,
 } from '@trivet/domain';
-import { sql } from 'kysely';
 import type { UserContext } from '../context';
 import { selectInScope } from '../database/scope';
-import { buildCountsExpression, buildTotals, type Counts } from './totals';
+import { listOverviewRows, type OverviewRow } from './queries';
+import { buildTotals } from './totals';
 
-type OverviewRow = Omit<SiteOverview, 'totals'> & { counts: Counts };
+function buildSiteOverview(row: OverviewRow, now: string): SiteOverview {
+  const { counts, countsByDate, today, lastMissedAt, ...columns } = row;
+  const getCounts = (date: string) =>
+    countsByDate?.[date] ?? calculateTotals([], now);
+
+  return {
+    ...columns,
+    totals: buildTotals(counts),
+    todayTotals: buildTotals(getCounts(today)),
+    recentDays: listDates(getTrailingRange(today, RECENT_DAY_COUNT)).map(
+      date => {
+        const { completedCount, missedCount, failedCount } = getCounts(date);
+        return { date, completedCount, missedCount, failedCount };
+      },
+    ),
+    isDeviceSilent: isDeviceSilent(row.lastDeviceContactAt, lastMissedAt, now),
+  };
+}
 
 export async function getOverview(
   { database, clock, user }: UserContext,
-  { from, to }: OverviewQuery,
+  { from, to, dayCount }: OverviewQuery,
 ): Promise<Page<SiteOverview>> {
   const now = clock.getCurrentTime().toISOString();
   const sites = await selectInScope(database, user, 'sites')
@@ -21,30 +43,13 @@ export async function getOverview(
     .execute();
   const siteRanges = sites.map(({ id, name, timezone }) => {
     const today = getLocalDate(now, timezone);
-    return { id, name, from: from ?? today, to: to ?? today };
+    const defaultFrom = getTrailingRange(today, dayCount).from;
+    return { id, name, today, from: from ?? defaultFrom, to: to ?? today };
   });
 
-  const { rows } = await sql<OverviewRow>`
-    select
-      site.id as site_id,
-      (select ${buildCountsExpression(now)} from instances
-        where site_id = site.id and local_date between site."from" and site."to"
-      ) as counts,
-      (select count(*) from alerts
-        where site_id = site.id and ack_at is null and resolved_at is null
-      ) as open_alert_count,
-      (select max(last_contact_at) from device_contacts where site_id = site.id
-      ) as last_device_contact_at
-    from json_to_recordset(${JSON.stringify(siteRanges)})
-      as site (id uuid, name text, "from" date, "to" date)
-    order by lower(site.name), site.id
-  `.execute(database);
-
+  const rows = await listOverviewRows(database, siteRanges, now);
   return {
-    items: rows.map(({ counts, ...row }) => ({
-      ...row,
-      totals: buildTotals(counts),
-    })),
+    items: rows.map(row => buildSiteOverview(row, now)),
     nextCursor: null,
   };
 }

@@ -4,6 +4,16 @@ import { matchAny } from '../database/expressions';
 import { isInScope } from '../database/scope';
 import { isChangedSince } from './isChangedSince';
 
+/** The `site_id` and `change_xid` of every synced row that belongs to a site. */
+export const SITE_ROW_STAMPS = sql`
+  select site_id, change_xid from schedules
+  union all select site_id, change_xid from site_closures
+  union all select site_id, change_xid from team_members
+  union all select site_id, change_xid from instances
+  union all select site_id, change_xid from records
+  union all select site_id, change_xid from alerts
+`;
+
 /**
  * Most pulls find nothing, so this answers for every synced table in one query.
  * A new template version always comes with a change to its template.
@@ -17,14 +27,8 @@ export async function hasChanges(
     select count(*) as change_count from (
       select change_xid from sites where ${isInScope(user, 'sites')}
       union all select change_xid from templates where ${isInScope(user, 'templates')}
-      union all select change_xid from (
-        select site_id, change_xid from schedules
-        union all select site_id, change_xid from site_closures
-        union all select site_id, change_xid from team_members
-        union all select site_id, change_xid from instances
-        union all select site_id, change_xid from records
-        union all select site_id, change_xid from alerts
-      ) as site_rows where site_id = ${matchAny(siteIds)}
+      union all select change_xid from (${SITE_ROW_STAMPS})
+        as site_rows where site_id = ${matchAny(siteIds)}
     ) as synced_rows
     where ${isChangedSince('syncedRows', since)}
   `.execute(database);

@@ -1,0 +1,79 @@
+import {
+  type Alert,
+  type AlertDetail,
+  buildAlertDetail,
+  findTemplateVersion,
+  getCheckName,
+  groupBy,
+  removeDuplicates,
+  type Site,
+  type TemplateVersion,
+} from '@trivet/domain';
+import { INSTANCE_COLUMNS, SITE_COLUMNS } from '../database/columns';
+import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
+import { listInstanceRecords } from '../records/queries';
+import { flattenContent } from '../templates/queries';
+
+/** What a push message or an email needs to describe an alert. */
+export type NamedAlert = AlertDetail & {
+  site: Site;
+  template: TemplateVersion | undefined;
+  checkName: string;
+};
+
+/** `alerts` come from a scoped query, and keep their order. */
+export async function loadAlertDetails(
+  database: Database,
+  alerts: Alert[],
+): Promise<AlertDetail[]> {
+  const instanceIds = alerts.map(({ instanceId }) => instanceId);
+  const instances = await database
+    .selectFrom('instances')
+    .select(INSTANCE_COLUMNS)
+    .where('id', '=', matchAny(instanceIds))
+    .execute();
+  const instancesById = new Map(instances.map(row => [row.id, row]));
+  const recordsByInstanceId = groupBy(
+    await listInstanceRecords(database, instanceIds),
+    ({ instanceId }) => instanceId,
+  );
+
+  return alerts.flatMap(alert => {
+    const instance = instancesById.get(alert.instanceId);
+    const records = recordsByInstanceId.get(alert.instanceId);
+    return instance ? buildAlertDetail(alert, instance, records) : [];
+  });
+}
+
+export async function loadNamedAlerts(
+  database: Database,
+  alerts: Alert[],
+): Promise<NamedAlert[]> {
+  if (alerts.length === 0) {
+    return [];
+  }
+  const details = await loadAlertDetails(database, alerts);
+  const templateIds = details.flatMap(
+    ({ instance }) => instance.templateId ?? [],
+  );
+  const sites = await database
+    .selectFrom('sites')
+    .select(SITE_COLUMNS)
+    .where('id', '=', matchAny(alerts.map(({ siteId }) => siteId)))
+    .execute();
+  const versionRows = await database
+    .selectFrom('templateVersions')
+    .selectAll()
+    .where('templateId', '=', matchAny(removeDuplicates(templateIds)))
+    .execute();
+  const versions = versionRows.map(flattenContent);
+
+  return details.flatMap(detail => {
+    const { siteId, instance, record } = detail;
+    const site = sites.find(({ id }) => id === siteId);
+    const template = findTemplateVersion(versions, record ?? instance);
+    const checkName = getCheckName(instance, template);
+    return site ? { ...detail, site, template, checkName } : [];
+  });
+}

@@ -1,0 +1,75 @@
+import {
+  type DateRange,
+  RECENT_DAY_COUNT,
+  type SiteOverview,
+} from '@trivet/domain';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import {
+  buildCategoryExpression,
+  buildCountsExpression,
+  type Counts,
+} from './totals';
+
+type SiteRange = DateRange & { id: string; name: string; today: string };
+
+export type OverviewRow = Pick<
+  SiteOverview,
+  | 'siteId'
+  | 'isClosedToday'
+  | 'openAlertCount'
+  | 'openFailCount'
+  | 'lastDeviceContactAt'
+> & {
+  today: string;
+  counts: Counts;
+  /** The recent dates that have instances. Null when there is none. */
+  countsByDate: Record<string, Counts> | null;
+  /** The latest deadline, among the recent dates, that passed with no reading. */
+  lastMissedAt: string | null;
+};
+
+/** `siteRanges` come from a scoped query. */
+export async function listOverviewRows(
+  database: Database,
+  siteRanges: SiteRange[],
+  now: string,
+): Promise<OverviewRow[]> {
+  const { rows } = await sql<OverviewRow>`
+    select
+      site.id as site_id, site.today, recent.*, open_alerts.*,
+      (select ${buildCountsExpression(now)} from instances
+        where site_id = site.id and local_date between site."from" and site."to"
+      ) as counts,
+      exists (select from site_closures
+        where site_id = site.id and deleted_at is null
+          and site.today between start_date and end_date
+      ) as is_closed_today,
+      (select max(last_contact_at) from device_contacts where site_id = site.id
+      ) as last_device_contact_at
+    from json_to_recordset(${JSON.stringify(siteRanges)})
+      as site (id uuid, name text, today date, "from" date, "to" date)
+    cross join lateral (
+      select json_object_agg(local_date, counts) as counts_by_date,
+        max(last_missed_at) as last_missed_at
+      from (
+        select local_date, ${buildCountsExpression(now)} as counts,
+          max(missed_after) filter (
+            where ${buildCategoryExpression(now)} = 'missed'
+          ) as last_missed_at
+        from instances
+        where site_id = site.id and local_date <= site.today
+          and local_date > site.today - ${sql.lit(RECENT_DAY_COUNT)}
+        group by local_date
+      ) as recent_days
+    ) as recent
+    cross join lateral (
+      select count(*) as open_alert_count,
+        count(*) filter (where kind = 'fail') as open_fail_count
+      from alerts
+      where site_id = site.id and ack_at is null and resolved_at is null
+    ) as open_alerts
+    order by lower(site.name), site.id
+  `.execute(database);
+  return rows;
+}
