@@ -5,8 +5,11 @@ import type { ServerControls } from './serverControls';
 type PendingCall = { resolve(result: any): void; reject(error: Error): void };
 
 /** Runs the test server in a child process, for tests under the React Native preset. */
-export async function startServerProcess(): Promise<ServerControls> {
-  const child = fork(path.join(__dirname, 'serverProcessMain.ts'), {
+export async function startServerProcess(
+  variables: Record<string, string> = {},
+): Promise<ServerControls> {
+  const mainPath = path.join(__dirname, 'serverProcessMain.ts');
+  const child = fork(mainPath, [JSON.stringify(variables)], {
     execArgv: ['--import', 'tsx'],
   });
   // Indexed by call id. Call 0 is the start-up, whose result is the URL.

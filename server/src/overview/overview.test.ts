@@ -2,6 +2,7 @@ import { addMinutes, calculateTotals } from '@trivet/domain';
 import fc from 'fast-check';
 import { createId } from '../../../__tests__/support/builders';
 import {
+  createTestClosure,
   createTestSite,
   createTestUser,
 } from '../../../__tests__/support/factories';
@@ -48,6 +49,59 @@ describe('GET /overview', () => {
     const { totals } = await getSiteOverview('from=2027-01-11&to=2027-01-12');
 
     expect(totals.openCount).toBe(2);
+  });
+
+  it.each([
+    [1, 0],
+    [2, 1],
+  ])(
+    'with dayCount %i counts %i of yesterday’s checks',
+    async (dayCount, expected) => {
+      await kitchen.uploadRecord();
+      await server.setTime('2027-01-12T08:00:00Z');
+
+      const { totals } = await getSiteOverview(`dayCount=${dayCount}`);
+
+      expect(totals.completedCount).toBe(expected);
+    },
+  );
+
+  it('returns the last seven days and open fails whatever the range', async () => {
+    await kitchen.uploadRecord(FAILED_READING);
+    await server.setTime('2027-01-12T11:00:00Z');
+
+    const { recentDays, todayTotals, openFailCount } = await getSiteOverview(
+      'from=2026-12-01&to=2026-12-02',
+    );
+
+    expect(recentDays.slice(4)).toEqual([
+      { date: '2027-01-10', completedCount: 0, missedCount: 0, failedCount: 0 },
+      { date: '2027-01-11', completedCount: 1, missedCount: 0, failedCount: 1 },
+      { date: '2027-01-12', completedCount: 0, missedCount: 1, failedCount: 0 },
+    ]);
+    expect([todayTotals.missedCount, openFailCount]).toEqual([1, 1]);
+  });
+
+  it('reports silence after a check is missed with no contact since yesterday', async () => {
+    await kitchen.uploadRecord();
+    await server.setTime('2027-01-12T11:00:00Z');
+
+    expect((await getSiteOverview()).isDeviceSilent).toBe(true);
+  });
+
+  it('reports no silence on a closed day', async () => {
+    await kitchen.uploadRecord();
+    await createTestClosure(kitchen.admin, {
+      siteId: kitchen.site.id,
+      startDate: '2027-01-12',
+      endDate: '2027-01-12',
+    });
+    await server.setTime('2027-01-12T11:00:00Z');
+
+    expect(await getSiteOverview()).toMatchObject({
+      isClosedToday: true,
+      isDeviceSilent: false,
+    });
   });
 
   it('lists only the user’s sites', async () => {
