@@ -3,6 +3,9 @@ import AdhocChoiceScreen from '../adhoc/screens/AdhocChoiceScreen';
 import AdhocDetailsScreen from '../adhoc/screens/AdhocDetailsScreen';
 import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
 import RecordDetailScreen from '../records/screens/RecordDetailScreen';
+import RecipientEditorScreen from '../reports/screens/RecipientEditorScreen';
+import ReportsScreen from '../reports/screens/ReportsScreen';
+import ReportViewerScreen from '../reports/screens/ReportViewerScreen';
 import SettingsScreen from '../settings/screens/SettingsScreen';
 import ServiceTimesEditorScreen from '../sites/screens/ServiceTimesEditorScreen';
 import ServiceTimesScreen from '../sites/screens/ServiceTimesScreen';
@@ -28,6 +31,9 @@ const MainNavigator = () => (
     <Stack.Screen name="CorrectRecord" component={CorrectRecordScreen} />
     <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
     <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+    <Stack.Screen name="Reports" component={ReportsScreen} />
+    <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
+    <Stack.Screen name="RecipientEditor" component={RecipientEditorScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="ServiceTimes" component={ServiceTimesScreen} />
     <Stack.Screen

@@ -18,6 +18,11 @@ export const MENU_SECTIONS: MenuSection[] = [
     name: 'kitchen',
     items: [
       {
+        screen: 'Reports',
+        icon: 'document-text-outline',
+        permission: 'manageReports',
+      },
+      {
         screen: 'KitchenTeam',
         icon: 'people-outline',
         permission: 'manageTeam',

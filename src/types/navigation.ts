@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
   CheckInstance,
+  DateRange,
+  ListedReportSubscription,
   SignUp,
   Site,
   TeamMember,
@@ -9,6 +11,7 @@ import type {
   User,
 } from '@trivet/domain';
 import type { QueueEntry } from '../sync/queue/queueEntry';
+import type { LocalFile } from '../services/Files';
 
 export type SignInStackParamList = {
   SignIn: undefined;
@@ -34,6 +37,9 @@ export type MainStackParamList = {
   RecordCheck: { instance: CheckInstance; site: Site; customItems?: string[] };
   CorrectRecord: { entry: QueueEntry };
   RecordDetail: { recordId: string };
+  Reports: { siteId?: string; range?: DateRange } | undefined;
+  ReportViewer: { file: LocalFile; title: string; subtitle: string };
+  RecipientEditor: { subscription: ListedReportSubscription } | undefined;
   Settings: undefined;
   ServiceTimes: undefined;
   ServiceTimesEditor: { site: Site };

@@ -1,4 +1,8 @@
-import { getReportFileName } from './report';
+import {
+  getReportFileName,
+  parseReportFileName,
+  REPORT_FORMATS,
+} from './report';
 
 describe('getReportFileName', () => {
   it.each([
@@ -13,5 +17,15 @@ describe('getReportFileName', () => {
         format: 'pdf',
       }),
     ).toBe(`${expectedPrefix}2027-01-04-to-2027-01-10-report.pdf`);
+  });
+});
+
+describe('parseReportFileName', () => {
+  it.each(REPORT_FORMATS)('inverts getReportFileName for format %s', format => {
+    const contents = { from: '2027-01-04', to: '2027-01-10', format };
+
+    expect(
+      parseReportFileName(getReportFileName('Site 1 to 2', contents)),
+    ).toEqual(contents);
   });
 });

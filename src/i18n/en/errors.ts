@@ -17,6 +17,8 @@ export const errors = {
   invalid_code:
     'That code is wrong or has expired. Check it, or send a new one.',
   last_admin: LAST_ADMIN_MESSAGE,
+  no_deliverable_sites:
+    'There’s nothing to send: all of this recipient’s sites are left out.',
   invitation_not_pending: 'They have already signed in, or been deactivated.',
   sso_not_configured:
     'Single sign-on isn’t set up for this address. Use an emailed code instead.',

@@ -12,6 +12,7 @@ export { notificationChannels } from './notificationChannels';
 export { recording } from './recording';
 export { recovery } from './recovery';
 export { reminders } from './reminders';
+export { reports } from './reports';
 export { settings } from './settings';
 export { sites } from './sites';
 export { sync } from './sync';

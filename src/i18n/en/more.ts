@@ -10,6 +10,10 @@ export const more = {
     title: 'Kitchen team',
     subtitle: 'Who records on the shared tablet',
   },
+  Reports: {
+    title: 'Reports',
+    subtitle: 'For inspections, and by email',
+  },
   ServiceTimes: {
     title: 'Service times',
     subtitle: 'When each kitchen serves meals',

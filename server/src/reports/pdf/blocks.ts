@@ -19,6 +19,7 @@ export type Block = {
   /** Dropped at the top of a page. */
   marginTop?: number;
   keepWithNext?: boolean;
+  /** Ignored when it would leave most of the current page blank. */
   startsPage?: boolean;
   /** Drawn above this block when it is the first of a page. */
   repeatedHeaders?: Block[];

@@ -22,7 +22,9 @@ export async function paginate(
 
   function addGroup(group: Block[]) {
     const { startsPage, repeatedHeaders = [] } = group[0] ?? {};
-    const needsPage = startsPage || y + measureBlocks(group) > contentBottom;
+    const needsPage =
+      (startsPage && y > contentBottom / 2) ||
+      y + measureBlocks(group) > contentBottom;
     if (needsPage) {
       page = [];
       pages.push(page);

@@ -4,7 +4,7 @@ import { type Emphasis, EMPHASIS_STYLES, type TextStyle } from './theme';
 const LINE_SPACING = 1.3;
 const REPLACEMENT_CHARACTER = '□';
 /** After each space, except the one between a number and its unit. */
-const WORD_BOUNDARY = /(?<= )(?!°C)/;
+const WORD_BOUNDARY = /(?<= )(?!°C|min\b)/;
 
 /** Starts on a new line. An empty or absent one takes no space. */
 export type Paragraph =
