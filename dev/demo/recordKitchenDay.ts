@@ -10,6 +10,7 @@ import { INSTANCE_COLUMNS } from '../../server/src/database/columns';
 import { selectInScope } from '../../server/src/database/scope';
 import { startCooling } from '../../server/src/records/startCooling';
 import { uploadRecords } from '../../server/src/records/upload/uploadRecords';
+import { attachFailPhoto } from './failPhotos';
 import { fixClock } from './fixClock';
 import { HOME_KITCHEN, type Kitchen } from './kitchens';
 import type { Caterer } from './loadCaterer';
@@ -18,6 +19,7 @@ import { OVERDUE_PLAN } from './schedules';
 
 /** Older days go in one request each, which keeps seeding quick. */
 const HOURLY_UPLOAD_DAY_COUNT = 5;
+const PHOTO_DAY_COUNT = 7;
 
 export function getDeviceId({ externalId }: Kitchen): string {
   return `demo-tablet-${externalId}`;
@@ -90,7 +92,10 @@ export async function recordKitchenDay(
     await uploadRecords(fixClock(context, sentAt), {
       deviceId: getDeviceId(day.kitchen),
       sentAt,
-      records,
+      records:
+        day.daysAgo < PHOTO_DAY_COUNT
+          ? await Promise.all(records.map(attachFailPhoto))
+          : records,
     });
   }
 
