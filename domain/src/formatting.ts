@@ -32,3 +32,14 @@ export function formatDate(
 ): string {
   return moment.utc(Date.parse(localDate)).format(DATE_PATTERNS[style]);
 }
+
+/** `isoWeekday` is 1 for Monday. */
+export function formatWeekday(
+  isoWeekday: number,
+  style: 'short' | 'long',
+): string {
+  const dayIndex = isoWeekday % 7;
+  return style === 'long'
+    ? moment.weekdays(dayIndex)
+    : moment.weekdaysShort(dayIndex);
+}

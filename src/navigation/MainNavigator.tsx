@@ -6,6 +6,10 @@ import RecordDetailScreen from '../records/screens/RecordDetailScreen';
 import RecipientEditorScreen from '../reports/screens/RecipientEditorScreen';
 import ReportsScreen from '../reports/screens/ReportsScreen';
 import ReportViewerScreen from '../reports/screens/ReportViewerScreen';
+import CopySchedulesScreen from '../schedules/screens/CopySchedulesScreen';
+import KitchenSetupScreen from '../schedules/screens/KitchenSetupScreen';
+import NewScheduleScreen from '../schedules/screens/NewScheduleScreen';
+import SchedulesScreen from '../schedules/screens/SchedulesScreen';
 import SettingsScreen from '../settings/screens/SettingsScreen';
 import ServiceTimesEditorScreen from '../sites/screens/ServiceTimesEditorScreen';
 import ServiceTimesScreen from '../sites/screens/ServiceTimesScreen';
@@ -14,6 +18,9 @@ import SitePickerScreen from '../sites/screens/SitePickerScreen';
 import KitchenTeamScreen from '../team/screens/KitchenTeamScreen';
 import TeamMemberEditorScreen from '../team/screens/TeamMemberEditorScreen';
 import CorrectRecordScreen from '../sync/screens/CorrectRecordScreen';
+import NewTemplateScreen from '../templates/screens/NewTemplateScreen';
+import StarterLibraryScreen from '../templates/screens/StarterLibraryScreen';
+import TemplatesScreen from '../templates/screens/TemplatesScreen';
 import type { MainStackParamList } from '../types/navigation';
 import UserEditorScreen from '../users/screens/UserEditorScreen';
 import UsersAndSitesScreen from '../users/screens/UsersAndSitesScreen';
@@ -44,6 +51,13 @@ const MainNavigator = () => (
     <Stack.Screen name="SitePicker" component={SitePickerScreen} />
     <Stack.Screen name="UserEditor" component={UserEditorScreen} />
     <Stack.Screen name="UsersAndSites" component={UsersAndSitesScreen} />
+    <Stack.Screen name="CopySchedules" component={CopySchedulesScreen} />
+    <Stack.Screen name="KitchenSetup" component={KitchenSetupScreen} />
+    <Stack.Screen name="NewSchedule" component={NewScheduleScreen} />
+    <Stack.Screen name="Schedules" component={SchedulesScreen} />
+    <Stack.Screen name="NewTemplate" component={NewTemplateScreen} />
+    <Stack.Screen name="StarterLibrary" component={StarterLibraryScreen} />
+    <Stack.Screen name="Templates" component={TemplatesScreen} />
   </Stack.Navigator>
 );
 

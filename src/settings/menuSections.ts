@@ -23,6 +23,11 @@ export const MENU_SECTIONS: MenuSection[] = [
         permission: 'manageReports',
       },
       {
+        screen: 'Schedules',
+        icon: 'calendar-outline',
+        permission: 'manageSchedules',
+      },
+      {
         screen: 'KitchenTeam',
         icon: 'people-outline',
         permission: 'manageTeam',
@@ -37,6 +42,11 @@ export const MENU_SECTIONS: MenuSection[] = [
   {
     name: 'organisation',
     items: [
+      {
+        screen: 'Templates',
+        icon: 'clipboard-outline',
+        permission: 'viewTemplates',
+      },
       {
         screen: 'UsersAndSites',
         icon: 'people-circle-outline',

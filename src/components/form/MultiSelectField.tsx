@@ -1,3 +1,4 @@
+import { toggleItem } from '@trivet/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,13 +29,6 @@ const MultiSelectField = <Value,>({
     .map(option => option.label);
   const isAllSelected = selectedLabels.length === options.length;
 
-  const toggleValue = (value: Value) =>
-    onChange(
-      values.includes(value)
-        ? values.filter(other => other !== value)
-        : [...values, value],
-    );
-
   return (
     <>
       <PickerField
@@ -48,7 +42,7 @@ const MultiSelectField = <Value,>({
             role="checkbox"
             options={options}
             selectedValues={values}
-            onPress={toggleValue}
+            onPress={value => onChange(toggleItem(values, value))}
           />
           <View style={commonStyles.row}>
             <Button

@@ -8,6 +8,8 @@ export const common = {
   selectAll: 'Select all {{count}}',
   selectNone: 'Select none',
   andMore: '{{names}} and {{count}} more',
+  increase: 'One more',
+  decrease: 'One fewer',
   retry: 'Retry',
   loading: 'Loading',
   search: 'Search',

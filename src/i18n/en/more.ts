@@ -14,6 +14,8 @@ export const more = {
     title: 'Reports',
     subtitle: 'For inspections, and by email',
   },
+  Schedules: { title: 'Schedules', subtitle: 'When each check is due' },
+  Templates: { title: 'Templates', subtitle: 'What to check, and what passes' },
   ServiceTimes: {
     title: 'Service times',
     subtitle: 'When each kitchen serves meals',

@@ -7,11 +7,11 @@ import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import MenuRow from '../../components/MenuRow';
 import EmptyState from '../../components/states/EmptyState';
 import NoSearchResults from '../../components/states/NoSearchResults';
-import { joinDetails, summariseNames } from '../../i18n/formatters';
+import { joinDetails } from '../../i18n/formatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import AwaitingSync from '../../sync/components/AwaitingSync';
 import { requestSync } from '../../sync/syncTriggers';
-import { describeSiteReference } from '../siteOptions';
+import { describeMealServices, describeSiteReference } from '../siteOptions';
 
 type Props = {
   sites: Site[];
@@ -21,11 +21,7 @@ type Props = {
 };
 
 function describeSite(site: Site): string {
-  const services = site.mealServices.map(({ name, time }) => `${name} ${time}`);
-  return joinDetails(
-    describeSiteReference(site),
-    summariseNames(services) || t('sites.services.none'),
-  );
+  return joinDetails(describeSiteReference(site), describeMealServices(site));
 }
 
 const NoSites = () => {

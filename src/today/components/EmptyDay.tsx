@@ -1,9 +1,13 @@
 import type { Site } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/states/EmptyState';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsSiteCached } from '../../sync/cache/cacheSelectors';
+import {
+  selectIsSiteCached,
+  selectSchedules,
+} from '../../sync/cache/cacheSelectors';
 import AwaitingSync from '../../sync/components/AwaitingSync';
+import NothingDue from './NothingDue';
+import SetupGuide from './SetupGuide';
 
 type Props = { site: Site };
 
@@ -11,16 +15,17 @@ type Props = { site: Site };
 const EmptyDay = ({ site }: Props) => {
   const { t } = useTranslation();
   const isCached = useAppSelector(state => selectIsSiteCached(state, site.id));
+  const schedules = useAppSelector(selectSchedules).filter(
+    ({ siteId }) => siteId === site.id,
+  );
 
   if (!isCached) {
     return <AwaitingSync offlineMessage={t('today.needsConnection')} />;
   }
-  return (
-    <EmptyState
-      icon="cafe-outline"
-      title={t('today.nothingDueTitle')}
-      message={t('today.nothingDueMessage')}
-    />
+  return schedules.length === 0 ? (
+    <SetupGuide site={site} />
+  ) : (
+    <NothingDue site={site} schedules={schedules} />
   );
 };
 

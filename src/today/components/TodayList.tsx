@@ -1,16 +1,16 @@
 import type { Site } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList } from 'react-native';
 import type { Check } from '../../checks/Check';
 import CheckRow from '../../checks/CheckRow';
+import ListSectionHeader from '../../components/layout/ListSectionHeader';
 import ListSeparator from '../../components/layout/ListSeparator';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { useScrollProps } from '../../components/layout/useScrollProps';
-import SectionTitle from '../../components/SectionTitle';
 import BatchRow from '../../cooling/components/BatchRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestSync } from '../../sync/syncTriggers';
-import { spacing, type Tone } from '../../theme';
+import type { Tone } from '../../theme';
 import { groupChecks, type GroupName } from '../groupChecks';
 import EmptyDay from './EmptyDay';
 import TodayNotices from './TodayNotices';
@@ -61,13 +61,11 @@ const TodayList = ({
       ListEmptyComponent={<EmptyDay site={site} />}
       ItemSeparatorComponent={ListSeparator}
       renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <SectionTitle
-            title={t(`today.groups.${section.key}`)}
-            count={section.data.length}
-            tone={GROUP_TONES[section.key]}
-          />
-        </View>
+        <ListSectionHeader
+          title={t(`today.groups.${section.key}`)}
+          count={section.data.length}
+          tone={GROUP_TONES[section.key]}
+        />
       )}
       renderItem={({ item: check }) =>
         check.coolingDraft ? (
@@ -94,9 +92,5 @@ const TodayList = ({
     />
   );
 };
-
-const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-});
 
 export default TodayList;

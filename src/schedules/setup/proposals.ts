@@ -1,0 +1,78 @@
+import {
+  findStarterTemplate,
+  getStarterContent,
+  type KitchenProfile,
+  type ProposedSchedule,
+  proposeSchedules,
+  removeDuplicates,
+  type Schedule,
+  STARTER_KEYS,
+  type StarterKey,
+  type Template,
+  type TemplateContent,
+} from '@trivet/domain';
+import { t } from 'i18next';
+import type { BadgeProps } from '../../components/Badge';
+import { getTemplateBadge } from '../../templates/describeTemplate';
+
+/** Selected at first, in the order of a kitchen's day. */
+export const RECOMMENDED_KEYS: StarterKey[] = [
+  'opening',
+  'fridge',
+  'freezer',
+  'cooking',
+  'hotHolding',
+  'closing',
+];
+
+export type Proposal = {
+  key: StarterKey;
+  content: TemplateContent;
+  /** Empty when `unavailableBadge` is set. */
+  schedules: ProposedSchedule[];
+  unavailableBadge?: BadgeProps;
+};
+
+function buildProposal(
+  key: StarterKey,
+  profile: KitchenProfile,
+  templates: Template[],
+  siteSchedules: Schedule[],
+): Proposal {
+  const template = findStarterTemplate(templates, key);
+  const content = template ?? getStarterContent(key);
+  if (template && template.status !== 'published') {
+    return {
+      key,
+      content,
+      schedules: [],
+      unavailableBadge: getTemplateBadge(template.status),
+    };
+  }
+  const schedules = proposeSchedules(
+    key,
+    profile,
+    siteSchedules.filter(({ templateId }) => templateId === template?.id),
+  );
+  const scheduledBadge = {
+    ...getTemplateBadge('published'),
+    label: t('schedules.setup.scheduled'),
+  };
+  return {
+    key,
+    content,
+    schedules,
+    unavailableBadge: schedules.length === 0 ? scheduledBadge : undefined,
+  };
+}
+
+/** Returns a proposal for each starter that applies to `profile`, the recommended ones first. */
+export function listProposals(
+  profile: KitchenProfile,
+  templates: Template[],
+  siteSchedules: Schedule[],
+): Proposal[] {
+  return removeDuplicates([...RECOMMENDED_KEYS, ...STARTER_KEYS])
+    .filter(key => proposeSchedules(key, profile, []).length > 0)
+    .map(key => buildProposal(key, profile, templates, siteSchedules));
+}
