@@ -27,6 +27,7 @@ export * from './records/evaluation';
 export * from './records/flags';
 export * from './records/record';
 export * from './records/recordDetail';
+export * from './records/temperatureReadings';
 export * from './records/upload';
 export * from './reports/emailPeriod';
 export * from './reports/report';

@@ -1,21 +1,21 @@
-import {
-  formatTemperature,
-  getLocalTime,
-  getRecorderName,
-} from '@trivet/domain';
+import { formatTemperature, getRecorderName } from '@trivet/domain';
 import { t } from 'i18next';
 import WorkCard from '../components/WorkCard';
 import { joinDetails } from '../i18n/formatters';
+import { formatTimeOnDate } from '../records/formatTimes';
+import { selectBreachedNewerVersion } from '../records/recordSelectors';
 import { useAppSelector } from '../store/hooks';
 import { useSyncTags } from '../sync/useSyncTags';
 import { type Check, findOutcomeRecord } from './Check';
-import { getStatusBadge, listCheckTags } from './checkBadges';
+import { getRowBadges } from './checkBadges';
 import { getCheckIcon } from './checkIcons';
 
 type Props = {
   check: Check;
   now: string;
   timezone: string;
+  /** Set in a list of several sites. */
+  siteName?: string;
   isSelected?: boolean;
   onPress?: () => void;
 };
@@ -29,12 +29,38 @@ function describeCheckKind({ instance, template }: Check): string {
     : t(`checks.types.${template?.type ?? 'passfail'}`);
 }
 
-const CheckRow = ({ check, now, timezone, isSelected, onPress }: Props) => {
+const CheckRow = ({
+  check,
+  now,
+  timezone,
+  siteName,
+  isSelected,
+  onPress,
+}: Props) => {
   const reminderLeadMins = useAppSelector(
     state => state.preferences.reminderLeadMins,
   );
+  const { instance, records } = check;
+  const failsNewerLimits = useAppSelector(state =>
+    records.some(
+      record =>
+        record.voidedAt === null &&
+        selectBreachedNewerVersion(state, record, instance),
+    ),
+  );
   const record = findOutcomeRecord(check);
-  const syncTags = useSyncTags(check.records);
+  const syncTags = useSyncTags(records);
+  const { badge, tags } = getRowBadges(check, {
+    now,
+    reminderLeadMins,
+    failsNewerLimits,
+  });
+  const summary = record
+    ? joinDetails(
+        formatTimeOnDate(record.deviceTime, instance.localDate, timezone),
+        getRecorderName(record),
+      )
+    : joinDetails(describeCheckKind(check), instance.localTime);
 
   return (
     <WorkCard
@@ -43,16 +69,9 @@ const CheckRow = ({ check, now, timezone, isSelected, onPress }: Props) => {
         check.name,
         record && record.valueC !== null && formatTemperature(record.valueC),
       )}
-      subtitle={
-        record
-          ? joinDetails(
-              getLocalTime(record.deviceTime, timezone),
-              getRecorderName(record),
-            )
-          : joinDetails(describeCheckKind(check), check.instance.localTime)
-      }
-      badge={getStatusBadge(check.instance, now, reminderLeadMins)}
-      tags={[...listCheckTags(check), ...syncTags]}
+      subtitle={joinDetails(summary, siteName)}
+      badge={badge}
+      tags={[...tags, ...syncTags]}
       isSelected={isSelected}
       onPress={onPress}
     />

@@ -1,5 +1,6 @@
 import {
   type CheckInstance,
+  getInstanceCategory,
   getInstanceStatus,
   type Instant,
   isScheduled,
@@ -23,6 +24,8 @@ const BADGE_STYLES = {
   unsynced: { tone: 'neutral', icon: 'cloud-upload' },
   needsAttention: { tone: 'fail', icon: 'alert-circle' },
   voided: { tone: 'neutral', icon: 'ban' },
+  review: { tone: 'fail', icon: 'eye' },
+  failsNewerLimits: { tone: 'fail', icon: 'warning' },
 } as const satisfies Record<string, Omit<BadgeProps, 'label'>>;
 
 type BadgeName = keyof typeof BADGE_STYLES;
@@ -43,7 +46,7 @@ export function getStatusBadge(
   );
 }
 
-export function listCheckTags({ instance, records }: Check): BadgeProps[] {
+function listCheckTags({ instance, records }: Check): BadgeProps[] {
   const validRecords = records.filter(record => record.voidedAt === null);
   const conditions: [BadgeName, boolean][] = [
     ['adhoc', !isScheduled(instance)],
@@ -55,4 +58,30 @@ export function listCheckTags({ instance, records }: Check): BadgeProps[] {
   return conditions
     .filter(([, isMet]) => isMet)
     .map(([name]) => getBadge(name));
+}
+
+/** A pass that newer limits would fail is never shown as a pass. */
+export function getRowBadges(
+  check: Check,
+  context: {
+    now: Instant;
+    reminderLeadMins: number;
+    failsNewerLimits: boolean;
+  },
+): { badge: BadgeProps; tags: BadgeProps[] } {
+  const { instance, records } = check;
+  const { now, reminderLeadMins, failsNewerLimits } = context;
+  const tags = listCheckTags(check);
+  if (failsNewerLimits && instance.outcome === 'pass') {
+    return {
+      badge: getBadge('review'),
+      tags: [getBadge('failsNewerLimits'), ...tags],
+    };
+  }
+  // No total counts an ad-hoc or cancelled check once its records are voided, so it has no status to show.
+  if (records.length > 0 && getInstanceCategory(instance, now) === null) {
+    const badge = getBadge('voided');
+    return { badge, tags: tags.filter(({ label }) => label !== badge.label) };
+  }
+  return { badge: getStatusBadge(instance, now, reminderLeadMins), tags };
 }

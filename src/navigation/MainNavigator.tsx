@@ -2,7 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import AdhocChoiceScreen from '../adhoc/screens/AdhocChoiceScreen';
 import AdhocDetailsScreen from '../adhoc/screens/AdhocDetailsScreen';
 import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
+import FurtherActionScreen from '../records/screens/FurtherActionScreen';
 import RecordDetailScreen from '../records/screens/RecordDetailScreen';
+import RecordEditorScreen from '../records/screens/RecordEditorScreen';
 import RecipientEditorScreen from '../reports/screens/RecipientEditorScreen';
 import ReportsScreen from '../reports/screens/ReportsScreen';
 import ReportViewerScreen from '../reports/screens/ReportViewerScreen';
@@ -37,7 +39,13 @@ const MainNavigator = () => (
     <Stack.Screen name="TeamMemberEditor" component={TeamMemberEditorScreen} />
     <Stack.Screen name="CorrectRecord" component={CorrectRecordScreen} />
     <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
-    <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+    <Stack.Screen
+      name="RecordDetail"
+      component={RecordDetailScreen}
+      getId={({ params }) => params.recordId}
+    />
+    <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+    <Stack.Screen name="FurtherAction" component={FurtherActionScreen} />
     <Stack.Screen name="Reports" component={ReportsScreen} />
     <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
     <Stack.Screen name="RecipientEditor" component={RecipientEditorScreen} />

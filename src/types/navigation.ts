@@ -11,6 +11,7 @@ import type {
   User,
 } from '@trivet/domain';
 import type { QueueEntry } from '../sync/queue/queueEntry';
+import type { LinkedRecord } from '../records/recordSelectors';
 import type { LocalFile } from '../services/Files';
 
 export type SignInStackParamList = {
@@ -41,6 +42,8 @@ export type MainStackParamList = {
   RecordCheck: { instance: CheckInstance; site: Site; customItems?: string[] };
   CorrectRecord: { entry: QueueEntry };
   RecordDetail: { recordId: string };
+  RecordEditor: { record: LinkedRecord; checkName: string };
+  FurtherAction: { record: LinkedRecord; checkName: string; timezone: string };
   Reports: { siteId?: string; range?: DateRange } | undefined;
   ReportViewer: { file: LocalFile; title: string; subtitle: string };
   RecipientEditor: { subscription: ListedReportSubscription } | undefined;

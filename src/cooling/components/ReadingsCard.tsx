@@ -1,4 +1,5 @@
 import {
+  type CoolingReading,
   countWholeMinutes,
   formatTemperature,
   getLocalTime,
@@ -10,10 +11,9 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { joinDetails } from '../../i18n/formatters';
 import { colors, commonStyles } from '../../theme';
-import type { CoolingDraft } from '../coolingDraft';
 import { formatShortDuration } from '../coolingTimes';
 
-type Props = Pick<CoolingDraft, 'readings' | 'timezone'>;
+type Props = { readings: CoolingReading[]; timezone: string };
 
 const ReadingsCard = ({ readings, timezone }: Props) => {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ const ReadingsCard = ({ readings, timezone }: Props) => {
             style={commonStyles.fill}
           >
             {joinDetails(
-              reading === start
+              reading === start || !start
                 ? t('cooling.timer.startStep')
                 : formatShortDuration(countWholeMinutes(start.at, reading.at)),
               reading.enteredAt !== null &&

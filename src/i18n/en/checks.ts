@@ -19,6 +19,8 @@ export const checks = {
     unsynced: 'Unsynced',
     needsAttention: 'Needs attention',
     voided: 'Voided',
+    review: 'Review',
+    failsNewerLimits: 'Fails newer limits',
   },
   answers: { pass: 'Pass', fail: 'Fail', na: 'N/A' },
   recheck: 'Re-check',

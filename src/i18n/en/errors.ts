@@ -12,6 +12,7 @@ export const errors = {
   not_found: 'We can’t find that any more.',
   edit_conflict:
     'Someone else has just changed this. Look it over, then try again.',
+  record_voided: 'This record has been voided, so it can’t be changed.',
   email_unavailable: 'We couldn’t send the email. Try again in a minute.',
   rate_limited: 'Too many tries. Wait 15 minutes, then try again.',
   invalid_code:

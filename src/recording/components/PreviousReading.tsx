@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   type CheckInstance,
-  compareInstants,
   formatTemperature,
   getLocalDate,
+  isSameUnit,
+  listTemperatureReadings,
 } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -22,7 +23,7 @@ type Props = {
   timezone: string;
 };
 
-const selectLatestUnitRecord = createSelector(
+const selectLatestUnitReading = createSelector(
   [
     selectSiteInstances,
     selectRecordsByInstanceId,
@@ -33,27 +34,19 @@ const selectLatestUnitRecord = createSelector(
       instance: CheckInstance,
     ) => instance,
   ],
-  (instances, recordsByInstanceId, { templateId, unitLabel, location }) =>
-    instances
-      .filter(
-        other =>
-          other.templateId === templateId &&
-          other.unitLabel === unitLabel &&
-          other.location === location,
-      )
-      .flatMap(({ id }) => recordsByInstanceId[id] ?? [])
-      .filter(record => record.valueC !== null && record.voidedAt === null)
-      .sort((first, second) =>
-        compareInstants(first.deviceTime, second.deviceTime),
-      )
-      .at(-1),
+  (instances, recordsByInstanceId, instance) =>
+    listTemperatureReadings(
+      instances
+        .filter(other => isSameUnit(other, instance))
+        .flatMap(({ id }) => recordsByInstanceId[id] ?? []),
+    ).at(-1),
 );
 
 const PreviousReading = ({ instance, timezone }: Props) => {
   const { t } = useTranslation();
   const now = useNow();
-  const record = useAppSelector(state =>
-    selectLatestUnitRecord(
+  const reading = useAppSelector(state =>
+    selectLatestUnitReading(
       state,
       instance.siteId,
       getLocalDate(now, timezone),
@@ -61,15 +54,15 @@ const PreviousReading = ({ instance, timezone }: Props) => {
     ),
   );
 
-  return record && record.valueC !== null ? (
+  return reading ? (
     <AppText
       variant="detail"
       color={colors.secondaryText}
       style={commonStyles.centeredText}
     >
       {t('recording.lastReading', {
-        temperature: formatTemperature(record.valueC),
-        time: formatRecentTime(record.deviceTime, now, timezone),
+        temperature: formatTemperature(reading.valueC),
+        time: formatRecentTime(reading.at, now, timezone),
       })}
     </AppText>
   ) : null;

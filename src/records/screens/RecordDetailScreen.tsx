@@ -1,28 +1,14 @@
-import { getRecorderName } from '@trivet/domain';
-import { getBadge } from '../../checks/checkBadges';
-import Badge from '../../components/Badge';
-import Screen from '../../components/layout/Screen';
-import ScreenHeader from '../../components/layout/ScreenHeader';
-import { useAppSelector } from '../../store/hooks';
-import { selectRecords } from '../../sync/localDataSelectors';
 import type { MainScreenProps } from '../../types/navigation';
+import RecordPane from '../components/RecordPane';
 
 const RecordDetailScreen = ({
   navigation,
   route,
 }: MainScreenProps<'RecordDetail'>) => {
-  const record = useAppSelector(selectRecords).find(
-    ({ id }) => id === route.params.recordId,
-  );
+  const { recordId } = route.params;
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={record ? getRecorderName(record) : ''}
-        trailing={record && <Badge {...getBadge(record.outcome)} />}
-        onBack={navigation.goBack}
-      />
-    </Screen>
+    <RecordPane key={recordId} recordId={recordId} onBack={navigation.goBack} />
   );
 };
 

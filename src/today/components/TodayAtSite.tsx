@@ -1,22 +1,15 @@
-import {
-  type CheckInstance,
-  formatDate,
-  getLocalDate,
-  type Site,
-} from '@trivet/domain';
+import { formatDate, getLocalDate, type Site } from '@trivet/domain';
 import AddCheckButton from '../../adhoc/components/AddCheckButton';
-import type { Check } from '../../checks/Check';
+import { type Check, findOutcomeRecord } from '../../checks/Check';
+import SelectedCheckPane from '../../checks/SelectedCheckPane';
+import { useCheckSelection } from '../../checks/useCheckSelection';
 import Screen from '../../components/layout/Screen';
 import SplitView from '../../components/layout/SplitView';
-import { useDetailPane } from '../../navigation/useDetailPane';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
-import CheckPane from '../../recording/components/CheckPane';
-import { removeFormDraft } from '../../recording/drafts/formDraftThunks';
 import { useDraftResumption } from '../../recording/drafts/useDraftResumption';
 import { selectActiveSites } from '../../sites/siteSelectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../../sync/useNow';
-import { useLayout } from '../../theme';
 import { selectTodayChecks } from '../todaySelectors';
 import PanePlaceholder from './PanePlaceholder';
 import TodayHeader from './TodayHeader';
@@ -25,9 +18,7 @@ import TodayList from './TodayList';
 type Props = { site: Site };
 
 const TodayAtSite = ({ site }: Props) => {
-  const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
-  const { isSplitView } = useLayout();
   const now = useNow();
   const today = getLocalDate(now, site.timezone);
   const checks = useAppSelector(state =>
@@ -36,18 +27,15 @@ const TodayAtSite = ({ site }: Props) => {
   const hasOtherSites = useAppSelector(
     state => selectActiveSites(state).length > 1,
   );
-  const pane = useDetailPane<CheckInstance>(({ id }) =>
-    dispatch(removeFormDraft(id)),
-  );
+  const { pane, openSelection } = useCheckSelection();
   useDraftResumption(site);
 
-  const openCheck = ({ instance }: Check) => {
-    if (!isSplitView) {
-      navigation.navigate('RecordCheck', { instance, site });
-    } else if (instance.id !== pane.selection?.id) {
-      pane.requestSelection(instance);
-    }
-  };
+  const openCheck = (check: Check) =>
+    openSelection({
+      instance: check.instance,
+      site,
+      recordId: findOutcomeRecord(check)?.id,
+    });
 
   const switchSite = async () => {
     if (await pane.requestSelection(null)) {
@@ -70,22 +58,14 @@ const TodayAtSite = ({ site }: Props) => {
             site={site}
             checks={checks}
             now={now}
-            selectedInstanceId={pane.selection?.id}
+            selectedInstanceId={pane.selection?.instance.id}
             onOpenCheck={openCheck}
           />
           <AddCheckButton site={site} />
         </Screen>
       }
       detail={
-        pane.selection && (
-          <CheckPane
-            instance={pane.selection}
-            site={site}
-            onBack={pane.onBack}
-            onDirtyChange={pane.setIsDirty}
-            onFinish={pane.replaceSelection}
-          />
-        )
+        pane.selection && <SelectedCheckPane pane={pane} {...pane.selection} />
       }
       placeholder={
         checks.length > 0 && (

@@ -81,11 +81,7 @@ const TodayList = ({
             now={now}
             timezone={site.timezone}
             isSelected={check.instance.id === selectedInstanceId}
-            onPress={
-              check.instance.outcome === null
-                ? () => onOpenCheck(check)
-                : undefined
-            }
+            onPress={() => onOpenCheck(check)}
           />
         )
       }

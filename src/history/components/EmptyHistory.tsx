@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../components/states/EmptyState';
+import { DEFAULT_CHOICES, type HistoryFilters } from '../useHistoryFilters';
+
+type Props = { filters: HistoryFilters };
+
+const EmptyHistory = ({ filters: { choices, changeChoices } }: Props) => {
+  const { t } = useTranslation();
+  const { status, templateId } = DEFAULT_CHOICES;
+
+  return choices.status === status && choices.templateId === templateId ? (
+    <EmptyState
+      icon="time-outline"
+      title={t('history.empty.title')}
+      message={t('history.empty.message')}
+    />
+  ) : (
+    <EmptyState
+      icon="search-outline"
+      tone="neutral"
+      title={t('history.noMatches.title')}
+      message={t('history.noMatches.message')}
+      action={{
+        label: t('history.noMatches.action'),
+        onPress: () => changeChoices({ status, templateId }),
+      }}
+    />
+  );
+};
+
+export default EmptyHistory;

@@ -1,0 +1,121 @@
+import { formatDate, getCheckName } from '@trivet/domain';
+import { useTranslation } from 'react-i18next';
+import { getCheckIcon } from '../../checks/checkIcons';
+import Button from '../../components/Button';
+import ActionBar from '../../components/layout/ActionBar';
+import Screen from '../../components/layout/Screen';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import ErrorState from '../../components/states/ErrorState';
+import SkeletonList from '../../components/states/SkeletonList';
+import { joinDetails } from '../../i18n/formatters';
+import { useMainNavigation } from '../../navigation/useMainNavigation';
+import { selectSites } from '../../sites/siteSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { useNow } from '../../sync/useNow';
+import { selectEffectiveTemplate } from '../recordSelectors';
+import { useRecordDetail } from '../useRecordDetail';
+import AuditTrail from './AuditTrail';
+import CorrectiveActions from './CorrectiveActions';
+import OtherRecords from './OtherRecords';
+import RecordCard from './RecordCard';
+import RecordMenu from './RecordMenu';
+import RecordPhoto from './RecordPhoto';
+import TrendCard from './TrendCard';
+
+type Props = { recordId: string; onBack?: () => void };
+
+/** Record detail, as a whole screen or as a list's detail pane. */
+const RecordPane = ({ recordId, onBack }: Props) => {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const now = useNow();
+  const { record, auditEntries, isOnlyOnDevice, error, refetch } =
+    useRecordDetail(recordId, now);
+  const template = useAppSelector(
+    state => record && selectEffectiveTemplate(state, record),
+  );
+  const sites = useAppSelector(selectSites);
+  const site = sites.find(({ id }) => id === record?.siteId);
+
+  if (!record || !site) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('records.title')} onBack={onBack} />
+        <ScreenScrollView>
+          {error ? (
+            <ErrorState
+              error={error}
+              offlineMessage={t('records.needsConnection')}
+              onRetry={refetch}
+            />
+          ) : (
+            <SkeletonList rowCount={3} />
+          )}
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+
+  const { instance } = record;
+  const { timezone } = site;
+  const checkName = getCheckName(instance, template);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={checkName}
+        subtitle={joinDetails(
+          formatDate(instance.localDate, 'long'),
+          sites.length > 1 && site.name,
+        )}
+        icon={getCheckIcon(template ?? null)}
+        onBack={onBack}
+        trailing={
+          record.voidedAt === null &&
+          !isOnlyOnDevice && (
+            <RecordMenu
+              record={record}
+              checkName={checkName}
+              timezone={timezone}
+            />
+          )
+        }
+      />
+      <ScreenScrollView>
+        <RecordCard record={record} instance={instance} timezone={timezone} />
+        <OtherRecords record={record} timezone={timezone} />
+        <CorrectiveActions record={record} site={site} now={now} />
+        <RecordPhoto record={record} />
+        {template && record.valueC !== null && (
+          <TrendCard
+            record={record}
+            limits={template}
+            timezone={timezone}
+            now={now}
+          />
+        )}
+        {!isOnlyOnDevice && (
+          <AuditTrail
+            entries={auditEntries}
+            timezone={timezone}
+            error={error}
+            onRetry={refetch}
+          />
+        )}
+      </ScreenScrollView>
+      {instance.outcome === null && (
+        <ActionBar>
+          <Button
+            label={t('records.recordAgain')}
+            onPress={() =>
+              navigation.navigate('RecordCheck', { instance, site })
+            }
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+};
+
+export default RecordPane;

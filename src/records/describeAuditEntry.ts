@@ -1,0 +1,54 @@
+import { type AuditEntry, EDITABLE_RECORD_FIELDS } from '@trivet/domain';
+import { t } from 'i18next';
+
+export type AuditEvent = {
+  title: string;
+  detail?: string;
+  change?: { before: string; after: string };
+};
+
+function formatValue(value: unknown): string {
+  return typeof value === 'string' ? value : t('records.audit.emptyValue');
+}
+
+function describeEdit({ before, after }: AuditEntry): AuditEvent[] {
+  if (after?.photoUri) {
+    return [{ title: t('records.audit.photoAdded') }];
+  }
+  if (after?.flags) {
+    return [{ title: t('records.audit.conflictFound') }];
+  }
+  return EDITABLE_RECORD_FIELDS.filter(field => after && field in after).map(
+    field => ({
+      title: t('records.audit.edited', { field: t(`records.fields.${field}`) }),
+      change: {
+        before: formatValue(before?.[field]),
+        after: formatValue(after?.[field]),
+      },
+    }),
+  );
+}
+
+/** Returns one event for each field that an edit changed, and one for any other entry. */
+export function describeAuditEntry(entry: AuditEntry): AuditEvent[] {
+  const { entity, action, after } = entry;
+  if (entity === 'alert') {
+    return [{ title: t('records.audit.alertAcknowledged') }];
+  }
+  if (entity === 'corrective_action') {
+    return [
+      { title: t('records.actionAdded'), detail: formatValue(after?.action) },
+    ];
+  }
+  if (action === 'void') {
+    return [
+      {
+        title: t('records.audit.voided'),
+        detail: formatValue(after?.voidReason),
+      },
+    ];
+  }
+  return action === 'edit'
+    ? describeEdit(entry)
+    : [{ title: t('records.audit.received') }];
+}

@@ -1,0 +1,34 @@
+import { useGetRecordQuery } from '../api/recordsApi';
+import { useAppSelector } from '../store/hooks';
+import { isReadingStored } from '../sync/queue/queueEntry';
+import { type LinkedRecord, selectLinkedRecord } from './recordSelectors';
+
+/** Returns the server's copy of a record when it has loaded, and otherwise the device's. */
+export function useRecordDetail(recordId: string, now: string) {
+  const localRecord = useAppSelector(state =>
+    selectLinkedRecord(state, recordId, now),
+  );
+  const isOnlyOnDevice = useAppSelector(({ queue }) => {
+    const entry = queue.entries[recordId];
+    return entry !== undefined && !isReadingStored(entry);
+  });
+  const query = useGetRecordQuery(recordId, { skip: isOnlyOnDevice });
+  const serverRecord = query.currentData;
+
+  // Only the device knows of a re-check or a second record that it has not uploaded.
+  const hasUnsyncedLinks = [
+    ...(localRecord?.otherRecords ?? []),
+    ...(localRecord?.recheck?.records ?? []),
+  ].some(({ serverTime }) => serverTime === null);
+  const record: LinkedRecord | undefined = hasUnsyncedLinks
+    ? localRecord
+    : (serverRecord ?? localRecord);
+
+  return {
+    record,
+    auditEntries: serverRecord?.auditEntries,
+    isOnlyOnDevice,
+    error: query.isFetching ? undefined : query.error,
+    refetch: query.refetch,
+  };
+}
