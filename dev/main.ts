@@ -5,10 +5,12 @@ import type { InboxMessage } from './inbox/inboxMessage';
 import { buildServerOptions, VITE_CONFIG } from './preview/viteConfig';
 import { runCommand } from './runCommand';
 import { startDevServer } from './server';
+import { startDemoSso } from './sso/startDemoSso';
 import { LOOPBACK_HOST } from './startLocalApi';
 
 const API_PORT = 4000;
 const INBOX_PORT = 4001;
+const OPENID_PROVIDER_PORT = 4002;
 const PREVIEW_PORT = 5173;
 
 function printSignInCode({ to, code }: InboxMessage): void {
@@ -32,6 +34,7 @@ runCommand(async () => {
   await preview.listen();
 
   const previewUrl = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
+  await startDemoSso(server.dependencies, previewUrl, OPENID_PROVIDER_PORT);
   console.log(`
 Trivet is running.
 

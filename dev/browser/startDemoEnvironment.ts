@@ -13,6 +13,7 @@ import { seedDemo } from '../demo/seedDemo';
 import { createFakeClock } from '../fakes/createFakeClock';
 import { buildServerOptions, VITE_CONFIG } from '../preview/viteConfig';
 import { startDevServer } from '../server';
+import { startDemoSso } from '../sso/startDemoSso';
 
 /** A Tuesday morning in term time. */
 export const DEMO_TIME = '2027-01-12T10:12:00.000Z';
@@ -54,12 +55,18 @@ export async function startDemoEnvironment() {
         ...config,
         preview: buildServerOptions(server, 0),
       });
+      const previewUrl = previewServer.resolvedUrls?.local[0] ?? '';
+      const openIdProvider = await startDemoSso(
+        server.dependencies,
+        previewUrl,
+      );
 
       return {
         server,
         clock,
-        previewUrl: previewServer.resolvedUrls?.local[0] ?? '',
+        previewUrl,
         async stop() {
+          await openIdProvider.stop();
           await previewServer.close();
           await server.stop();
           await dropDatabase(databaseUrl);

@@ -1,7 +1,5 @@
-import {
-  APP_REDIRECT_URL,
-  type SignInBrowser,
-} from '../../src/services/SignInBrowser';
+import { APP_REDIRECT_URL } from '@trivet/domain';
+import type { SignInBrowser } from '../../src/services/SignInBrowser';
 
 type SessionHandler = SignInBrowser['openAuthSession'];
 

@@ -1,6 +1,7 @@
 import { AppRegistry, type RootTag } from 'react-native';
 import App from '../../App';
 import { createBrowserServices } from '../fakes/browser/createBrowserServices';
+import { dialogSignInBrowser } from '../fakes/browser/dialogSignInBrowser';
 import './preview.css';
 import { signInThroughInbox } from './signInThroughInbox';
 
@@ -39,7 +40,10 @@ async function startApp(): Promise<void> {
   });
 }
 
-startApp().catch(error => {
-  console.error(error);
-  document.body.textContent = `The preview failed to start: ${error}`;
-});
+// The sign-in browser's frame ends on this page too, and must not run a second app.
+if (!location.href.startsWith(dialogSignInBrowser.redirectUrl)) {
+  startApp().catch(error => {
+    console.error(error);
+    document.body.textContent = `The preview failed to start: ${error}`;
+  });
+}

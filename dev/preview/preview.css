@@ -25,3 +25,23 @@ textarea:focus,
 [aria-modal] :focus {
   outline: none;
 }
+
+.sign-in-browser {
+  width: 420px;
+  padding: 0;
+  border: 0;
+  border-radius: 24px;
+}
+
+.sign-in-browser button {
+  padding: 16px 24px 0;
+  border: 0;
+  background: none;
+  font: 600 16px system-ui;
+}
+
+.sign-in-browser iframe {
+  width: 100%;
+  height: 400px;
+  border: 0;
+}

@@ -53,6 +53,7 @@ export * from './time/timezones';
 export * from './users/auth';
 export * from './users/organisation';
 export * from './users/permissions';
+export * from './users/sso';
 export * from './users/user';
 export * from './validation/dateRange';
 export * from './validation/fieldErrors';

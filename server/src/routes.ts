@@ -13,6 +13,7 @@ import { reportSubscriptionRoutes } from './reportSubscriptions/routes';
 import { scheduleRoutes } from './schedules/routes';
 import { siteClosureRoutes } from './siteClosures/routes';
 import { siteRoutes } from './sites/routes';
+import { ssoRoutes } from './sso/routes';
 import { syncRoutes } from './sync/routes';
 import { teamMemberRoutes } from './teamMembers/routes';
 import { templateRoutes } from './templates/routes';
@@ -33,6 +34,7 @@ export const ROUTES: Route[] = [
   ...scheduleRoutes,
   ...siteClosureRoutes,
   ...siteRoutes,
+  ...ssoRoutes,
   ...syncRoutes,
   ...teamMemberRoutes,
   ...templateRoutes,

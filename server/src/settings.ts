@@ -1,3 +1,4 @@
+import { APP_REDIRECT_URL } from '@trivet/domain';
 import express from 'express';
 import { z } from 'zod';
 
@@ -70,6 +71,9 @@ const settingsSchema = z
     ssoIssuerHosts: variables.SSO_ISSUER_HOSTS.split(',').map(host =>
       host.trim().toLowerCase(),
     ),
+    // No variable or request sets these two; only an entry point can replace them.
+    appRedirectUrl: APP_REDIRECT_URL,
+    allowsHttpIssuer: false,
   }));
 
 export type Settings = z.output<typeof settingsSchema>;

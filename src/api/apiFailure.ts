@@ -17,7 +17,9 @@ function isApiFailure(error: unknown): error is ApiFailure {
   return typeof error === 'object' && error !== null && 'isApiFailure' in error;
 }
 
-function buildLocalFailure(code: 'unreachable' | 'unexpected'): ApiFailure {
+export function buildLocalFailure(
+  code: 'unreachable' | 'unexpected' | 'sso_failed',
+): ApiFailure {
   return {
     isApiFailure: true,
     status: null,

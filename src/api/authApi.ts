@@ -1,4 +1,10 @@
-import type { SessionResponse, VerifyRequest } from '@trivet/domain';
+import type {
+  SessionResponse,
+  SsoExchangeRequest,
+  SsoStartRequest,
+  SsoStartResponse,
+  VerifyRequest,
+} from '@trivet/domain';
 import type { ApiClient } from './apiClient';
 
 export function postCodeRequest(
@@ -31,5 +37,27 @@ export function postSignOut(
     method: 'POST',
     url: '/auth/sign-out',
     data: { refreshToken },
+  });
+}
+
+export function postSsoStart(
+  apiClient: ApiClient,
+  request: SsoStartRequest,
+): Promise<SsoStartResponse> {
+  return apiClient.sendPublicRequest({
+    method: 'POST',
+    url: '/auth/sso/start',
+    data: request,
+  });
+}
+
+export function postSsoExchange(
+  apiClient: ApiClient,
+  request: SsoExchangeRequest,
+): Promise<SessionResponse> {
+  return apiClient.sendPublicRequest({
+    method: 'POST',
+    url: '/auth/sso/exchange',
+    data: request,
   });
 }

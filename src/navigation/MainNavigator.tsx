@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import AdhocChoiceScreen from '../adhoc/screens/AdhocChoiceScreen';
 import AdhocDetailsScreen from '../adhoc/screens/AdhocDetailsScreen';
+import OrganisationScreen from '../organisation/screens/OrganisationScreen';
+import SsoEditorScreen from '../organisation/screens/SsoEditorScreen';
 import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
 import FurtherActionScreen from '../records/screens/FurtherActionScreen';
 import RecordDetailScreen from '../records/screens/RecordDetailScreen';
@@ -38,6 +40,7 @@ const MainNavigator = () => (
     <Stack.Screen name="KitchenTeam" component={KitchenTeamScreen} />
     <Stack.Screen name="TeamMemberEditor" component={TeamMemberEditorScreen} />
     <Stack.Screen name="CorrectRecord" component={CorrectRecordScreen} />
+    <Stack.Screen name="Organisation" component={OrganisationScreen} />
     <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
     <Stack.Screen
       name="RecordDetail"
@@ -57,6 +60,7 @@ const MainNavigator = () => (
     />
     <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
     <Stack.Screen name="SitePicker" component={SitePickerScreen} />
+    <Stack.Screen name="SsoEditor" component={SsoEditorScreen} />
     <Stack.Screen name="UserEditor" component={UserEditorScreen} />
     <Stack.Screen name="UsersAndSites" component={UsersAndSitesScreen} />
     <Stack.Screen name="CopySchedules" component={CopySchedulesScreen} />

@@ -1,6 +1,3 @@
-/** The scheme is registered in AndroidManifest.xml and Info.plist. */
-export const APP_REDIRECT_URL = 'com.trivet.app://sso';
-
 export type AuthSessionResult =
   { status: 'redirected'; callbackUrl: string } | { status: 'cancelled' };
 

@@ -52,6 +52,11 @@ export const MENU_SECTIONS: MenuSection[] = [
         icon: 'people-circle-outline',
         permission: 'manageUsers',
       },
+      {
+        screen: 'Organisation',
+        icon: 'business-outline',
+        permission: 'manageOrganisation',
+      },
     ],
   },
   {

@@ -4,6 +4,7 @@ import type {
   CheckInstance,
   DateRange,
   ListedReportSubscription,
+  OrganisationSettings,
   SignUp,
   Site,
   TeamMember,
@@ -39,6 +40,7 @@ export type MainStackParamList = {
   KitchenSetup: { site: Site };
   NewSchedule: { site: Site; templateId?: string };
   NewTemplate: undefined;
+  Organisation: undefined;
   RecordCheck: { instance: CheckInstance; site: Site; customItems?: string[] };
   CorrectRecord: { entry: QueueEntry };
   RecordDetail: { recordId: string };
@@ -55,6 +57,7 @@ export type MainStackParamList = {
   SitePicker: undefined;
   StarterLibrary: undefined;
   Templates: undefined;
+  SsoEditor: { organisation: OrganisationSettings };
   UserEditor: { user: User } | undefined;
   UsersAndSites: undefined;
 };

@@ -5,7 +5,7 @@ import { browserSharing } from './browserSharing';
 import { drawFridgePhoto } from './drawFridgePhoto';
 import IframePdfViewer from './IframePdfViewer';
 import { openIndexedDbStore } from './openIndexedDbStore';
-import { popupSignInBrowser } from './popupSignInBrowser';
+import { dialogSignInBrowser } from './dialogSignInBrowser';
 
 /** The fake device of the browser preview. Its data survives a reload. */
 export async function createBrowserServices(apiUrl: string) {
@@ -26,7 +26,7 @@ export async function createBrowserServices(apiUrl: string) {
     PdfViewer: IframePdfViewer,
     sharing: browserSharing,
     documentPicker: browserDocumentPicker,
-    signInBrowser: popupSignInBrowser,
+    signInBrowser: dialogSignInBrowser,
     crashReporter: {
       ...fakeServices.crashReporter,
       recordError: console.error,

@@ -1,6 +1,11 @@
 import type { Dependencies } from '../context';
 
-const EXPIRING_TABLES = ['signInCodes', 'refreshTokens', 'rateLimits'] as const;
+const EXPIRING_TABLES = [
+  'signInCodes',
+  'ssoAttempts',
+  'refreshTokens',
+  'rateLimits',
+] as const;
 
 export async function deleteExpiredCredentials({
   database,

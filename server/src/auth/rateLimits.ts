@@ -11,6 +11,7 @@ const MAX_REQUEST_COUNTS = {
   codeRequestsPerEmail: 5,
   codeRequestsPerIp: 300,
   verificationsPerIp: 300,
+  ssoStartsPerIp: 300,
   invitationsPerUser: 5,
   reportEmailsPerAddress: 5,
 };

@@ -45,18 +45,26 @@ export async function acceptInvitation(
   return after;
 }
 
-/** An account that already holds the address takes precedence over `signUp` and invitations. */
-async function resolveUser(
-  context: InTransaction<Dependencies>,
-  { email, signUp, orgId }: VerifyRequest,
-): Promise<User> {
-  const users = await context.database
+/** Looks across organisations, and locks the rows until the transaction ends. */
+export function listActiveUsersByEmail(
+  { database }: Dependencies,
+  email: string,
+): Promise<User[]> {
+  return database
     .selectFrom('users')
     .select(USER_COLUMNS)
     .where('email', '=', email)
     .where('active', '=', true)
     .forNoKeyUpdate()
     .execute();
+}
+
+/** An account that already holds the address takes precedence over `signUp` and invitations. */
+async function resolveUser(
+  context: InTransaction<Dependencies>,
+  { email, signUp, orgId }: VerifyRequest,
+): Promise<User> {
+  const users = await listActiveUsersByEmail(context, email);
   const acceptedUser = users.find(({ acceptedAt }) => acceptedAt !== null);
   if (acceptedUser) {
     return acceptedUser;

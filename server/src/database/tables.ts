@@ -8,6 +8,7 @@ import type {
   Schedule,
   Site,
   SiteClosure,
+  SsoSettings,
   StoredInstance,
   TeamMember,
   Template,
@@ -41,6 +42,29 @@ export type Tables = {
     tokenHash: string;
     previousTokenHash: string | null;
     expiresAt: string;
+  };
+  ssoConnections: {
+    orgId: string;
+    sso: JSONColumnType<SsoSettings>;
+    encryptedClientSecret: string;
+  };
+  ssoAttempts: {
+    stateHash: string;
+    orgId: string;
+    issuer: string;
+    email: string;
+    codeChallenge: string;
+    /** Set with `subject` and `isEmailVerified` when the provider has answered. */
+    codeHash: string | null;
+    subject: string | null;
+    isEmailVerified: Generated<boolean>;
+    expiresAt: string;
+  };
+  ssoIdentities: {
+    userId: string;
+    orgId: string;
+    issuer: string;
+    subject: string;
   };
   rateLimits: { key: string; requestCount: number; expiresAt: string };
 

@@ -14,6 +14,8 @@ describe('PATCH /organisation', () => {
       id: admin.user.orgId,
       name: 'Larkspur Meals',
       createdAt: START_TIME,
+      sso: null,
+      ssoCallbackUrl: `${server.url}/auth/sso/callback`,
     });
   });
 

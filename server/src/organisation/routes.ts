@@ -1,19 +1,22 @@
-import { patchSchema } from '../http/input';
+import { organisationPatchSchema } from '@trivet/domain';
 import { defineRoute } from '../http/route';
-import { getOrganisation, updateOrganisation } from './service';
+import {
+  getOrganisationSettings,
+  updateOrganisationSettings,
+} from './organisationSettings';
 
 export const organisationRoutes = [
   defineRoute({
     method: 'get',
     path: '/organisation',
     permission: 'manageOrganisation',
-    handle: getOrganisation,
+    handle: getOrganisationSettings,
   }),
   defineRoute({
     method: 'patch',
     path: '/organisation',
     permission: 'manageOrganisation',
-    body: patchSchema,
-    handle: (context, { body }) => updateOrganisation(context, body),
+    body: organisationPatchSchema,
+    handle: (context, { body }) => updateOrganisationSettings(context, body),
   }),
 ];

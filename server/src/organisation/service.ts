@@ -1,17 +1,7 @@
-import {
-  type Organisation,
-  organisationInputSchema,
-  type SignUp,
-  type User,
-} from '@trivet/domain';
+import type { Organisation, SignUp, User } from '@trivet/domain';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies, UserContext } from '../context';
-import { applyPatch, type Patch } from '../http/input';
-import {
-  auditChanges,
-  changeConfiguration,
-  runInTransaction,
-} from '../transactions';
+import { auditChanges, runInTransaction } from '../transactions';
 
 export function getOrganisation({
   database,
@@ -54,22 +44,5 @@ export function createOrganisation(
     await auditChanges(context, 'organisation', [{ after: organisation }]);
     await auditChanges(context, 'user', [{ after: user }]);
     return user;
-  });
-}
-
-export function updateOrganisation(
-  userContext: UserContext,
-  patch: Patch,
-): Promise<Organisation> {
-  return changeConfiguration(userContext, async context => {
-    const before = await getOrganisation(context);
-    const after = applyPatch(organisationInputSchema, before, patch);
-    await context.database
-      .updateTable('organisations')
-      .set({ name: after.name })
-      .where('id', '=', before.id)
-      .execute();
-    await auditChanges(context, 'organisation', [{ before, after }]);
-    return after;
   });
 }

@@ -5,6 +5,7 @@ import type { UserContext } from '../context';
 import { createValidationError, HttpError } from '../http/errors';
 import { applyPatch, type Patch } from '../http/input';
 import { getSites } from '../sites/queries';
+import { unbindIdentities } from '../sso/identities';
 import { auditChanges, changeConfiguration } from '../transactions';
 import { enqueueInvitations } from './invitations';
 import { getUser, selectUsers } from './queries';
@@ -96,6 +97,9 @@ export function updateUser(
       await requireOtherAdmin(context, after);
     }
 
+    if (before.active && !after.active) {
+      await unbindIdentities(context, id);
+    }
     if (after.active && !before.active) {
       // Kept until now, so that a deactivated user's refresh reports the cause.
       await revokeUserSessions(context, id);

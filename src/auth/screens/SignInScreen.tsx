@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import FieldError from '../../components/form/FieldError';
 import FormTextField from '../../components/form/FormTextField';
 import { showSubmitFailure } from '../../components/form/showSubmitFailure';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -14,11 +15,13 @@ import type { SignInScreenProps } from '../../types/navigation';
 import SignedOutNotices from '../components/SignedOutNotices';
 import SignInLayout from '../components/SignInLayout';
 import { requestSignInCode } from '../sessionThunks';
+import { useSsoSignIn } from '../useSsoSignIn';
 
 const SignInScreen = ({ navigation }: SignInScreenProps<'SignIn'>) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = useSchemaForm(codeRequestSchema, { email: '' });
+  const sso = useSsoSignIn();
   // Changes only the wording: after the code, the server decides whether the address has an account.
   const [isSignUp, setIsSignUp] = useState(false);
 
@@ -61,6 +64,18 @@ const SignInScreen = ({ navigation }: SignInScreenProps<'SignIn'>) => {
         isLoading={form.formState.isSubmitting}
         onPress={submitEmail}
       />
+      {!isSignUp && (
+        <>
+          <Button
+            variant="secondary"
+            icon="key-outline"
+            label={t('auth.useSso')}
+            isLoading={sso.isSigningIn}
+            onPress={form.handleSubmit(({ email }) => sso.startSignIn(email))}
+          />
+          <FieldError message={sso.errorMessage} />
+        </>
+      )}
       <View style={[commonStyles.wrappingRow, styles.footer]}>
         <AppText color={colors.secondaryText}>
           {t(isSignUp ? 'auth.existingUser' : 'auth.newUser')}

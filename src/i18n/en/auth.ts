@@ -9,6 +9,7 @@ export const auth = {
   email: 'Work email',
   emailPlaceholder: 'you@yourschool.org.uk',
   sendCode: 'Send my code',
+  useSso: 'Use single sign-on',
   newUser: 'New to Trivet?',
   existingUser: 'Already use Trivet?',
   sessionEnded: {

@@ -10,6 +10,7 @@ export { errors, fieldErrors } from './errors';
 export { history } from './history';
 export { more } from './more';
 export { notificationChannels } from './notificationChannels';
+export { organisation } from './organisation';
 export { recording } from './recording';
 export { records } from './records';
 export { recovery } from './recovery';

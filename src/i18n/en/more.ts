@@ -24,5 +24,9 @@ export const more = {
     title: 'Users & sites',
     subtitle: 'Invite people and add kitchens',
   },
+  Organisation: {
+    title: 'Organisation settings',
+    subtitle: 'Name and single sign-on',
+  },
   Settings: { title: 'Settings', subtitle: 'Reminders, sync and signing out' },
 } as const;

@@ -1,5 +1,6 @@
+import { APP_REDIRECT_URL } from '@trivet/domain';
 import { InAppBrowser } from 'react-native-inappbrowser-reborn';
-import { APP_REDIRECT_URL, type SignInBrowser } from '../SignInBrowser';
+import type { SignInBrowser } from '../SignInBrowser';
 
 /** ASWebAuthenticationSession on iOS and a Custom Tab on Android. */
 export const nativeSignInBrowser: SignInBrowser = {

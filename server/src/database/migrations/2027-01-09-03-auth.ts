@@ -18,6 +18,33 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on refresh_tokens (user_id);
 
+    create table sso_connections (
+      org_id uuid primary key references organisations,
+      sso jsonb not null,
+      encrypted_client_secret text not null
+    );
+
+    create table sso_attempts (
+      state_hash text primary key,
+      org_id uuid not null references sso_connections on delete cascade,
+      issuer text not null,
+      email text not null,
+      code_challenge text not null,
+      code_hash text unique,
+      subject text,
+      is_email_verified boolean not null default false,
+      expires_at timestamptz not null
+    );
+
+    create table sso_identities (
+      user_id uuid not null references users,
+      org_id uuid not null references organisations,
+      issuer text not null,
+      subject text not null,
+      primary key (user_id, issuer),
+      unique (org_id, issuer, subject)
+    );
+
     create table rate_limits (
       key text primary key,
       request_count integer not null,

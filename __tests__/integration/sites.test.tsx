@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+import type { Site } from '@trivet/domain';
+import type { SessionClient } from '../support/apiClient';
+import {
+  createTestOrganisation,
+  createTestSite,
+  createTestUser,
+} from '../support/factories';
+import { renderApp } from '../support/renderApp';
+import { setUpAppTest } from '../support/setUpAppTest';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressRow,
+} from '../support/userActions';
+
+const { server, createSignedInDevice } = setUpAppTest();
+let admin: SessionClient;
+let site: Site;
+
+beforeEach(async () => {
+  admin = await createTestOrganisation(server);
+  site = await createTestSite(admin, {
+    name: 'Oakfield',
+    externalId: '100123',
+    mealServices: [{ name: 'Lunch', time: '12:00' }],
+  });
+});
+
+describe('an admin', () => {
+  beforeEach(async () => {
+    await renderApp(await createSignedInDevice(admin));
+    await openTab('More');
+    await pressRow('Users & sites');
+    await openTab('Sites');
+  });
+
+  it('sees a renamed site in the list', async () => {
+    await pressRow('Oakfield');
+
+    await fillField('Site name', 'Oakfield Academy');
+    await pressButton('Save changes');
+
+    expect(
+      await screen.findByLabelText(
+        'Oakfield Academy, Ref. 100123 · Lunch 12:00',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('sees a duplicate reference beside its field and keeps the form', async () => {
+    await pressButton('Add a site');
+    await fillField('Site name', 'Riverside');
+    await fillField(/^Reference/, '100123');
+
+    await pressButton('Add site');
+
+    expect(
+      await screen.findByRole('alert', { name: 'That’s already in use.' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Riverside');
+  });
+
+  it('cannot choose an unknown time zone', async () => {
+    await pressRow('Oakfield');
+    await pressRow('Time zone');
+
+    await fillField('Search', 'Europe/Atlantis');
+
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  });
+
+  it('sees a deactivated site marked in the list', async () => {
+    await pressRow('Oakfield');
+
+    await pressButton('Deactivate site');
+    await pressButton('Deactivate');
+    await pressButton('Back');
+
+    expect(
+      await screen.findByLabelText(/^Oakfield, .*Deactivated$/),
+    ).toBeOnTheScreen();
+  });
+
+  it('is asked before a changed name is discarded', async () => {
+    await pressRow('Oakfield');
+    await fillField('Site name', 'Oakfield Academy');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('a manager', () => {
+  beforeEach(async () => {
+    const manager = await createTestUser(server, admin, {
+      role: 'manager',
+      siteIds: [site.id],
+    });
+    await renderApp(await createSignedInDevice(manager));
+    await openTab('More');
+    await pressRow('Service times');
+    await pressRow('Oakfield');
+  });
+
+  it("changes a service's time", async () => {
+    await pressRow('Starts at');
+    await fillField('Time (HH:mm)', '12:30');
+    await pressButton('Confirm');
+    await pressButton('Save changes');
+
+    expect(
+      await screen.findByLabelText('Oakfield, Ref. 100123 · Lunch 12:30'),
+    ).toBeOnTheScreen();
+  });
+
+  it('replaces a service', async () => {
+    await pressButton('Add Breakfast');
+    await pressButton('Remove Lunch');
+    await pressButton('Save changes');
+
+    expect(
+      await screen.findByLabelText('Oakfield, Ref. 100123 · Breakfast 08:00'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,37 @@
+import type { SignInBrowser } from '../../../src/services/SignInBrowser';
+
+/** A page cannot observe a redirect to the app's scheme, so the session ends on this origin. */
+const redirectUrl = `${window.location.origin}/sso-complete`;
+
+/** Uses a frame, because the API's Cross-Origin-Opener-Policy would detach a popup from this page. */
+export const dialogSignInBrowser: SignInBrowser = {
+  redirectUrl,
+  openAuthSession(startUrl) {
+    const dialog = document.createElement('dialog');
+    dialog.className = 'sign-in-browser';
+    dialog.innerHTML = '<form method="dialog"><button>Cancel</button></form>';
+    const frame = dialog.appendChild(document.createElement('iframe'));
+    frame.title = 'Single sign-on';
+    frame.src = startUrl;
+    frame.onload = () => {
+      // contentDocument is null while the frame is on the provider's origin.
+      const frameUrl = frame.contentDocument?.URL;
+      if (frameUrl?.startsWith(redirectUrl)) {
+        dialog.close(frameUrl);
+      }
+    };
+    document.body.appendChild(dialog).showModal();
+
+    return new Promise(resolve => {
+      dialog.onclose = () => {
+        dialog.remove();
+        const callbackUrl = dialog.returnValue;
+        resolve(
+          callbackUrl
+            ? { status: 'redirected', callbackUrl }
+            : { status: 'cancelled' },
+        );
+      };
+    });
+  },
+};

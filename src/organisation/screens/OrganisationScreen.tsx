@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useGetOrganisationQuery } from '../../api/organisationApi';
+import Screen from '../../components/layout/Screen';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import ErrorState from '../../components/states/ErrorState';
+import SkeletonList from '../../components/states/SkeletonList';
+import type { MainScreenProps } from '../../types/navigation';
+import OrganisationRows from '../components/OrganisationRows';
+
+const OrganisationScreen = ({
+  navigation,
+}: MainScreenProps<'Organisation'>) => {
+  const { t } = useTranslation();
+  const { data: organisation, error, refetch } = useGetOrganisationQuery();
+
+  const placeholder = error ? (
+    <ErrorState
+      error={error}
+      offlineMessage={t('organisation.needsConnection')}
+      onRetry={refetch}
+    />
+  ) : (
+    <SkeletonList rowCount={2} />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('more.Organisation.title')}
+        onBack={navigation.goBack}
+      />
+      <ScreenScrollView>
+        {organisation ? (
+          <OrganisationRows organisation={organisation} />
+        ) : (
+          placeholder
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default OrganisationScreen;
