@@ -49,7 +49,7 @@ export function createApiClient(url: string, accessToken?: string): ApiClient {
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
         ...headers,
       },
-      body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
+      body: Buffer.isBuffer(body) ? new Uint8Array(body) : JSON.stringify(body),
     });
     const content = Buffer.from(await response.arrayBuffer());
     const isJson = response.headers.get('Content-Type')?.includes('json');

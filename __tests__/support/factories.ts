@@ -25,6 +25,8 @@ import {
 } from './builders';
 import type { ServerControls } from './serverControls';
 
+type SignInServer = Pick<ServerControls, 'url' | 'getSignInCode'>;
+
 type Overrides<Entity, RequiredField extends keyof Entity> = Partial<Entity> &
   Pick<Entity, RequiredField>;
 
@@ -37,7 +39,7 @@ export function createEmailAddress(): string {
 }
 
 export async function requestSignInCode(
-  server: ServerControls,
+  server: SignInServer,
   email: string,
 ): Promise<string> {
   const client = createApiClient(server.url);
@@ -46,7 +48,7 @@ export async function requestSignInCode(
 }
 
 export async function signIn(
-  server: ServerControls,
+  server: SignInServer,
   email: string,
   options: Pick<VerifyRequest, 'signUp' | 'orgId'> = {},
 ): Promise<SessionClient> {
@@ -61,7 +63,7 @@ export async function signIn(
 
 /** Signs up an empty organisation and returns its admin's client. */
 export function createTestOrganisation(
-  server: ServerControls,
+  server: SignInServer,
   {
     email = createEmailAddress(),
     organisationName = 'Wrenfield Catering',
@@ -87,7 +89,7 @@ export function inviteTestUser(
 
 /** Invites a user, signs them in and returns their client. */
 export async function createTestUser(
-  server: ServerControls,
+  server: SignInServer,
   admin: ApiClient,
   overrides: Partial<User> = {},
 ): Promise<SessionClient> {
@@ -160,7 +162,7 @@ export function createTestTeamMember(
 
 /** Creates an organisation with one site, one published template and one schedule. */
 export async function createTestKitchen(
-  server: ServerControls,
+  server: SignInServer,
   overrides: {
     site?: Partial<Site>;
     template?: Partial<Template>;
@@ -182,7 +184,7 @@ export type TestKitchen = Awaited<ReturnType<typeof createTestKitchen>>;
 
 /** Creates a kitchen with one 10:00 fridge schedule for each unit label. */
 export async function createFridgeRound(
-  server: ServerControls,
+  server: SignInServer,
   [firstLabel, ...otherLabels]: string[],
 ): Promise<TestKitchen> {
   const kitchen = await createTestKitchen(server, {

@@ -1,4 +1,5 @@
 import { getLocalDate, type SessionResponse } from '@trivet/domain';
+import { setImmediate } from 'node:timers/promises';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { startSession } from '../../src/auth/sessionThunks';
 import '../../src/i18n';
@@ -41,7 +42,8 @@ export function setUpSyncTest() {
       /** Also waits for the syncs that this one requests. */
       async runSync() {
         await app.store.dispatch(requestSync());
-        await new Promise(resolve => setTimeout(resolve));
+        // A queued sync starts in a later microtask.
+        await setImmediate();
         await waitUntil(() => !app.getState().sync.isSyncing);
       },
       async restartStore() {

@@ -75,11 +75,10 @@ describe('with more than ten sites', () => {
   let otherSites: Site[];
 
   beforeEach(async () => {
-    otherSites = await Promise.all(
-      Array.from({ length: MAX_CACHED_SITES }, () =>
-        createTestSite(kitchen.admin),
-      ),
-    );
+    otherSites = [];
+    while (otherSites.length < MAX_CACHED_SITES) {
+      otherSites.push(await createTestSite(kitchen.admin));
+    }
     app = await openApp(await createSignedInDevice(kitchen.admin));
     app.store.dispatch(siteOpened(kitchen.site.id));
     await app.runSync();
