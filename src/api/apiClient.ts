@@ -59,7 +59,10 @@ export function createApiClient(
       }),
   });
 
-  /** Sends the access token. A 401 causes one refresh and retry; a second 401 ends the session. */
+  /**
+   * Sends the access token. A 401 causes one refresh and retry. Only a rejected
+   * refresh ends the session: a new token can expire while the app is suspended.
+   */
   async function sendRequest<Body>(
     config: AxiosRequestConfig,
     isRetry = false,
@@ -72,11 +75,7 @@ export function createApiClient(
         headers: { ...config.headers, Authorization: `Bearer ${accessToken}` },
       });
     } catch (error) {
-      if (toApiFailure(error).status !== 401) {
-        throw error;
-      }
-      if (isRetry) {
-        onSessionEnded('expired');
+      if (isRetry || toApiFailure(error).status !== 401) {
         throw error;
       }
       tokenManager.invalidateAccessToken(accessToken);

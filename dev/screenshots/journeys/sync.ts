@@ -75,6 +75,11 @@ const captureSync: Journey = async (device, captureScreen) => {
   await device.openApp();
   await device.pressButton(/1 check needs attention/);
   await captureScreen('unreadable');
+  // The preview's crash reporter logs the damaged entry, as it should.
+  const unexpectedErrors = device.consoleErrors.filter(
+    text => !text.includes('queue/damaged'),
+  );
+  device.consoleErrors.splice(0, Infinity, ...unexpectedErrors);
 };
 
 export default captureSync;
