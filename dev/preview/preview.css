@@ -15,7 +15,8 @@ body,
 }
 
 /* Stands in for the phone's system font, so that screenshots match on every computer. */
-[dir]:not([style*='Ionicons']) {
+[dir]:not([style*='Ionicons']),
+svg text {
   font-family: 'Inter Variable', system-ui, sans-serif;
 }
 

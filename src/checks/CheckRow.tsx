@@ -59,6 +59,8 @@ const CheckRow = ({
     ? joinDetails(
         formatTimeOnDate(record.deviceTime, instance.localDate, timezone),
         getRecorderName(record),
+        record.dishOrSupplier,
+        instance.recheckOfRecordId && t('checks.recheck'),
       )
     : joinDetails(describeCheckKind(check), instance.localTime);
 
@@ -69,7 +71,7 @@ const CheckRow = ({
         check.name,
         record && record.valueC !== null && formatTemperature(record.valueC),
       )}
-      subtitle={joinDetails(summary, siteName)}
+      subtitle={siteName ? `${siteName}\n${summary}` : summary}
       badge={badge}
       tags={[...tags, ...syncTags]}
       isSelected={isSelected}

@@ -9,25 +9,34 @@ type Props<Value> = {
   title: string;
   icon?: IconName;
   options: Option<Value>[];
-  /** Null is the option that filters nothing out. */
   value: Value;
+  /** The option for which the chip is plain; null unless given. */
+  defaultValue?: Value;
+  /** Replaces that option's label on the chip. */
+  defaultLabel?: string;
   onChange: (value: Value) => void;
 };
 
 /** Shows the chosen option, and opens the others in a sheet. */
-const FilterChip = <Value,>({ icon, ...sheetProps }: Props<Value>) => {
+const FilterChip = <Value,>({
+  icon,
+  defaultValue,
+  defaultLabel,
+  ...sheetProps
+}: Props<Value>) => {
   const [isOpen, setIsOpen] = useState(false);
   const { title, options, value } = sheetProps;
   const label = options.find(option => option.value === value)?.label;
+  const isDefault = value === (defaultValue ?? null);
 
   return (
     <>
       <Chip
         icon={icon}
-        label={label ?? title}
+        label={(isDefault ? defaultLabel : undefined) ?? label ?? title}
         accessibilityLabel={joinLabels(title, label)}
         trailingIcon="chevron-down"
-        isSelected={value !== null}
+        isSelected={!isDefault}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

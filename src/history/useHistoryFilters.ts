@@ -29,14 +29,14 @@ type FilterChoices = {
   siteId: string | null | undefined;
   dates: DateRangeChoice;
   status: StatusChoice;
-  templateId: string | undefined;
+  templateId: string | null;
 };
 
 export const DEFAULT_CHOICES: FilterChoices = {
   siteId: undefined,
   dates: 'last7Days',
   status: 'not_open',
-  templateId: undefined,
+  templateId: null,
 };
 
 export type HistoryFilters = ReturnType<typeof useHistoryFilters>;
@@ -61,7 +61,7 @@ export function useHistoryFilters(now: string) {
       ...resolveDateRange(choices.dates, today),
       siteId,
       status: choices.status,
-      templateId: choices.templateId,
+      templateId: choices.templateId ?? undefined,
     }),
     [choices, siteId, today],
   );

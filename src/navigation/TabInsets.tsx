@@ -1,9 +1,18 @@
-import { type ReactNode, useMemo } from 'react';
+import { createContext, type ReactNode, useContext, useMemo } from 'react';
 import {
+  type EdgeInsets,
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useLayout } from '../theme';
+
+const WindowInsetsContext = createContext<EdgeInsets | null>(null);
+
+/** The insets for a modal, which covers the tab bar too. */
+export function useWindowInsets(): EdgeInsets {
+  const insets = useSafeAreaInsets();
+  return useContext(WindowInsetsContext) ?? insets;
+}
 
 type Props = { children: ReactNode };
 
@@ -17,9 +26,11 @@ const TabInsets = ({ children }: Props) => {
   );
 
   return (
-    <SafeAreaInsetsContext value={screenInsets}>
-      {children}
-    </SafeAreaInsetsContext>
+    <WindowInsetsContext value={insets}>
+      <SafeAreaInsetsContext value={screenInsets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </WindowInsetsContext>
   );
 };
 

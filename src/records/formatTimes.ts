@@ -16,3 +16,9 @@ export function formatTimeOnDate(
     ? getLocalTime(instant, timezone)
     : formatDateAndTime(instant, timezone);
 }
+
+/** Returns "Monday 11 January", with the year unless it is that of `today`. */
+export function formatDay(localDate: string, today: string): string {
+  const isCurrentYear = localDate.startsWith(today.slice(0, 4));
+  return formatDate(localDate, isCurrentYear ? 'long' : 'longWithYear');
+}

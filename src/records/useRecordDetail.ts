@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useGetRecordQuery } from '../api/recordsApi';
 import { useAppSelector } from '../store/hooks';
 import { isReadingStored } from '../sync/queue/queueEntry';
@@ -8,12 +9,18 @@ export function useRecordDetail(recordId: string, now: string) {
   const localRecord = useAppSelector(state =>
     selectLinkedRecord(state, recordId, now),
   );
-  const isOnlyOnDevice = useAppSelector(({ queue }) => {
-    const entry = queue.entries[recordId];
-    return entry !== undefined && !isReadingStored(entry);
-  });
+  const queueEntry = useAppSelector(state => state.queue.entries[recordId]);
+  const isQueued = queueEntry !== undefined;
+  const isOnlyOnDevice = isQueued && !isReadingStored(queueEntry);
   const query = useGetRecordQuery(recordId, { skip: isOnlyOnDevice });
-  const serverRecord = query.currentData;
+  const { currentData: serverRecord, refetch } = query;
+
+  // A photo leaves the queue after its sync's pull, so nothing else would load its photoUri.
+  useEffect(() => {
+    if (!isQueued) {
+      refetch();
+    }
+  }, [isQueued, refetch]);
 
   // Only the device knows of a re-check or a second record that it has not uploaded.
   const hasUnsyncedLinks = [
@@ -29,6 +36,6 @@ export function useRecordDetail(recordId: string, now: string) {
     auditEntries: serverRecord?.auditEntries,
     isOnlyOnDevice,
     error: query.isFetching ? undefined : query.error,
-    refetch: query.refetch,
+    refetch,
   };
 }

@@ -56,6 +56,8 @@ const captureRecordDetail: Journey = async (device, captureScreen) => {
   await captureScreen('conflict');
 
   await chooseTemplate('Cooling cooked food');
+  await device.pressButton(/^Dates/);
+  await device.pressControl('radio', /^Last 28 days/);
   await device.pressButton(/^Cooling cooked food.*Pass$/);
   await captureScreen('cooling');
 

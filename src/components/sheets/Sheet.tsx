@@ -8,7 +8,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowInsets } from '../../navigation/TabInsets';
 import {
   colors,
   commonStyles,
@@ -36,7 +36,7 @@ type Props = {
  */
 const Sheet = ({ title, onClose, children }: Props) => {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const { isTablet } = useLayout();
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(ENTRANCE_OFFSET));

@@ -4,6 +4,7 @@ import Chip from '../../components/Chip';
 import ChipScroller from '../../components/ChipScroller';
 import { describeDateRangeChoice } from '../../components/dateRange/dateRangeChoice';
 import DateRangeSheet from '../../components/dateRange/DateRangeSheet';
+import FilterChip from '../../components/FilterChip';
 import { compareNames, joinLabels } from '../../i18n/formatters';
 import { toSiteOption } from '../../sites/siteOptions';
 import { selectCurrentSite, selectSites } from '../../sites/siteSelectors';
@@ -14,7 +15,6 @@ import {
   type HistoryFilters,
   STATUS_CHOICES,
 } from '../useHistoryFilters';
-import FilterChip from './FilterChip';
 
 type Props = { filters: HistoryFilters };
 
@@ -45,7 +45,6 @@ const HistoryFilterChips = ({ filters }: Props) => {
           ]}
           value={site?.id ?? null}
           defaultValue={currentSite?.id ?? null}
-          defaultLabel={currentSite?.name ?? t('history.filters.allSites')}
           onChange={siteId => changeChoices({ siteId })}
         />
       )}
@@ -57,18 +56,19 @@ const HistoryFilterChips = ({ filters }: Props) => {
         }))}
         value={choices.status}
         defaultValue={DEFAULT_CHOICES.status}
+        defaultLabel={t('history.filters.status')}
         onChange={status => changeChoices({ status })}
       />
       <FilterChip
         title={t('history.filters.template')}
         options={[
-          { value: undefined, label: t('history.filters.allTemplates') },
+          { value: null, label: t('history.filters.allTemplates') },
           ...templates
             .map(({ id, name }) => ({ value: id, label: name }))
             .sort((first, second) => compareNames(first.label, second.label)),
         ]}
         value={choices.templateId}
-        defaultValue={DEFAULT_CHOICES.templateId}
+        defaultLabel={t('history.filters.template')}
         onChange={templateId => changeChoices({ templateId })}
       />
       {isChoosingDates && (

@@ -1,14 +1,15 @@
-import { formatDate, groupBy, type HistoryItem } from '@trivet/domain';
+import { groupBy, type HistoryItem } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import { buildCheck, findOutcomeRecord } from '../../checks/Check';
 import CheckRow from '../../checks/CheckRow';
 import type { CheckSelection } from '../../checks/useCheckSelection';
 import Button from '../../components/Button';
+import ListSectionHeader from '../../components/layout/ListSectionHeader';
 import ListSeparator from '../../components/layout/ListSeparator';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { useScrollProps } from '../../components/layout/useScrollProps';
-import SectionTitle from '../../components/SectionTitle';
+import { formatDay } from '../../records/formatTimes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTemplateVersions } from '../../sync/cache/cacheSelectors';
 import { requestSync } from '../../sync/syncTriggers';
@@ -45,15 +46,11 @@ const HistoryList = ({
     Promise.all([dispatch(requestSync()), history.refetch()]);
   const refreshControl = useRefreshControl(reloadHistory);
 
-  const currentYear = filters.today.slice(0, 4);
   const sections = [
     ...groupBy(result?.items ?? [], item => item.localDate),
   ].map(([date, data]) => ({
     key: date,
-    title: formatDate(
-      date,
-      date.startsWith(currentYear) ? 'long' : 'longWithYear',
-    ),
+    title: formatDay(date, filters.today),
     data,
   }));
 
@@ -117,9 +114,7 @@ const HistoryList = ({
         ) : null
       }
       renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <SectionTitle title={section.title} />
-        </View>
+        <ListSectionHeader title={section.title} />
       )}
       renderItem={({ item }) => renderItem(item)}
     />
@@ -127,7 +122,6 @@ const HistoryList = ({
 };
 
 const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   footer: { marginTop: spacing.md },
 });
 

@@ -60,7 +60,7 @@ const TotalTiles = ({ totals, selectedStatus, onChange }: Props) => {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 68,
+    minWidth: '22%',
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
   },

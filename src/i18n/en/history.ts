@@ -17,6 +17,7 @@ export const history = {
     adhoc: 'Ad-hoc',
     open: 'Still to do',
   },
+  createReport: 'Create a report',
   completedOnTime: 'completed on time',
   chart: {
     label: 'Checks completed on time',

@@ -1,4 +1,4 @@
-import { formatDate, getCheckName } from '@trivet/domain';
+import { formatDate, getCheckName, getLocalDate } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { getCheckIcon } from '../../checks/checkIcons';
 import Button from '../../components/Button';
@@ -13,6 +13,7 @@ import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { selectSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../../sync/useNow';
+import { formatDay } from '../formatTimes';
 import { selectEffectiveTemplate } from '../recordSelectors';
 import { useRecordDetail } from '../useRecordDetail';
 import AuditTrail from './AuditTrail';
@@ -65,10 +66,14 @@ const RecordPane = ({ recordId, onBack }: Props) => {
     <Screen>
       <ScreenHeader
         title={checkName}
-        subtitle={joinDetails(
-          formatDate(instance.localDate, 'long'),
-          sites.length > 1 && site.name,
-        )}
+        subtitle={
+          sites.length > 1
+            ? joinDetails(
+                formatDate(instance.localDate, 'shortWithYear'),
+                site.name,
+              )
+            : formatDay(instance.localDate, getLocalDate(now, timezone))
+        }
         icon={getCheckIcon(template ?? null)}
         onBack={onBack}
         trailing={
