@@ -7,6 +7,7 @@ const captureRecording: Journey = async (device, captureScreen) => {
 
   await device.setOnline(false);
   await device.pressRow('Chest freezer');
+  await device.pressButton('Priya Shah');
   await captureScreen('temperature-empty');
   await device.typeOnKeypad('19.5');
   await captureScreen('missing-minus');
@@ -30,6 +31,12 @@ const captureRecording: Journey = async (device, captureScreen) => {
   await captureScreen('action-required');
   await device.page.getByRole('radio').first().click();
   await captureScreen('corrective-action');
+  await device.pressControl('radio', 'Now');
+  await device.page.getByText('7.2 °C is too warm').scrollIntoViewIfNeeded();
+  await device.pressButton('Save check');
+  await captureScreen('recheck-required');
+  await device.fillField('Re-check temperature', '6.8');
+  await captureScreen('recheck-failing');
 
   await device.pressButton('Save check');
   await device.waitForText('3 unsynced');
