@@ -16,11 +16,21 @@ const TRANSFORMED_PACKAGES = [
   'oauth4webapi',
 ];
 
-const commonProject = {
-  transformIgnorePatterns: [
-    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
-  ],
-};
+/** The same for pdfkit's dependencies, which only the server loads. */
+const TRANSFORMED_PDF_PACKAGES = [
+  'fontkit',
+  'brotli',
+  'dfa',
+  'linebreak',
+  'unicode-properties',
+  'unicode-trie',
+];
+
+function transformPackages(names) {
+  return { transformIgnorePatterns: [`node_modules/(?!(${names.join('|')}))`] };
+}
+
+const commonProject = transformPackages(TRANSFORMED_PACKAGES);
 
 const nodeProject = {
   ...commonProject,
@@ -64,6 +74,10 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
+      ...transformPackages([
+        ...TRANSFORMED_PACKAGES,
+        ...TRANSFORMED_PDF_PACKAGES,
+      ]),
       ...templateDatabase,
       testMatch: ['<rootDir>/{server,dev/demo}/**/*.test.ts'],
     },

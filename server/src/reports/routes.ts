@@ -21,7 +21,7 @@ export const reportRoutes = [
       const chunks =
         query.format === 'csv'
           ? renderCsv(report)
-          : renderPdf(context, report, query.format);
+          : await renderPdf(context, report, query.format);
 
       response.attachment(getReportFileName(report.site.name, query));
       try {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../i18n/formatters';
 import PickerField from '../form/PickerField';
 import {
   describeDateRange,
@@ -19,10 +18,12 @@ const DateRangeField = (props: DateRangeProps) => {
       <PickerField
         label={t('dateRange.title')}
         icon="calendar-outline"
-        valueText={joinDetails(
-          typeof value === 'string' && describeDateRangeChoice(value, today),
-          describeDateRange(resolveDateRange(value, today), today),
-        )}
+        valueText={describeDateRangeChoice(value, today)}
+        hint={
+          typeof value === 'string'
+            ? describeDateRange(resolveDateRange(value, today), today)
+            : undefined
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <DateRangeSheet {...props} onClose={() => setIsOpen(false)} />}

@@ -29,7 +29,7 @@ export const reports = {
     },
     summary: {
       title: 'Summary',
-      description: 'Short PDF of totals, fails and missed checks',
+      description: 'PDF of totals, fails and missed checks',
     },
     csv: {
       title: 'Spreadsheet',
@@ -47,7 +47,7 @@ export const reports = {
     daily: { title: 'Daily', description: 'Every day at {{time}}, site time' },
     weekly: {
       title: 'Weekly',
-      description: 'Mondays at {{time}}, covering the week before',
+      description: 'Every Monday at {{time}}, site time',
     },
   },
   recipients: {

@@ -63,11 +63,11 @@ const ReportForm = ({ sites, initialSite, initialRange }: Props) => {
   const lastReportDetails = lastReport && describeReportFile(lastReport, today);
 
   const openReport = (file: LocalFile) => {
-    const { title, dates } = describeReportFile(file, today);
+    const { title } = describeReportFile(file, today);
     navigation.navigate('ReportViewer', {
       file,
       title,
-      subtitle: joinDetails(site.name, dates),
+      subtitle: site.name,
     });
   };
 

@@ -2,7 +2,7 @@ import { iterateInTimeSlices } from '../iterateInTimeSlices';
 import type { Block } from './blocks';
 import { PAGE_MARGIN } from './theme';
 
-type PositionedBlock = { block: Block; top: number };
+export type PositionedBlock = { block: Block; top: number };
 
 function measureBlocks(blocks: Block[]): number {
   return blocks.reduce(

@@ -4,7 +4,7 @@ import { iterateInTimeSlices } from '../iterateInTimeSlices';
 import type { Report } from '../loadReport';
 import type { Block } from './blocks';
 import { type Canvas, createCanvas } from './canvas';
-import { paginate } from './paginate';
+import { paginate, type PositionedBlock } from './paginate';
 import { buildChanges } from './sections/changes';
 import { buildClosures } from './sections/closures';
 import { buildCompletionChart } from './sections/completionChart';
@@ -48,28 +48,11 @@ function* buildBlocks(
   }
 }
 
-/**
- * Yields the file a page at a time. Pagination comes first, so that each
- * footer knows the page count without every page being held in memory.
- */
-export async function* renderPdf(
-  context: UserContext,
-  report: Report,
-  format: PdfFormat,
+async function* drawPages(
+  { document }: Canvas,
+  pages: PositionedBlock[][],
+  footer: ReturnType<typeof buildFooter>,
 ): AsyncGenerator<string | Buffer> {
-  const canvas = await createCanvas({
-    Title: `Food safety records: ${report.site.name}, ${formatShortRange(report.period)}`,
-    Author: report.organisationName,
-    Creator: 'Trivet',
-    CreationDate: new Date(report.createdAt),
-  });
-  const { document } = canvas;
-  const footer = buildFooter(canvas, report);
-  const pages = await paginate(
-    buildBlocks(context, canvas, report, format),
-    footer.contentBottom,
-  );
-
   for (const [pageIndex, page] of pages.entries()) {
     document.addPage();
     for await (const { block, top } of iterateInTimeSlices(page)) {
@@ -81,4 +64,28 @@ export async function* renderPdf(
   }
   document.end();
   yield* document;
+}
+
+/**
+ * Returns the file a page at a time. Pagination comes first, so that each
+ * footer knows the page count without every page being held in memory.
+ */
+export async function renderPdf(
+  context: UserContext,
+  report: Report,
+  format: PdfFormat,
+): Promise<AsyncIterable<string | Buffer>> {
+  const canvas = await createCanvas({
+    Title: `Food safety records: ${report.site.name}, ${formatShortRange(report.period)}`,
+    Author: report.organisationName,
+    Creator: 'Trivet',
+    CreationDate: new Date(report.createdAt),
+  });
+  const footer = buildFooter(canvas, report);
+  const pages = await paginate(
+    buildBlocks(context, canvas, report, format),
+    footer.contentBottom,
+  );
+
+  return drawPages(canvas, pages, footer);
 }
