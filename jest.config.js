@@ -44,6 +44,7 @@ const nodeProject = {
           ['@babel/preset-env', { targets: { node: 'current' } }],
           '@babel/preset-typescript',
         ],
+        plugins: ['babel-plugin-transform-import-meta'],
       },
     ],
   },
