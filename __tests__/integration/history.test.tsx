@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { dropRequest } from '../../dev/fakes/networkFaults';
-import { createFridgeRound, type TestKitchen } from '../support/factories';
+import {
+  createFridgeRound,
+  createTestSite,
+  type TestKitchen,
+} from '../support/factories';
 import { renderApp, setOnline } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
+import { listStoredAlerts } from '../support/storedRows';
 import {
   openTab,
   pressButton,
@@ -106,4 +111,38 @@ it('loads the last page of a long result', async () => {
     expect(screen.queryByText('Show earlier checks')).toBeNull(),
   );
   expect(screen.getByLabelText('Missed, 120')).toBeOnTheScreen();
+});
+
+it('shows no totals offline for all kitchens when one is not cached', async () => {
+  // A device does not cache an inactive site.
+  await createTestSite(kitchen.admin, { name: 'Old kitchen', active: false });
+  await setOnline(await openAppAt('2027-01-11T11:00:00Z'), false);
+  await openTab('History');
+
+  await pressButton(/^Kitchen, /);
+  await pressControl('radio', 'All kitchens');
+
+  expect(
+    await screen.findByText(/^Not every kitchen is saved/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Missed, /)).toBeNull();
+});
+
+it('resolves the missed alert of a check recorded on time offline', async () => {
+  const device = await openAppAt('2027-01-11T09:55:00Z');
+  await setOnline(device, false);
+  await recordTemperature('Dairy fridge', '3.0');
+  await recordTemperature('Meat fridge', '4.0');
+  await setTime('2027-01-11T15:00:00Z');
+  await server.runJob('raiseAlerts');
+
+  await setOnline(device, true);
+
+  const resolvedAlert = { kind: 'missed', resolvedAt: expect.any(String) };
+  await waitFor(async () =>
+    expect(await listStoredAlerts(server, kitchen.site.id)).toMatchObject([
+      resolvedAlert,
+      resolvedAlert,
+    ]),
+  );
 });

@@ -69,7 +69,10 @@ const CheckRow = ({
       icon={getCheckIcon(check.template)}
       title={joinDetails(
         check.name,
-        record && record.valueC !== null && formatTemperature(record.valueC),
+        // A no-break space keeps the unit on the same line as its value.
+        record &&
+          record.valueC !== null &&
+          formatTemperature(record.valueC).replace(' ', '\u00a0'),
       )}
       subtitle={siteName ? `${siteName}\n${summary}` : summary}
       badge={badge}

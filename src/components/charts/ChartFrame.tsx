@@ -28,7 +28,11 @@ const ChartFrame = ({ label, height, renderChart }: Props) => {
 
 const styles = StyleSheet.create({
   // Offsets chart-kit's own padding.
-  frame: { marginHorizontal: -spacing.md, marginBottom: -spacing.md },
+  frame: {
+    marginLeft: -spacing.md,
+    marginRight: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
 });
 
 export default ChartFrame;

@@ -1,4 +1,5 @@
 import { groupBy, type HistoryItem } from '@trivet/domain';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { buildCheck, findOutcomeRecord } from '../../checks/Check';
@@ -42,6 +43,11 @@ const HistoryList = ({
   const scrollProps = useScrollProps();
   const { result } = history;
 
+  const listRef = useRef<SectionList<HistoryItem, { title: string }>>(null);
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [filters.filter]);
+
   const reloadHistory = () =>
     Promise.all([dispatch(requestSync()), history.refetch()]);
   const refreshControl = useRefreshControl(reloadHistory);
@@ -74,6 +80,7 @@ const HistoryList = ({
   return (
     <SectionList
       {...scrollProps}
+      ref={listRef}
       sections={sections}
       keyExtractor={item => item.id}
       stickySectionHeadersEnabled={false}
