@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
+import { baseApi } from '../api/baseApi';
 import LaunchScreen from '../auth/screens/LaunchScreen';
 import { showErrorMessage } from '../components/feedback/flashMessages';
 import { useServices } from '../context/ServicesContext';
@@ -35,7 +36,12 @@ const StoreProvider = ({ children }: Props) => {
 
   useEffect(() => {
     restoreStore();
-    return store.dispatch(watchSyncTriggers());
+    const stopWatching = store.dispatch(watchSyncTriggers());
+    return () => {
+      stopWatching();
+      // Cancels the timers that expire cached responses.
+      store.dispatch(baseApi.util.resetApiState());
+    };
   }, [restoreStore, store]);
 
   return status === 'ready' ? (

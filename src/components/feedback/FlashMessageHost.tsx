@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import FlashMessage, {
   hideMessage,
   type MessageComponentProps,
@@ -12,22 +12,23 @@ import {
   sizes,
   spacing,
   tones,
-  useReducedMotion,
 } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
+import { useEntranceOffset } from '../useEntranceOffset';
 
 const MessageCard = ({ message: { message, type } }: MessageComponentProps) => {
   const insets = useSafeAreaInsets();
+  const translateY = useEntranceOffset(-spacing.xxl);
   const isError = type === 'danger';
 
   return (
-    <View
+    <Animated.View
       style={[
         commonStyles.narrowColumn,
         styles.container,
-        { marginTop: insets.top + spacing.sm },
+        { marginTop: insets.top + spacing.sm, transform: [{ translateY }] },
       ]}
     >
       <Touchable
@@ -49,14 +50,15 @@ const MessageCard = ({ message: { message, type } }: MessageComponentProps) => {
           {message}
         </AppText>
       </Touchable>
-    </View>
+    </Animated.View>
   );
 };
 
 const FlashMessageHost = () => (
   <FlashMessage
     position="top"
-    animated={!useReducedMotion()}
+    // The library drops a message that arrives during the previous one's exit animation.
+    animated={false}
     MessageComponent={MessageCard}
   />
 );

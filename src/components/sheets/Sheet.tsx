@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -9,17 +9,10 @@ import {
   View,
 } from 'react-native';
 import { useWindowInsets } from '../../navigation/TabInsets';
-import {
-  colors,
-  commonStyles,
-  durations,
-  radii,
-  spacing,
-  useLayout,
-  useReducedMotion,
-} from '../../theme';
+import { colors, commonStyles, radii, spacing, useLayout } from '../../theme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
+import { useEntranceOffset } from '../useEntranceOffset';
 
 const ENTRANCE_OFFSET = 48;
 
@@ -38,18 +31,7 @@ const Sheet = ({ title, onClose, children }: Props) => {
   const { t } = useTranslation();
   const insets = useWindowInsets();
   const { isTablet } = useLayout();
-  const isMotionReduced = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(ENTRANCE_OFFSET));
-
-  useEffect(() => {
-    const duration = isMotionReduced ? 0 : durations.standard;
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration,
-      useNativeDriver: true,
-    }).start();
-  }, [isMotionReduced, translateY]);
-
+  const translateY = useEntranceOffset(ENTRANCE_OFFSET);
   const paddingBottom = spacing.lg + (isTablet ? 0 : insets.bottom);
 
   return (
