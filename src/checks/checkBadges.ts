@@ -12,6 +12,7 @@ import type { Check } from './Check';
 const BADGE_STYLES = {
   upcoming: { tone: 'neutral' },
   due: { tone: 'info', icon: 'time' },
+  inProgress: { tone: 'info', icon: 'timer' },
   overdue: { tone: 'warning', icon: 'alert-circle' },
   missed: { tone: 'fail', icon: 'close-circle' },
   pass: { tone: 'pass', icon: 'checkmark-circle' },
@@ -41,6 +42,9 @@ export function getStatusBadge(
   reminderLeadMins: number,
 ): BadgeProps {
   const status = getInstanceStatus(instance, now, reminderLeadMins);
+  if (status === 'due' && instance.startedAt !== null) {
+    return getBadge('inProgress');
+  }
   return getBadge(
     status === 'completed' ? (instance.outcome ?? 'missed') : status,
   );

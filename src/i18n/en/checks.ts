@@ -7,6 +7,7 @@ export const checks = {
   badges: {
     upcoming: 'Upcoming',
     due: 'Due now',
+    inProgress: 'In progress',
     overdue: 'Overdue',
     missed: 'Missed',
     pass: 'Pass',
