@@ -8,6 +8,7 @@ import {
   startScheduledBatch,
 } from '../support/coolingActions';
 import type { TestKitchen } from '../support/factories';
+import { pressAndConfirm } from '../support/pressAndConfirm';
 import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import { pressButton } from '../support/userActions';
@@ -53,11 +54,8 @@ it('keeps the batch open after a warm reading before the deadline', async () => 
 
 it('saves nothing when the user rejects a mistyped passing reading', async () => {
   await enterReading('2.4');
-  await pressButton('Save reading');
-  await screen.findByText('Is 2.4 °C right?');
-  await pressButton('No, change it');
-  await pressButton('Back');
-  await pressButton('Discard');
+  await pressAndConfirm('Save reading', 'No, change it');
+  await pressAndConfirm('Back', 'Discard');
 
   expect(await screen.findByText('Readings')).toBeOnTheScreen();
   expect(screen.queryByText('2.4 °C')).toBeNull();
@@ -108,8 +106,7 @@ it('closes a batch past its deadline as a fail', async () => {
 
 it('closes a batch that is ended early as a fail', async () => {
   await saveDecidingReading('20');
-  await pressButton('End early');
-  await pressButton('End as a fail');
+  await pressAndConfirm('End early', 'End as a fail');
   await saveCorrectiveAction();
 
   await expectOnlyRecord({ outcome: 'fail' });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressAndConfirm } from './pressAndConfirm';
 import {
   fillField,
   pressButton,
@@ -41,8 +42,7 @@ export async function saveDecidingReading(
   localTime?: string,
 ): Promise<void> {
   await enterReading(valueText, localTime);
-  await pressButton('Save reading');
-  await pressButton('Yes, save it');
+  await pressAndConfirm('Save reading', 'Yes, save it');
 }
 
 export async function saveCorrectiveAction(): Promise<void> {
