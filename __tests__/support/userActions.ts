@@ -31,6 +31,16 @@ export async function fillField(label: Label, text: string): Promise<void> {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
+/** `value` is YYYY-MM-DD or HH:mm. */
+export async function pickDateTime(
+  fieldLabel: string,
+  value: string,
+): Promise<void> {
+  await pressRow(fieldLabel);
+  await fillField(/YYYY-MM-DD|HH:mm/, value);
+  await pressButton('Confirm');
+}
+
 export async function typeOnKeypad(text: string): Promise<void> {
   for (const character of text) {
     await pressButton(KEY_LABELS[character] ?? character);

@@ -17,6 +17,8 @@ export const MAX_SCHEDULES_PER_REQUEST = 20_000;
 export const MAX_UPLOAD_RECORDS = 100;
 export const MAX_REQUEST_BYTES = 4 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_BYTES = 2 * BYTES_PER_MEGABYTE;
+export const MAX_IMPORT_BYTES = 10 * BYTES_PER_MEGABYTE;
+export const MAX_IMPORT_ROWS = 5000;
 
 /** Days of history, including today, that a device holds for each cached site. */
 export const CACHED_DAY_COUNT = 28;

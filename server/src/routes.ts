@@ -3,6 +3,7 @@ import { authRoutes } from './auth/routes';
 import { healthRoutes } from './health/routes';
 import { historyRoutes } from './history/routes';
 import type { Route } from './http/route';
+import { importRoutes } from './imports/routes';
 import { organisationRoutes } from './organisation/routes';
 import { overviewRoutes } from './overview/routes';
 import { pushRoutes } from './push/routes';
@@ -24,6 +25,7 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...healthRoutes,
   ...historyRoutes,
+  ...importRoutes,
   ...organisationRoutes,
   ...overviewRoutes,
   ...pushRoutes,

@@ -1,16 +1,12 @@
 import { z } from 'zod';
-import { withCode } from '../validation/fieldErrors';
-import { emailSchema, siteIdsSchema } from '../validation/fields';
+import { emailSchema, requiredSiteIdsSchema } from '../validation/fields';
 
 export const REPORT_FREQUENCIES = ['daily', 'weekly'] as const;
 export type ReportFrequency = (typeof REPORT_FREQUENCIES)[number];
 
 export const reportSubscriptionInputSchema = z.object({
   email: emailSchema,
-  siteIds: siteIdsSchema.refine(
-    siteIds => siteIds.length > 0,
-    withCode('sites_required'),
-  ),
+  siteIds: requiredSiteIdsSchema,
   frequency: z.enum(REPORT_FREQUENCIES),
   active: z.boolean().default(true),
 });

@@ -1,15 +1,11 @@
 import { z } from 'zod';
 import { groupBy } from '../collections';
-import { withCode } from '../validation/fieldErrors';
-import { idSchema, siteIdsSchema } from '../validation/fields';
+import { idSchema, requiredSiteIdsSchema } from '../validation/fields';
 import type { Schedule } from './schedule';
 
 export const scheduleCopySchema = z.object({
   sourceSiteId: idSchema,
-  targetSiteIds: siteIdsSchema.refine(
-    siteIds => siteIds.length > 0,
-    withCode('sites_required'),
-  ),
+  targetSiteIds: requiredSiteIdsSchema,
 });
 export type ScheduleCopy = z.output<typeof scheduleCopySchema>;
 

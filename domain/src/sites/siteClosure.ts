@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { MAX_CLOSURE_PERIODS, MAX_CLOSURES_PER_REQUEST } from '../limits';
+import { countDaysBetween } from '../time/dates';
 import { withCode } from '../validation/fieldErrors';
 import {
   buildListSchema,
   dateSchema,
   idSchema,
   nameSchema,
-  siteIdsSchema,
+  requiredSiteIdsSchema,
 } from '../validation/fields';
 
 export const closurePeriodSchema = z
@@ -29,10 +30,7 @@ export type SiteClosureInput = z.output<typeof siteClosureInputSchema>;
 
 export const bulkClosureInputSchema = z
   .object({
-    siteIds: siteIdsSchema.refine(
-      siteIds => siteIds.length > 0,
-      withCode('sites_required'),
-    ),
+    siteIds: requiredSiteIdsSchema,
     siteClosures: buildListSchema(closurePeriodSchema, MAX_CLOSURE_PERIODS),
   })
   .superRefine(({ siteIds, siteClosures }, context) => {
@@ -59,6 +57,13 @@ export type SiteClosure = SiteClosureInput & {
   /** A deleted closure keeps its row so that the deletion reaches devices. */
   deletedAt: string | null;
 };
+
+export function countClosureDays({
+  startDate,
+  endDate,
+}: ClosurePeriod): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
 
 export function findClosure(
   closures: SiteClosure[],

@@ -63,6 +63,10 @@ export const siteIdsSchema = buildListSchema(
   idSchema,
   MAX_SITES_PER_REQUEST,
 ).transform(removeDuplicates);
+export const requiredSiteIdsSchema = siteIdsSchema.refine(
+  siteIds => siteIds.length > 0,
+  withCode('sites_required'),
+);
 
 export const emailSchema = z
   .string()

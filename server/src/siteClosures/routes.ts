@@ -1,5 +1,7 @@
 import {
   bulkClosureInputSchema,
+  closureGroupSchema,
+  closureGroupUpdateSchema,
   dateSchema,
   idSchema,
   siteClosureInputSchema,
@@ -8,6 +10,11 @@ import { z } from 'zod';
 import { idParamsSchema, patchSchema } from '../http/input';
 import { buildCursorSchema } from '../http/pagination';
 import { defineRoute } from '../http/route';
+import {
+  deleteClosureGroup,
+  listClosureGroups,
+  updateClosureGroup,
+} from './groups';
 import { listSiteClosures } from './queries';
 import {
   createSiteClosure,
@@ -41,6 +48,28 @@ export const siteClosureRoutes = [
     permission: 'manageClosures',
     body: bulkClosureInputSchema,
     handle: (context, { body }) => createSiteClosures(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/site-closures/groups',
+    permission: 'manageClosures',
+    handle: context => listClosureGroups(context),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/site-closures/groups/update',
+    permission: 'manageClosures',
+    body: closureGroupUpdateSchema,
+    status: 204,
+    handle: (context, { body }) => updateClosureGroup(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/site-closures/groups/delete',
+    permission: 'manageClosures',
+    body: closureGroupSchema,
+    status: 204,
+    handle: (context, { body }) => deleteClosureGroup(context, body),
   }),
   defineRoute({
     method: 'patch',

@@ -1,89 +1,21 @@
 import {
   type BulkClosureInput,
   type BulkClosureResult,
-  removeDuplicates,
   type SiteClosure,
   type SiteClosureInput,
   siteClosureInputSchema,
 } from '@trivet/domain';
-import { randomUUID } from 'node:crypto';
 import type { UserContext } from '../context';
-import { splitIntoBatches } from '../database/batches';
-import { matchAny } from '../database/expressions';
 import { createValidationError } from '../http/errors';
 import { applyPatch, type Patch, requireUnchanged } from '../http/input';
-import { writeAndReconcile } from '../instances/reconciliation';
 import { getSite, getSites } from '../sites/queries';
+import { changeConfiguration } from '../transactions';
+import { getSiteClosure } from './queries';
 import {
-  auditChanges,
-  changeConfiguration,
-  type WriteContext,
-} from '../transactions';
-import { getSiteClosure, selectSiteClosures } from './queries';
-
-function getClosureKey(closure: SiteClosureInput): string {
-  const { siteId, startDate, endDate, name } = closure;
-  return [siteId, startDate, endDate, name.toLowerCase()].join('|');
-}
-
-function getAffectedSchedules(closures: SiteClosureInput[]) {
-  return {
-    siteIds: removeDuplicates(closures.map(({ siteId }) => siteId)),
-    fromDate: closures.map(({ startDate }) => startDate).sort()[0],
-  };
-}
-
-/** Stores and returns those of `inputs` that their site does not already have. */
-async function insertNewClosures(
-  context: WriteContext,
-  inputs: SiteClosureInput[],
-): Promise<SiteClosure[]> {
-  const { database, user, now } = context;
-  const inputsByKey = new Map(
-    inputs.map(input => [getClosureKey(input), input]),
-  );
-  const storedClosures = await selectSiteClosures(context)
-    .where('siteId', '=', matchAny(getAffectedSchedules(inputs).siteIds))
-    .execute();
-  for (const closure of storedClosures) {
-    inputsByKey.delete(getClosureKey(closure));
-  }
-
-  const closures = [...inputsByKey.values()].map(input => ({
-    ...input,
-    id: randomUUID(),
-    createdAt: now,
-    createdBy: user.id,
-    deletedAt: null,
-  }));
-  await writeAndReconcile(context, getAffectedSchedules(closures), async () => {
-    for (const batch of splitIntoBatches(closures)) {
-      await database.insertInto('siteClosures').values(batch).execute();
-    }
-  });
-  await auditChanges(
-    context,
-    'site_closure',
-    closures.map(after => ({ after })),
-  );
-  return closures;
-}
-
-async function saveClosure(
-  context: WriteContext,
-  before: SiteClosure,
-  after: SiteClosure,
-): Promise<void> {
-  await writeAndReconcile(context, getAffectedSchedules([before, after]), () =>
-    context.database
-      .updateTable('siteClosures')
-      .set(after)
-      .where('id', '=', before.id)
-      .execute(),
-  );
-  const action = after.deletedAt === null ? 'edit' : 'delete';
-  await auditChanges(context, 'site_closure', [{ before, after, action }]);
-}
+  changeClosurePeriods,
+  insertNewClosures,
+  markClosuresDeleted,
+} from './writes';
 
 export function createSiteClosure(
   userContext: UserContext,
@@ -122,13 +54,8 @@ export function updateSiteClosure(
     const before = await getSiteClosure(context, id);
     const after = applyPatch(siteClosureInputSchema, before, patch);
     requireUnchanged(before, after, ['siteId']);
-    if (after.startDate < before.startDate || after.endDate > before.endDate) {
-      // Otherwise a report would show the added dates as closed in advance.
-      after.createdAt = context.now;
-      after.createdBy = context.user.id;
-    }
-    await saveClosure(context, before, after);
-    return after;
+    await changeClosurePeriods(context, [before], after);
+    return getSiteClosure(context, id);
   });
 }
 
@@ -137,7 +64,6 @@ export function deleteSiteClosure(
   id: string,
 ): Promise<void> {
   return changeConfiguration(userContext, async context => {
-    const closure = await getSiteClosure(context, id);
-    await saveClosure(context, closure, { ...closure, deletedAt: context.now });
+    await markClosuresDeleted(context, [await getSiteClosure(context, id)]);
   });
 }

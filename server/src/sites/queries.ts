@@ -7,6 +7,10 @@ import { createNotFoundError } from '../http/errors';
 import { buildPage, paginateByName } from '../http/pagination';
 import { matchSearch, type SearchQuery } from '../http/search';
 
+export function toSiteRow(site: Site) {
+  return { ...site, mealServices: JSON.stringify(site.mealServices) };
+}
+
 export function selectSites({ database, user }: UserContext) {
   return selectInScope(database, user, 'sites').select(SITE_COLUMNS);
 }

@@ -13,11 +13,7 @@ import { applyPatch, type Patch } from '../http/input';
 import { writeAndReconcile } from '../instances/reconciliation';
 import { listSiteSchedules } from '../schedules/queries';
 import { auditChanges, changeConfiguration } from '../transactions';
-import { getSite, selectSites } from './queries';
-
-function toSiteRow(site: Site) {
-  return { ...site, mealServices: JSON.stringify(site.mealServices) };
-}
+import { getSite, selectSites, toSiteRow } from './queries';
 
 async function requireUniqueExternalId(
   context: UserContext,

@@ -45,6 +45,12 @@ export const fieldErrors = {
   invalid_number: 'Enter a number, like 4.5.',
   invalid_photo: 'The photo can’t be read.',
   unknown_timezone: 'Choose a time zone from the list.',
+  unknown_role: 'Use staff, manager or admin.',
+  unknown_site: 'No site has this name or reference.',
+  ambiguous_site:
+    'More than one school has this name. Use references to tell them apart.',
+  repeated_in_file: 'Another row in the file has the same one.',
+  own_role: 'An import can’t change your own role.',
   name_too_long: 'Use 200 characters or fewer.',
   note_too_long: 'Use 2,000 characters or fewer.',
   photo_too_large: 'The photo is larger than 2 MB.',

@@ -1,0 +1,49 @@
+import { type ImportIssue, removeDuplicates, type Site } from '@trivet/domain';
+import type { SiteIndex } from './siteIndex';
+
+/** An active site takes precedence over a deactivated one of the same name. */
+function findSites(text: string, index: SiteIndex): Site[] {
+  const sites = removeDuplicates([
+    ...index.findByReference(text),
+    ...index.findByName(text),
+  ]);
+  const activeSites = sites.filter(site => site.active);
+  return activeSites.length > 0 ? activeSites : sites;
+}
+
+/** Leaves `text` whole when it names a site, since a school's name can contain the separator. */
+function splitEntries(
+  text: string,
+  separator: RegExp,
+  index: SiteIndex,
+): string[] {
+  const entries =
+    findSites(text, index).length > 0 ? [text] : text.split(separator);
+  return entries.map(entry => entry.trim()).filter(Boolean);
+}
+
+/** Resolves a cell of site names or references, separated by semicolons, bars, line breaks or commas. */
+export function resolveSiteList(
+  cell: string,
+  index: SiteIndex,
+): { siteIds: string[]; issues: ImportIssue[] } {
+  const entries = splitEntries(cell, /[;|\n]/, index).flatMap(entry =>
+    splitEntries(entry, /,/, index),
+  );
+  const siteIds: string[] = [];
+  const issues: ImportIssue[] = [];
+
+  for (const value of removeDuplicates(entries)) {
+    const [site, otherSite] = findSites(value, index);
+    if (site && !otherSite) {
+      siteIds.push(site.id);
+    } else {
+      issues.push({
+        column: 'sites',
+        code: site ? 'ambiguous_site' : 'unknown_site',
+        value,
+      });
+    }
+  }
+  return { siteIds, issues };
+}

@@ -1,0 +1,78 @@
+import type { ClosureGroup } from '@trivet/domain';
+import {
+  createTestKitchen,
+  createTestSite,
+  createTestUser,
+  type TestKitchen,
+} from '../../../__tests__/support/factories';
+import { setUpTestServer } from '../../../__tests__/support/startTestServer';
+import { listDueTimes } from '../../../__tests__/support/storedRows';
+
+const server = setUpTestServer();
+const period = { name: 'Snow', startDate: '2027-01-11', endDate: '2027-01-12' };
+let admin: TestKitchen['admin'];
+let group: ClosureGroup;
+
+async function listGroups(client = admin) {
+  return (await client.get('/site-closures/groups')).body.items;
+}
+
+beforeEach(async () => {
+  const kitchen = await createTestKitchen(server);
+  admin = kitchen.admin;
+  group = {
+    ...period,
+    siteIds: [kitchen.site.id, (await createTestSite(admin)).id],
+  };
+  await admin.post('/site-closures/bulk', {
+    siteIds: group.siteIds,
+    siteClosures: [period],
+  });
+});
+
+it('lists a closure of two sites as one group', async () => {
+  expect(await listGroups()).toEqual([
+    { ...period, siteIds: expect.arrayContaining(group.siteIds) },
+  ]);
+});
+
+it("omits the sites outside a manager's scope", async () => {
+  const siteIds = group.siteIds.slice(1);
+  const manager = await createTestUser(server, admin, {
+    role: 'manager',
+    siteIds,
+  });
+
+  expect(await listGroups(manager)).toEqual([{ ...period, siteIds }]);
+});
+
+it('restores the instances that a shortened group no longer covers', async () => {
+  await admin.post('/site-closures/groups/update', {
+    group,
+    period: { ...period, endDate: '2027-01-11' },
+  });
+
+  expect(await listDueTimes(server, group.siteIds[0])).toEqual([
+    '2027-01-12 10:00',
+  ]);
+});
+
+it('deletes the closure only at the named sites', async () => {
+  await admin.post('/site-closures/groups/delete', {
+    ...group,
+    siteIds: [group.siteIds[0]],
+  });
+
+  expect(await listGroups()).toEqual([
+    { ...period, siteIds: [group.siteIds[1]] },
+  ]);
+});
+
+it('answers 404 for a group that has been changed since it was listed', async () => {
+  const response = await admin.post('/site-closures/groups/delete', {
+    ...group,
+    name: 'Flood',
+  });
+
+  expect(response.status).toBe(404);
+});
