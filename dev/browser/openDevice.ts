@@ -97,6 +97,18 @@ export async function openDevice(
       }
     },
 
+    async chooseFile(buttonName: string, fileName: string, text: string) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        pressControl('button', buttonName),
+      ]);
+      await chooser.setFiles({
+        name: fileName,
+        mimeType: 'text/plain',
+        buffer: Buffer.from(text),
+      });
+    },
+
     /** Sets the server's clock and the device's. */
     async setTime(time: string) {
       deployment.clock.setTime(time);

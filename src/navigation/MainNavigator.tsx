@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import AdhocChoiceScreen from '../adhoc/screens/AdhocChoiceScreen';
 import AdhocDetailsScreen from '../adhoc/screens/AdhocDetailsScreen';
+import ClosedDaysScreen from '../closures/screens/ClosedDaysScreen';
+import ClosureEditorScreen from '../closures/screens/ClosureEditorScreen';
+import CalendarImportScreen from '../imports/screens/CalendarImportScreen';
+import CsvImportScreen from '../imports/screens/CsvImportScreen';
 import OrganisationScreen from '../organisation/screens/OrganisationScreen';
 import SsoEditorScreen from '../organisation/screens/SsoEditorScreen';
 import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
@@ -63,6 +67,10 @@ const MainNavigator = () => (
     <Stack.Screen name="SsoEditor" component={SsoEditorScreen} />
     <Stack.Screen name="UserEditor" component={UserEditorScreen} />
     <Stack.Screen name="UsersAndSites" component={UsersAndSitesScreen} />
+    <Stack.Screen name="CalendarImport" component={CalendarImportScreen} />
+    <Stack.Screen name="ClosedDays" component={ClosedDaysScreen} />
+    <Stack.Screen name="ClosureEditor" component={ClosureEditorScreen} />
+    <Stack.Screen name="CsvImport" component={CsvImportScreen} />
     <Stack.Screen name="CopySchedules" component={CopySchedulesScreen} />
     <Stack.Screen name="KitchenSetup" component={KitchenSetupScreen} />
     <Stack.Screen name="NewSchedule" component={NewScheduleScreen} />

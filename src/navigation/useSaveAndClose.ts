@@ -17,18 +17,23 @@ export function useSaveAndClose<Values extends FieldValues, Output>(
   const { isDirty, isSubmitting } = form.formState;
   const { skipPrompt } = useDiscardPrompt(isDirty);
 
+  /** Leaves without asking about unsaved changes. */
+  const closeScreen = () => {
+    skipPrompt();
+    // The user can leave while the request is in flight.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
   const onSubmit = form.handleSubmit(async input => {
     try {
       showSuccessMessage(await saveInput(input));
-      skipPrompt();
-      // The user can leave while the request is in flight.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     } catch (error) {
       showSubmitFailure(error, form);
     }
   });
 
-  return { isSubmitting, onSubmit };
+  return { isSubmitting, onSubmit, closeScreen };
 }

@@ -39,6 +39,9 @@ export interface Files {
 }
 
 export function getMimeType(fileName: string): string {
+  if (fileName.endsWith('.ics')) {
+    return 'text/calendar';
+  }
   return fileName.endsWith('.pdf') ? 'application/pdf' : 'text/csv';
 }
 

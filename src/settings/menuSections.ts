@@ -28,6 +28,11 @@ export const MENU_SECTIONS: MenuSection[] = [
         permission: 'manageSchedules',
       },
       {
+        screen: 'ClosedDays',
+        icon: 'moon-outline',
+        permission: 'manageClosures',
+      },
+      {
         screen: 'KitchenTeam',
         icon: 'people-outline',
         permission: 'manageTeam',

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { MAX_CACHED_SITES, type Site } from '@trivet/domain';
+import { DEFAULT_TIMEZONE, MAX_CACHED_SITES, type Site } from '@trivet/domain';
 import { compareNames } from '../i18n/formatters';
 import type { RootState } from '../store/types';
 
@@ -22,6 +22,10 @@ export function selectCurrentSite(state: RootState): Site | undefined {
   return sites.length === 1
     ? sites[0]
     : sites.find(site => site.id === state.preferences.recentSiteIds[0]);
+}
+
+export function selectCurrentTimezone(state: RootState): string {
+  return selectCurrentSite(state)?.timezone ?? DEFAULT_TIMEZONE;
 }
 
 /** The sites to cache: all of them, or the most recently opened when there are too many. */

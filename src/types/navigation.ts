@@ -2,7 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
   CheckInstance,
+  ClosureGroup,
   DateRange,
+  ImportKind,
   ListedReportSubscription,
   OrganisationSettings,
   SignUp,
@@ -34,6 +36,11 @@ export type MainStackParamList = {
   AdhocChoice: { site: Site };
   /** `template` is null for a custom pass/fail check. */
   AdhocDetails: { site: Site; template: Template | null };
+  CalendarImport: undefined;
+  ClosedDays: undefined;
+  /** `siteId` preselects that site alone. */
+  ClosureEditor: { group?: ClosureGroup; siteId: string | null };
+  CsvImport: { kind: ImportKind };
   KitchenTeam: undefined;
   TeamMemberEditor: { site: Site; member?: TeamMember };
   CopySchedules: { site: Site };

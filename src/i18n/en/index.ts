@@ -1,6 +1,7 @@
 export { adhoc } from './adhoc';
 export { auth } from './auth';
 export { checks } from './checks';
+export { closures } from './closures';
 export { common } from './common';
 export { cooling } from './cooling';
 export { correctiveAction } from './correctiveAction';
@@ -8,6 +9,7 @@ export { dateRange } from './dateRange';
 export { detailChips } from './detailChips';
 export { errors, fieldErrors } from './errors';
 export { history } from './history';
+export { imports } from './imports';
 export { more } from './more';
 export { notificationChannels } from './notificationChannels';
 export { organisation } from './organisation';

@@ -6,6 +6,7 @@ export const more = {
     organisation: 'Organisation',
     device: 'This device',
   },
+  ClosedDays: { title: 'Closed days', subtitle: 'Holidays and training days' },
   KitchenTeam: {
     title: 'Kitchen team',
     subtitle: 'Who records on the shared tablet',

@@ -1,4 +1,3 @@
-import { DEFAULT_TIMEZONE } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -6,7 +5,7 @@ import DetailRow from '../../components/DetailRow';
 import Notice from '../../components/Notice';
 import { describeFailure } from '../../i18n/errorMessages';
 import { formatRecentTime } from '../../i18n/formatters';
-import { selectCurrentSite } from '../../sites/siteSelectors';
+import { selectCurrentTimezone } from '../../sites/siteSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectQueueEntries } from '../../sync/queue/queueSelectors';
 import { requestSync } from '../../sync/syncTriggers';
@@ -21,8 +20,7 @@ const SyncCard = () => {
   const unsyncedCount = useAppSelector(
     state => selectQueueEntries(state).length,
   );
-  const timezone =
-    useAppSelector(selectCurrentSite)?.timezone ?? DEFAULT_TIMEZONE;
+  const timezone = useAppSelector(selectCurrentTimezone);
 
   return (
     <Card title={t('settings.sync')}>

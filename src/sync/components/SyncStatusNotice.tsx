@@ -1,8 +1,7 @@
-import { DEFAULT_TIMEZONE } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { formatRecentTime } from '../../i18n/formatters';
-import { selectCurrentSite } from '../../sites/siteSelectors';
+import { selectCurrentTimezone } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 import { selectQueueEntries } from '../queue/queueSelectors';
@@ -34,8 +33,7 @@ const SyncStatusNotice = () => {
   const now = useNow();
   const status = useAppSelector(selectStatus);
   const lastSyncAt = useAppSelector(state => state.preferences.lastSyncAt);
-  const timezone =
-    useAppSelector(selectCurrentSite)?.timezone ?? DEFAULT_TIMEZONE;
+  const timezone = useAppSelector(selectCurrentTimezone);
   const lastSync = lastSyncAt
     ? t('sync.lastSync', { time: formatRecentTime(lastSyncAt, now, timezone) })
     : '';

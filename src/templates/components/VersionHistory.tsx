@@ -1,9 +1,4 @@
-import {
-  DEFAULT_TIMEZONE,
-  formatDate,
-  getLocalDate,
-  type Template,
-} from '@trivet/domain';
+import { formatDate, getLocalDate, type Template } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
@@ -11,7 +6,7 @@ import Card from '../../components/Card';
 import Stack from '../../components/layout/Stack';
 import TitleBlock from '../../components/TitleBlock';
 import { joinDetails } from '../../i18n/formatters';
-import { selectCurrentSite } from '../../sites/siteSelectors';
+import { selectCurrentTimezone } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { colors, commonStyles, spacing } from '../../theme';
 import { listContentChanges } from '../contentChanges';
@@ -24,8 +19,7 @@ type Props = { template: Template };
 const VersionHistory = ({ template }: Props) => {
   const { t } = useTranslation();
   const versions = useTemplateVersions(template);
-  const timezone =
-    useAppSelector(selectCurrentSite)?.timezone ?? DEFAULT_TIMEZONE;
+  const timezone = useAppSelector(selectCurrentTimezone);
 
   if (versions.length === 0) {
     return null;

@@ -1,5 +1,7 @@
 import type { Site } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
+import { useClosureMessage } from '../../closures/useClosureMessage';
+import EmptyState from '../../components/states/EmptyState';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectIsSiteCached,
@@ -15,12 +17,23 @@ type Props = { site: Site };
 const EmptyDay = ({ site }: Props) => {
   const { t } = useTranslation();
   const isCached = useAppSelector(state => selectIsSiteCached(state, site.id));
+  const closureMessage = useClosureMessage(site);
   const schedules = useAppSelector(selectSchedules).filter(
     ({ siteId }) => siteId === site.id,
   );
 
   if (!isCached) {
     return <AwaitingSync offlineMessage={t('today.needsConnection')} />;
+  }
+  if (closureMessage) {
+    return (
+      <EmptyState
+        icon="moon-outline"
+        tone="info"
+        title={t('closures.closedToday')}
+        message={`${closureMessage} ${t('closures.nothingMissed')}`}
+      />
+    );
   }
   return schedules.length === 0 ? (
     <SetupGuide site={site} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePermission } from '../../auth/useCurrentUser';
+import Button from '../../components/Button';
 import EmptyState from '../../components/states/EmptyState';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import SetupSteps from './SetupSteps';
@@ -21,7 +22,13 @@ const NoSites = () => {
           icon: 'add',
           onPress: openSiteEditor,
         }}
-      />
+      >
+        <Button
+          variant="link"
+          label={t('imports.sites.title')}
+          onPress={() => navigation.navigate('CsvImport', { kind: 'sites' })}
+        />
+      </EmptyState>
       <SetupSteps currentStep="site" onPress={openSiteEditor} />
     </View>
   ) : (

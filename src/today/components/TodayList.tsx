@@ -57,7 +57,9 @@ const TodayList = ({
       initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
-      ListHeaderComponent={TodayNotices}
+      ListHeaderComponent={
+        <TodayNotices site={site} hasChecks={checks.length > 0} />
+      }
       ListEmptyComponent={<EmptyDay site={site} />}
       ItemSeparatorComponent={ListSeparator}
       renderSectionHeader={({ section }) => (

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UserFilters } from '../../api/usersApi';
 import { usePermission } from '../../auth/useCurrentUser';
+import Chip from '../../components/Chip';
 import FloatingButton from '../../components/FloatingButton';
 import SearchField from '../../components/form/SearchField';
 import Screen from '../../components/layout/Screen';
@@ -43,6 +44,14 @@ const UsersAndSitesScreen = ({
       <ScreenHeader
         title={t('more.UsersAndSites.title')}
         onBack={navigation.goBack}
+        trailing={
+          <Chip
+            icon="download-outline"
+            label={t('imports.open')}
+            accessibilityLabel={t(`imports.${tab}.title`)}
+            onPress={() => navigation.navigate('CsvImport', { kind: tab })}
+          />
+        }
       >
         <SegmentedTabs
           options={[

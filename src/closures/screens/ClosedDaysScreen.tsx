@@ -1,0 +1,132 @@
+import { groupClosures } from '@trivet/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListClosureGroupsQuery } from '../../api/siteClosuresApi';
+import Chip from '../../components/Chip';
+import ChipScroller from '../../components/ChipScroller';
+import FilterChip from '../../components/FilterChip';
+import FloatingButton from '../../components/FloatingButton';
+import ChoiceChips from '../../components/form/ChoiceChips';
+import Screen from '../../components/layout/Screen';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import ScreenList from '../../components/layout/ScreenList';
+import { useRefreshControl } from '../../components/layout/useRefreshControl';
+import EmptyState from '../../components/states/EmptyState';
+import ErrorState from '../../components/states/ErrorState';
+import SkeletonList from '../../components/states/SkeletonList';
+import { toSiteOption } from '../../sites/siteOptions';
+import { selectActiveSites } from '../../sites/siteSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectSiteClosures } from '../../sync/cache/cacheSelectors';
+import ConnectionNotice from '../../sync/components/ConnectionNotice';
+import { selectIsOffline } from '../../sync/syncSlice';
+import { useToday } from '../../sync/useToday';
+import NoSites from '../../today/components/NoSites';
+import type { MainScreenProps } from '../../types/navigation';
+import ClosureRow from '../components/ClosureRow';
+
+const ClosedDaysScreen = ({ navigation }: MainScreenProps<'ClosedDays'>) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const sites = useAppSelector(selectActiveSites);
+  const isOffline = useAppSelector(selectIsOffline);
+  const cachedClosures = useAppSelector(selectSiteClosures);
+  const [siteId, setSiteId] = useState<string | null>(null);
+  const [isPast, setIsPast] = useState(false);
+  const query = useListClosureGroupsQuery();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  const allGroups = isOffline
+    ? groupClosures(cachedClosures)
+    : query.data?.items;
+  const groups = (allGroups ?? [])
+    .filter(group => siteId === null || group.siteIds.includes(siteId))
+    .filter(group => (isPast ? group.endDate < today : group.endDate >= today));
+  const hasSites = sites.length > 0;
+
+  const renderEmptyList = () => {
+    if (!hasSites) {
+      return <NoSites />;
+    }
+    if (allGroups) {
+      return (
+        <EmptyState
+          icon="moon-outline"
+          title={t('closures.emptyTitle')}
+          message={t('closures.emptyMessage')}
+        />
+      );
+    }
+    return query.error ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      <SkeletonList />
+    );
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('more.ClosedDays.title')}
+        onBack={navigation.goBack}
+        trailing={
+          hasSites && (
+            <Chip
+              icon="download-outline"
+              label={t('imports.open')}
+              accessibilityLabel={t('imports.closures.title')}
+              onPress={() => navigation.navigate('CalendarImport')}
+            />
+          )
+        }
+      >
+        <ChipScroller>
+          <ChoiceChips
+            options={[
+              { value: false, label: t('closures.upcoming') },
+              { value: true, label: t('closures.past') },
+            ]}
+            value={isPast}
+            onChange={setIsPast}
+          />
+          {sites.length > 1 && (
+            <FilterChip<string | null>
+              title={t('closures.kitchen')}
+              icon="school-outline"
+              options={[
+                { value: null, label: t('closures.allKitchens') },
+                ...sites.map(toSiteOption),
+              ]}
+              value={siteId}
+              onChange={setSiteId}
+            />
+          )}
+        </ChipScroller>
+        <ConnectionNotice message={t('closures.cachedOnly')} />
+      </ScreenHeader>
+      <ScreenList
+        data={isPast ? groups.reverse() : groups}
+        hasFloatingButton
+        refreshControl={refreshControl}
+        ListEmptyComponent={renderEmptyList()}
+        renderItem={({ item: group }) => (
+          <ClosureRow
+            group={group}
+            today={today}
+            onPress={() =>
+              navigation.navigate('ClosureEditor', { group, siteId })
+            }
+          />
+        )}
+      />
+      {hasSites && (
+        <FloatingButton
+          label={t('closures.add')}
+          onPress={() => navigation.navigate('ClosureEditor', { siteId })}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ClosedDaysScreen;

@@ -1,0 +1,37 @@
+export const closures = {
+  kitchen: 'Kitchen',
+  allKitchens: 'All kitchens',
+  upcoming: 'Upcoming',
+  past: 'Past',
+  closedNow: 'Closed now',
+  dayCount_one: '1 day',
+  dayCount_other: '{{count}} days',
+  kitchenCount: '{{count}} kitchens',
+  cachedOnly:
+    'Showing the kitchens saved on this device. Changes need a connection.',
+  emptyTitle: 'No closed days',
+  emptyMessage:
+    'Add holidays and training days, so that nothing counts as missed while a kitchen is shut.',
+  add: 'Add closed days',
+  name: 'Reason',
+  namePlaceholder: 'Half term',
+  startDate: 'First day closed',
+  endDate: 'Last day closed',
+  sites: 'Kitchens',
+  sitesPlaceholder: 'Choose kitchens',
+  editedSitesHint: 'Saving or removing applies to these kitchens only.',
+  pastWarning:
+    'Unrecorded checks on these days will stop counting as missed. Reports show who added this, and when.',
+  save: 'Save closed days',
+  saved: '{{name}} saved',
+  remove: 'Remove these closed days',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'Checks will be due again at {{sites}}. Any that are already past their time will count as missed.',
+  removeConfirm: 'Remove',
+  removed: '{{name}} removed',
+  closedToday: 'Closed today',
+  closedUntil: '{{name}}, until {{date}}.',
+  nothingMissed: 'Nothing counts as missed.',
+  remainingChecks: 'Only the checks below are needed.',
+} as const;
