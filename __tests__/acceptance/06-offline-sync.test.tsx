@@ -25,7 +25,9 @@ it('shows "2 unsynced" after two checks are recorded offline', async () => {
 
 it('lists both records in History on another device after reconnecting', async () => {
   await setOnline(device, true);
-  await waitFor(() => expect(screen.queryByText(/unsynced/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/unsynced/)).not.toBeOnTheScreen(),
+  );
 
   await restartApp(await createSignedInDevice(kitchen.admin));
   await openTab('History');

@@ -108,7 +108,7 @@ it('loads the last page of a long result', async () => {
   await pressButton('Show earlier checks');
 
   await waitFor(() =>
-    expect(screen.queryByText('Show earlier checks')).toBeNull(),
+    expect(screen.queryByText('Show earlier checks')).not.toBeOnTheScreen(),
   );
   expect(screen.getByLabelText('Missed, 120')).toBeOnTheScreen();
 });
