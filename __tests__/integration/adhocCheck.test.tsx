@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import {
   createTestKitchen,
+  createTestTemplate,
   createTestUser,
   type TestKitchen,
 } from '../support/factories';
@@ -17,7 +18,7 @@ import {
 } from '../support/userActions';
 import { waitForStoredRecord } from '../support/waitForStoredRecord';
 
-const { server, setTime, createSignedInDevice } = setUpAppTest();
+const { server, createSignedInDevice } = setUpAppTest();
 let kitchen: TestKitchen;
 let device: FakeServices;
 
@@ -129,4 +130,20 @@ it('restores the items of a half-filled custom check after a restart', async () 
   expect(
     await screen.findByRole('radio', { name: 'Cartons are sealed, Pass' }),
   ).toBeChecked();
+});
+
+it('returns to Today from an ad-hoc cooling check', async () => {
+  await createTestTemplate(kitchen.admin, { name: 'Cooling', type: 'cooling' });
+  await restartApp(device);
+  await pressButton('Add check');
+  await pressRow('Cooling');
+  await pressControl('radio', 'Extra batch');
+  await pressButton('Start check');
+  await screen.findByText('Ad-hoc');
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'Add check' }),
+  ).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import type { Page, TeamMember, TeamMemberInput } from '@trivet/domain';
+import type { TeamMember, TeamMemberInput } from '@trivet/domain';
 import { baseApi } from './baseApi';
+import { fetchAllPages } from './fetchAllPages';
 
 type TeamMemberChanges = Partial<TeamMemberInput> & { id: string };
 
@@ -7,19 +8,9 @@ const teamMembersApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['TeamMember'] })
   .injectEndpoints({
     endpoints: builder => ({
-      listTeamMembers: builder.infiniteQuery<
-        Page<TeamMember>,
-        string,
-        string | null
-      >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.nextCursor,
-        },
-        query: ({ queryArg: siteId, pageParam: cursor }) => ({
-          url: '/team-members',
-          params: { siteId, cursor },
-        }),
+      listTeamMembers: builder.query<TeamMember[], string>({
+        queryFn: (siteId, _api, _options, baseQuery) =>
+          fetchAllPages<TeamMember>(baseQuery, '/team-members', { siteId }),
         providesTags: ['TeamMember'],
       }),
       createTeamMember: builder.mutation<TeamMember, TeamMemberInput>({
@@ -38,7 +29,7 @@ const teamMembersApi = baseApi
   });
 
 export const {
-  useListTeamMembersInfiniteQuery,
+  useListTeamMembersQuery,
   useCreateTeamMemberMutation,
   useUpdateTeamMemberMutation,
 } = teamMembersApi;

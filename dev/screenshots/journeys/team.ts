@@ -2,7 +2,7 @@ import type { Journey } from '../Journey';
 
 const captureTeam: Journey = async (device, captureScreen) => {
   await device.signInAs('manager');
-  await device.pressRow('Oakfield Primary');
+  await device.pressRow('Oakfield School');
   await device.pressButton(/^Recording as/);
   await device.waitForText('Dee Campbell');
   await captureScreen('switch');

@@ -21,7 +21,7 @@ export const recording = {
   saved: '{{name}} saved',
   saveFailed:
     'This check is not saved yet. Free up some space on this device, then try again.',
-  restored: '{{name}} started this {{time}}. Check that it’s still right.',
+  restored: 'Entered {{time}}. Is it still right?',
   late: 'Missed, so it will be marked late',
   early: {
     badge: 'Not due until {{time}}',

@@ -37,17 +37,20 @@ const CheckHeader = ({
   );
   const isToday = instance.localDate === getLocalDate(now, timezone);
 
+  // A phone has no room for both the badge and the avatar beside the title.
+  const isBadgeBelowTitle = hasTeam && !isTablet;
+  const description =
+    instance.adhocReason ?? (template?.name !== name && template?.name);
+
   const subtitle = joinDetails(
     instance.recheckOfRecordId && t('checks.recheck'),
     !isToday && formatDate(instance.localDate, 'shortWithWeekday'),
-    instance.adhocReason ?? instance.localTime,
-    progressText ?? (template?.name !== name && template?.name),
+    instance.localTime,
+    progressText ?? (!isBadgeBelowTitle && description),
   );
   const badge = isScheduled(instance)
     ? getStatusBadge(instance, now, reminderLeadMins)
     : getBadge('adhoc');
-  // A phone has no room for both the badge and the avatar beside the title.
-  const isBadgeBelowTitle = hasTeam && !isTablet;
 
   return (
     <ScreenHeader

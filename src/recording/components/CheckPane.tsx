@@ -44,6 +44,8 @@ const CheckPane = ({
   const check = coolingDraft
     ? buildBatchCheck(coolingDraft)
     : buildCheck(instance, versions);
+  // A custom check that is recorded again after a void has only its name.
+  const defaultItems = instance.name === null ? [] : [instance.name];
   const todayChecks = useAppSelector(state =>
     selectTodayChecks(state, site.id, getLocalDate(now, site.timezone)),
   );
@@ -80,7 +82,7 @@ const CheckPane = ({
         <RecordForm
           key={instance.id}
           check={check}
-          items={check.template?.items ?? customItems ?? [check.name]}
+          items={check.template?.items ?? customItems ?? defaultItems}
           timezone={site.timezone}
           nextCheck={findNextCheck(todayChecks, check, now)}
           savedMessage={

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   key: {
     flex: 1,
-    height: 64,
+    height: 60,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

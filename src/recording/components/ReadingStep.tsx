@@ -23,6 +23,8 @@ type Props = {
   evaluation: Evaluation;
   /** Confirms the previous check of a round. */
   savedMessage: string | undefined;
+  /** The notice of a restored draft takes the status line's space. */
+  isRestored: boolean;
   notices: ReactNode;
   chips: ReactNode;
   saveBar: ReactNode;
@@ -37,6 +39,7 @@ const ReadingStep = ({
   control,
   evaluation,
   savedMessage,
+  isRestored,
   notices,
   chips,
   saveBar,
@@ -87,13 +90,15 @@ const ReadingStep = ({
       >
         {notices}
         {/* The previous reading appears only after typing, so that it cannot be copied. */}
-        <View style={styles.statusLine}>
-          {evaluation.isValid ? (
-            <PreviousReading instance={instance} timezone={timezone} />
-          ) : (
-            valueText.value === '' && statusBadge
-          )}
-        </View>
+        {!isRestored && (
+          <View style={styles.statusLine}>
+            {evaluation.isValid ? (
+              <PreviousReading instance={instance} timezone={timezone} />
+            ) : (
+              valueText.value === '' && statusBadge
+            )}
+          </View>
+        )}
         {chips}
       </TemperatureEntry>
       {renderActions(t('recording.enterTemperature'))}

@@ -114,6 +114,7 @@ const RecordForm = ({
       control={form.control}
       evaluation={evaluateReadings(readings, template)}
       savedMessage={savedMessage}
+      isRestored={initialDraft !== undefined}
       notices={notices}
       chips={
         <DetailChips

@@ -18,7 +18,6 @@ const RestoredDraftNotice = ({ draft, timezone }: Props) => {
       tone="info"
       icon="refresh-outline"
       message={t('recording.restored', {
-        name: draft.startedByName,
         time: formatRecentTime(draft.startedAt, now, timezone),
       })}
     />

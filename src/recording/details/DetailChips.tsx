@@ -30,7 +30,7 @@ type Props = Pick<PhotoField, 'onBeforeCamera' | 'onCameraCancelled'> & {
   onChange: (changes: Partial<RecordDetails>) => unknown;
   /** Scrolls sideways instead of wrapping. */
   isSingleRow?: boolean;
-  /** Further chips. */
+  /** Chips shown before the others. */
   children?: ReactNode;
 };
 
@@ -63,13 +63,13 @@ const DetailChips = ({
 
   const chips = (
     <>
+      {children}
       {textKinds.map(renderTextChip)}
       <PhotoChip
         photoName={details.photoName}
         onChange={photoName => onChange({ photoName })}
         {...cameraCallbacks}
       />
-      {children}
     </>
   );
 

@@ -31,9 +31,14 @@ export function usePhoto({
   }, [camera, crashReporter]);
 
   const replacePhoto = async (nextPhotoName: string | null) => {
-    await onChange(nextPhotoName);
-    if (photoName !== null) {
-      await photos.deletePhoto(photoName);
+    let unusedPhotoName = nextPhotoName;
+    try {
+      await onChange(nextPhotoName);
+      unusedPhotoName = photoName;
+    } finally {
+      if (unusedPhotoName !== null) {
+        await photos.deletePhoto(unusedPhotoName);
+      }
     }
   };
 

@@ -16,10 +16,7 @@ export type FormContent = {
 };
 
 /** An unsaved form. It outlives the process and the session, until it is saved or discarded. */
-export type FormDraft = FormContent & {
-  startedAt: string;
-  startedByName: string;
-};
+export type FormDraft = FormContent & { startedAt: string };
 
 /** Indexed by instance id. */
 const initialState: Record<string, FormDraft> = {};

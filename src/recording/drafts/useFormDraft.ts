@@ -2,7 +2,6 @@ import type { CheckInstance } from '@trivet/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { getAppTime } from '../../sync/correctedTime';
-import { useRecorder } from '../../team/useRecorder';
 import type { FormContent, FormDraft } from './formDraftsSlice';
 import { removeFormDraft, storeFormDraft } from './formDraftThunks';
 
@@ -19,9 +18,8 @@ export function useInitialDraft(instance: CheckInstance) {
 
 /** Stores `content` after every change for as long as `isDirty`. */
 export function useFormDraft(content: FormContent, isDirty: boolean) {
-  const { id: instanceId, siteId } = content.instance;
+  const instanceId = content.instance.id;
   const dispatch = useAppDispatch();
-  const recorder = useRecorder(siteId);
   const draft = useAppSelector(state => state.formDrafts[instanceId]);
   const serialisedContent = JSON.stringify(content);
 
@@ -31,7 +29,6 @@ export function useFormDraft(content: FormContent, isDirty: boolean) {
         // A copy, because Redux freezes its state and react-hook-form mutates its values.
         ...JSON.parse(serialisedContent),
         startedAt: draft?.startedAt ?? dispatch(getAppTime()),
-        startedByName: draft?.startedByName ?? recorder.name,
       }),
     );
   const removeDraft = () => dispatch(removeFormDraft(instanceId));

@@ -1,7 +1,7 @@
 import type { Site, TeamMember } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useListTeamMembersInfiniteQuery } from '../../api/teamMembersApi';
+import { useListTeamMembersQuery } from '../../api/teamMembersApi';
 import AppText from '../../components/AppText';
 import FloatingButton from '../../components/FloatingButton';
 import ScreenList from '../../components/layout/ScreenList';
@@ -22,12 +22,11 @@ type Props = { site: Site };
 const TeamList = ({ site }: Props) => {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const { data, error, refetch, hasNextPage, fetchNextPage } =
-    useListTeamMembersInfiniteQuery(site.id);
+  const { data, error, refetch } = useListTeamMembersQuery(site.id);
   const cachedMembers = useAppSelector(state =>
     selectTeamMembers(state, site.id),
   );
-  const members = data?.pages.flatMap(page => page.items) ?? cachedMembers;
+  const members = data ?? cachedMembers;
 
   const openEditor = (member?: TeamMember) =>
     navigation.navigate('TeamMemberEditor', { site, member });
@@ -57,7 +56,6 @@ const TeamList = ({ site }: Props) => {
           ...members.filter(member => member.active),
           ...members.filter(member => !member.active),
         ]}
-        onEndReached={() => hasNextPage && fetchNextPage()}
         ListEmptyComponent={renderEmptyList()}
         ListHeaderComponent={
           members.length > 0 ? (
