@@ -1,8 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { build, preview } from 'vite';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -11,9 +7,9 @@ import {
 } from '../databases';
 import { seedDemo } from '../demo/seedDemo';
 import { createFakeClock } from '../fakes/createFakeClock';
-import { buildServerOptions, VITE_CONFIG } from '../preview/viteConfig';
 import { startDevServer } from '../server';
 import { startDemoSso } from '../sso/startDemoSso';
+import { buildPreview } from './buildPreview';
 
 /** A Tuesday morning in term time. */
 export const DEMO_TIME = '2027-01-12T10:12:00.000Z';
@@ -38,12 +34,7 @@ export async function startDemoEnvironment() {
   });
   await seededServer.stop();
 
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'trivet-preview-'));
-  const config = {
-    ...VITE_CONFIG,
-    build: { ...VITE_CONFIG.build, outDir: outputDirectory, emptyOutDir: true },
-  };
-  await build(config);
+  const previewBuild = await buildPreview();
 
   return {
     async startDeployment() {
@@ -51,10 +42,7 @@ export async function startDemoEnvironment() {
       await createDatabaseIfMissing(databaseUrl, template.name);
       const clock = createFakeClock(DEMO_TIME);
       const server = await startDevServer({ databaseUrl, clock });
-      const previewServer = await preview({
-        ...config,
-        preview: buildServerOptions(server, 0),
-      });
+      const previewServer = await previewBuild.startServer(server);
       const previewUrl = previewServer.resolvedUrls?.local[0] ?? '';
       const openIdProvider = await startDemoSso(
         server.dependencies,
@@ -76,7 +64,7 @@ export async function startDemoEnvironment() {
 
     async stop() {
       await dropDatabase(template.url);
-      await rm(outputDirectory, { recursive: true });
+      await previewBuild.deleteFiles();
     },
   };
 }

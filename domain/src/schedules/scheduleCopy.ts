@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { groupBy } from '../collections';
+import { deriveId } from '../ids';
 import { idSchema, requiredSiteIdsSchema } from '../validation/fields';
 import type { Schedule } from './schedule';
 
@@ -30,7 +31,7 @@ function getTimingKey({ frequency, weekdays, times }: Schedule): string {
  * target schedule accounts for one source schedule with the same template and
  * unit label, even when the kitchen has moved its times.
  */
-export function listMissingSchedules(
+function listMissingSchedules(
   sourceSchedules: Schedule[],
   targetSchedules: Schedule[],
 ): Schedule[] {
@@ -43,5 +44,24 @@ export function listMissingSchedules(
         .filter(source => !targetTimingKeys.includes(getTimingKey(source)))
         .slice(0, Math.max(sources.length - targets.length, 0));
     },
+  );
+}
+
+/** Returns the copies to create at `siteId`. Ids derive from the source's, which identifies an earlier copy after any edit. */
+export function buildMissingCopies(
+  sourceSchedules: Schedule[],
+  siteId: string,
+  targetSchedules: Schedule[],
+): Schedule[] {
+  const copies = sourceSchedules.map(source => ({
+    ...source,
+    id: deriveId('schedule-copy', source.id, siteId),
+    siteId,
+  }));
+  const copyIds = new Set(copies.map(({ id }) => id));
+  const targetIds = new Set(targetSchedules.map(({ id }) => id));
+  return listMissingSchedules(
+    copies.filter(({ id }) => !targetIds.has(id)),
+    targetSchedules.filter(({ id }) => !copyIds.has(id)),
   );
 }

@@ -85,6 +85,15 @@ describe('POST /schedules/copy', () => {
     expect((await copySchedules()).body.createdCount).toBe(0);
   });
 
+  it('skips an earlier copy that the target has renamed', async () => {
+    const { admin, target, copySchedules } = await createSourceAndTarget();
+    await copySchedules();
+    const { body } = await admin.get(`/schedules?siteId=${target.id}`);
+    await admin.patch(`/schedules/${body.items[0].id}`, { unitLabel: 'Dairy' });
+
+    expect((await copySchedules()).body.createdCount).toBe(0);
+  });
+
   it('adds a second schedule of a check that was copied earlier', async () => {
     const { admin, schedule, target, copySchedules } =
       await createSourceAndTarget();

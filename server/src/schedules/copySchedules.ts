@@ -1,13 +1,12 @@
 import {
+  buildMissingCopies,
   groupBy,
-  listMissingSchedules,
   MAX_SCHEDULES_PER_REQUEST,
   type MealService,
   type ScheduleCopy,
   type ScheduleCopyResult,
   type Site,
 } from '@trivet/domain';
-import { randomUUID } from 'node:crypto';
 import type { UserContext } from '../context';
 import { matchAny } from '../database/expressions';
 import { createValidationError } from '../http/errors';
@@ -62,15 +61,11 @@ export function copySchedules(
       ({ siteId }) => siteId,
     );
     const copies = targetSiteIds.flatMap(siteId =>
-      listMissingSchedules(
+      buildMissingCopies(
         sourceSchedules,
-        schedulesBySiteId.get(siteId) ?? [],
-      ).map(schedule => ({
-        ...schedule,
-        id: randomUUID(),
         siteId,
-        effectiveFrom: context.now,
-      })),
+        schedulesBySiteId.get(siteId) ?? [],
+      ).map(copy => ({ ...copy, effectiveFrom: context.now })),
     );
 
     // A per-service schedule would generate nothing at a site without service times.

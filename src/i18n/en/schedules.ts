@@ -76,8 +76,8 @@ export const schedules = {
     doneTitle_other: '{{count}} schedules added',
     doneMessage_one: 'That kitchen now has all of these checks.',
     doneMessage_other: 'All {{count}} kitchens now have these checks.',
-    unchangedCount: 'Already there, left unchanged',
-    updatedSiteCount: 'Kitchens given these service times',
+    unchangedCount: 'Already there',
+    updatedSiteCount: 'Given service times',
   },
   setup: {
     title: 'Set up this kitchen',
@@ -93,7 +93,11 @@ export const schedules = {
     review: 'See the proposed checks',
     recommended: 'Proposed checks',
     optional: 'Also worth adding',
-    scheduled: 'Scheduled',
+    unavailable: {
+      published: 'Already scheduled',
+      draft: 'Publish your draft of this first',
+      retired: 'You have retired this template',
+    },
     passedTimes:
       'Checks whose time has already passed today start on the next open day.',
     create_zero: 'Nothing to add',

@@ -30,7 +30,7 @@ export const templates = {
     minC: 'Lowest',
     maxC: 'Highest',
     firstStage: 'First stage',
-    finalStage: 'Final stage',
+    finalStage: 'Target',
     items: 'Checklist',
     correctiveOptions: 'Corrective actions',
   },
@@ -78,7 +78,7 @@ export const templates = {
     firstEffect:
       'Every kitchen can use it straight away. Schedule it to put it on Today.',
     laterEffect:
-      'Takes effect tomorrow at every kitchen. Today’s checks keep the version they already have.',
+      'Takes effect tomorrow at every kitchen. Checks already on Today keep their version, and any added from now use this one.',
     reinstateEffect: 'Its schedules start again at every kitchen.',
     confirm: 'Publish to all kitchens',
     done: '{{name}} published',
@@ -103,10 +103,10 @@ export const templates = {
     limitsHint: 'Set one limit or both. A reading on the limit passes.',
     twoStages: 'Two stages',
     twoStagesHint: 'Adds an earlier target on the way down',
-    coolingStageC: 'First cool to',
+    coolingStageC: 'First stage',
     coolingStageMins: 'First stage within',
-    coolingTargetC: 'Finally cool to',
-    coolingMaxMins: 'In total within',
+    coolingTargetC: 'Target',
+    coolingMaxMins: 'Target within',
     coolingHint: 'Minutes count from the first reading.',
     minutes: 'min',
     items: {
@@ -143,7 +143,7 @@ export const templates = {
     open: 'Browse the starter library',
     disclaimer:
       'These are starting points, not legal advice. Your own HACCP plan has the last word, and you can edit each one.',
-    added: 'Added',
+    added: 'Already in your templates',
     preview: 'Preview',
     suggested: 'Suggested schedule',
     add_zero: 'Choose templates to add',

@@ -27,12 +27,12 @@ export const today = {
       title: 'No sites yet',
       message: 'Three short steps and your first kitchen is ready to record.',
       action: 'Add a site',
-      step: 'Name your first site',
+      step: 'Name the site',
       hint: 'A school or kitchen',
     },
     kitchen: {
       title: 'Now add its checks',
-      message: 'Answer a few questions and we’ll schedule the usual ones.',
+      message: 'We can schedule the usual ones for you.',
     },
     manualSteps: 'Or go step by step',
     template: {

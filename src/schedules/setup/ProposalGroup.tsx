@@ -31,7 +31,7 @@ const ProposalGroup = ({ title, proposals, selectedKeys, onChange }: Props) => (
         key={proposal.key}
         label={proposal.content.name}
         description={describeProposal(proposal)}
-        unavailableBadge={proposal.unavailableBadge}
+        unavailableReason={proposal.unavailableReason}
         isSelected={selectedKeys.includes(proposal.key)}
         onPress={() => onChange(toggleItem(selectedKeys, proposal.key))}
       />

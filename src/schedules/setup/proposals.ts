@@ -12,8 +12,6 @@ import {
   type TemplateContent,
 } from '@trivet/domain';
 import { t } from 'i18next';
-import type { BadgeProps } from '../../components/Badge';
-import { getTemplateBadge } from '../../templates/describeTemplate';
 
 /** Selected at first, in the order of a kitchen's day. */
 export const RECOMMENDED_KEYS: StarterKey[] = [
@@ -28,9 +26,9 @@ export const RECOMMENDED_KEYS: StarterKey[] = [
 export type Proposal = {
   key: StarterKey;
   content: TemplateContent;
-  /** Empty when `unavailableBadge` is set. */
+  /** Empty when `unavailableReason` is set. */
   schedules: ProposedSchedule[];
-  unavailableBadge?: BadgeProps;
+  unavailableReason?: string;
 };
 
 function buildProposal(
@@ -41,29 +39,18 @@ function buildProposal(
 ): Proposal {
   const template = findStarterTemplate(templates, key);
   const content = template ?? getStarterContent(key);
-  if (template && template.status !== 'published') {
-    return {
-      key,
-      content,
-      schedules: [],
-      unavailableBadge: getTemplateBadge(template.status),
-    };
-  }
   const schedules = proposeSchedules(
     key,
     profile,
     siteSchedules.filter(({ templateId }) => templateId === template?.id),
   );
-  const scheduledBadge = {
-    ...getTemplateBadge('published'),
-    label: t('schedules.setup.scheduled'),
-  };
-  return {
-    key,
-    content,
-    schedules,
-    unavailableBadge: schedules.length === 0 ? scheduledBadge : undefined,
-  };
+  if (template && (template.status !== 'published' || schedules.length === 0)) {
+    const unavailableReason = t(
+      `schedules.setup.unavailable.${template.status}`,
+    );
+    return { key, content, schedules: [], unavailableReason };
+  }
+  return { key, content, schedules };
 }
 
 /** Returns a proposal for each starter that applies to `profile`, the recommended ones first. */

@@ -62,7 +62,7 @@ const ContentCards = ({ content }: Props) => {
         </Card>
       )}
       <Card title={t('templates.fields.correctiveOptions')}>
-        {renderEntries(content.correctiveOptions, 'construct-outline')}
+        {renderEntries(content.correctiveOptions, 'build-outline')}
         {content.correctiveOptions.length === 0 && (
           <AppText color={colors.secondaryText}>
             {t('templates.detail.noActions')}

@@ -1,41 +1,45 @@
 import { StyleSheet, View } from 'react-native';
-import Badge, { type BadgeProps } from '../../components/Badge';
 import OptionRow from '../../components/form/OptionRow';
+import Icon from '../../components/Icon';
 import TitleBlock from '../../components/TitleBlock';
-import { joinLabels } from '../../i18n/formatters';
 import { colors, commonStyles, spacing } from '../../theme';
 
 export type StarterCheckboxProps = {
   label: string;
   description: string;
-  /** Replaces the checkbox, and says why the starter cannot be chosen. */
-  unavailableBadge: BadgeProps | undefined;
+  /** Replaces the checkbox and the description. */
+  unavailableReason: string | undefined;
   isSelected: boolean;
   onPress: () => void;
 };
 
 const StarterCheckbox = ({
-  unavailableBadge,
+  unavailableReason,
   ...optionProps
 }: StarterCheckboxProps) =>
-  unavailableBadge ? (
-    <View
-      accessible
-      aria-label={joinLabels(optionProps.label, unavailableBadge.label)}
-      style={[commonStyles.inputBox, styles.unavailable]}
-    >
+  unavailableReason ? (
+    <View accessible style={[commonStyles.inputBox, styles.unavailable]}>
+      <Icon
+        name="remove-circle-outline"
+        size={24}
+        color={colors.controlBorder}
+      />
       <TitleBlock
         title={optionProps.label}
-        subtitle={optionProps.description}
+        subtitle={unavailableReason}
+        titleColor={colors.secondaryText}
       />
-      <Badge {...unavailableBadge} />
     </View>
   ) : (
     <OptionRow role="checkbox" {...optionProps} />
   );
 
 const styles = StyleSheet.create({
-  unavailable: { paddingVertical: spacing.sm, backgroundColor: colors.inset },
+  unavailable: {
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.inset,
+  },
 });
 
 export default StarterCheckbox;

@@ -25,7 +25,6 @@ import { describeFailure } from '../../i18n/errorMessages';
 import ConnectionNotice from '../../sync/components/ConnectionNotice';
 import type { MainScreenProps } from '../../types/navigation';
 import StarterRow from '../components/StarterRow';
-import { getTemplateBadge } from '../describeTemplate';
 import { useTemplates } from '../useTemplates';
 
 const StarterLibraryScreen = ({
@@ -53,7 +52,7 @@ const StarterLibraryScreen = ({
       <StarterRow
         key={key}
         starterKey={key}
-        unavailableBadge={template && getTemplateBadge(template.status)}
+        unavailableReason={template && t('templates.library.added')}
         isSelected={selectedKeys.includes(key)}
         onPress={() => setSelectedKeys(toggleItem(selectedKeys, key))}
       />

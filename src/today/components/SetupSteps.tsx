@@ -48,7 +48,7 @@ const SetupSteps = ({ title, currentStep, onPress }: Props) => {
             aria-label={joinLabels(label, hint)}
             disabled={!isCurrent}
             onPress={() => onPress()}
-            style={[commonStyles.row, styles.step]}
+            style={[commonStyles.row, !isDone && styles.step]}
           >
             <View style={[styles.marker, { backgroundColor: tone.tint }]}>
               {isDone ? (
@@ -65,7 +65,7 @@ const SetupSteps = ({ title, currentStep, onPress }: Props) => {
             </View>
             <TitleBlock
               title={label}
-              subtitle={hint}
+              subtitle={isDone ? undefined : hint}
               titleColor={isCurrent ? colors.primary : colors.secondaryText}
             />
             {isCurrent && <Icon name="chevron-forward" color={colors.accent} />}
