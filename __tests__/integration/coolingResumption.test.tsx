@@ -135,9 +135,11 @@ it('stores one record when the app stops between queueing it and deleting the dr
   device.network.setOnline(true);
   await renderApp(device);
 
-  await screen.findByLabelText(/^Cooling cooked food.*Pass$/);
+  await waitFor(async () =>
+    expect(await listServerRecords(server, kitchen)).toHaveLength(1),
+  );
+  expect(screen.queryByText('Cooling now')).toBeNull();
   expect(await readCoolingDrafts(device.storage)).toEqual([]);
-  expect(await listServerRecords(server, kitchen)).toHaveLength(1);
 });
 
 it('shows the check as in progress on another device once the start has synced', async () => {

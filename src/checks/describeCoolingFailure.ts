@@ -7,11 +7,10 @@ import {
   getCoolingProgress,
   getCoolingState,
   isAfter,
+  MINUTES_PER_HOUR,
 } from '@trivet/domain';
 import { t } from 'i18next';
 import type { FailSummary } from '../recording/describeFailedReadings';
-
-const MINUTES_PER_HOUR = 60;
 
 /** Returns "90 minutes", or "4 hours" for a whole number of hours. */
 export function describeDuration(durationMins: number): string {

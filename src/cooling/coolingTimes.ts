@@ -6,13 +6,13 @@ import {
   getLocalTime,
   type Instant,
   isAfter,
+  MINUTES_PER_HOUR,
   type StageProgress,
   toInstant,
 } from '@trivet/domain';
 import { t } from 'i18next';
 import { formatRecentTime } from '../i18n/formatters';
 
-const MINUTES_PER_HOUR = 60;
 /** Up to this, a duration is shown in minutes alone. */
 const MAX_PLAIN_MINUTES = 99;
 /** A start any earlier than this is taken to be a mistyped time of today. */
@@ -48,14 +48,17 @@ export function formatBatchTime(
     : getLocalTime(instant, timezone);
 }
 
-/** Returns "90 min" or "2 h 30 min". */
+/** Returns "90 min", "3 h" or "2 h 30 min". */
 export function formatShortDuration(durationMins: number): string {
-  return durationMins <= MAX_PLAIN_MINUTES
-    ? t('cooling.shortMinutes', { minutes: durationMins })
-    : t('cooling.shortHours', {
-        hours: Math.floor(durationMins / MINUTES_PER_HOUR),
-        minutes: durationMins % MINUTES_PER_HOUR,
-      });
+  if (durationMins <= MAX_PLAIN_MINUTES) {
+    return t('cooling.shortMinutes', { minutes: durationMins });
+  }
+  const hours = Math.floor(durationMins / MINUTES_PER_HOUR);
+  const minutes = durationMins % MINUTES_PER_HOUR;
+  const hoursText = t('cooling.shortHours', { hours });
+  return minutes === 0
+    ? hoursText
+    : `${hoursText} ${formatShortDuration(minutes)}`;
 }
 
 /** Returns "21 °C by 10:20". Given `now`, it names the day of a deadline before today. */

@@ -1,4 +1,9 @@
-import { formatWeekday, ISO_WEEKDAYS, type Schedule } from '@trivet/domain';
+import {
+  formatWeekday,
+  ISO_WEEKDAYS,
+  MINUTES_PER_HOUR,
+  type Schedule,
+} from '@trivet/domain';
 import { t } from 'i18next';
 import { joinDetails } from '../i18n/formatters';
 
@@ -6,8 +11,6 @@ type Timing = Pick<
   Schedule,
   'frequency' | 'weekdays' | 'intervalWeeks' | 'times'
 >;
-
-const MINUTES_PER_HOUR = 60;
 
 /** Returns "Mon to Fri", "Mon, Thu" or "Friday every 4 weeks". */
 export function describeDays({

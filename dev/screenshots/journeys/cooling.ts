@@ -40,6 +40,7 @@ const captureCooling: Journey = async (device, captureScreen) => {
 
   await advanceTo('13:02');
   await showToday();
+  await device.page.getByText('Cooling now').scrollIntoViewIfNeeded();
   await captureScreen('today');
   await device.pressRow('Beef chilli');
   await captureScreen('timer');

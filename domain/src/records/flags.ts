@@ -28,7 +28,10 @@ export function isEarly(
   );
 }
 
-export function isBackdated({ at, enteredAt }: CoolingReading): boolean {
+export function isBackdated({
+  at,
+  enteredAt,
+}: Omit<CoolingReading, 'valueC'>): boolean {
   return (
     enteredAt !== null &&
     exceedsMinutes(at, enteredAt, BACKDATED_THRESHOLD_MINS)

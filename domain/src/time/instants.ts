@@ -1,4 +1,5 @@
 export const MS_PER_MINUTE = 60_000;
+export const MINUTES_PER_HOUR = 60;
 
 /** A Date, or an ISO 8601 string with an offset. */
 export type Instant = Date | string;

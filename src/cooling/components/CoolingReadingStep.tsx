@@ -1,19 +1,16 @@
-import { isBackdated, type StageProgress } from '@trivet/domain';
+import type { StageProgress } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeCoolingFailure } from '../../checks/describeCoolingFailure';
 import type { BadgeProps } from '../../components/Badge';
 import Button from '../../components/Button';
-import FieldError from '../../components/form/FieldError';
 import ActionBar from '../../components/layout/ActionBar';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
-import Notice from '../../components/Notice';
 import { describeFieldError } from '../../i18n/errorMessages';
 import { joinDetails } from '../../i18n/formatters';
 import { useHardwareBack } from '../../navigation/useHardwareBack';
 import TemperatureEntry from '../../recording/components/TemperatureEntry';
-import { spacing } from '../../theme';
 import { describeDeadline } from '../coolingTimes';
 import { type StepCallbacks, useDirtyStep } from '../useDirtyStep';
 import { type ReadingFormOptions, useReadingForm } from '../useReadingForm';
@@ -47,6 +44,10 @@ const CoolingReadingStep = ({
   useHardwareBack(true, requestBack);
 
   const getVerdict = (): BadgeProps => {
+    const errorMessage = describeFieldError(form.errorCode);
+    if (errorMessage) {
+      return { tone: 'warning', icon: 'alert-circle', label: errorMessage };
+    }
     if (!stage) {
       return { tone: 'neutral', label: t('cooling.reading.startHint') };
     }
@@ -103,15 +104,7 @@ const CoolingReadingStep = ({
             timezone={timezone}
             onChange={form.setPickedTime}
           />
-          <FieldError message={describeFieldError(form.errorCode)} />
         </View>
-        {reading && isBackdated(reading) && (
-          <Notice
-            tone="warning"
-            icon="time-outline"
-            message={t('cooling.reading.backdated')}
-          />
-        )}
       </TemperatureEntry>
       <ActionBar isNarrow>
         <Button
@@ -125,7 +118,7 @@ const CoolingReadingStep = ({
 };
 
 const styles = StyleSheet.create({
-  timeField: { alignItems: 'center', gap: spacing.sm },
+  timeField: { alignItems: 'center' },
 });
 
 export default CoolingReadingStep;

@@ -15,6 +15,7 @@ import AlreadyRecordedNotice from '../../recording/components/AlreadyRecordedNot
 import CheckHeader from '../../recording/components/CheckHeader';
 import SkipChip from '../../recording/components/SkipChip';
 import { selectRecentLabels } from '../../recording/details/recordDetails';
+import { useTimingWarning } from '../../recording/useTimingWarning';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecordsByInstanceId } from '../../sync/localDataSelectors';
 import { commonStyles } from '../../theme';
@@ -42,6 +43,7 @@ const DishStep = ({
   const { t } = useTranslation();
   const { instance, template } = check;
   const { field } = useController({ control, name: 'dish' });
+  const timingWarning = useTimingWarning(instance);
   const recentDishes = useAppSelector(state =>
     selectRecentLabels(state, instance.siteId, 'dish'),
   );
@@ -68,6 +70,9 @@ const DishStep = ({
               time: getLocalTime(instance.startedAt, timezone),
             })}
           />
+        )}
+        {timingWarning && (
+          <Notice tone="warning" icon="time-outline" message={timingWarning} />
         )}
         <FormTextField
           control={control}

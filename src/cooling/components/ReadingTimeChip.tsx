@@ -1,9 +1,9 @@
-import { getLocalTime } from '@trivet/domain';
+import { getLocalTime, isBackdated } from '@trivet/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chip from '../../components/Chip';
 import LocalValuePicker from '../../components/form/LocalValuePicker';
-import { formatRecentTime } from '../../i18n/formatters';
+import { formatRecentTime, joinDetails } from '../../i18n/formatters';
 import { useAppDispatch } from '../../store/hooks';
 import { getAppTime } from '../../sync/correctedTime';
 import { useNow } from '../../sync/useNow';
@@ -39,20 +39,22 @@ const ReadingTimeChip = ({
       ),
     );
 
+  const label = pickedTime
+    ? joinDetails(
+        t('cooling.reading.takenAt', {
+          time: formatRecentTime(pickedTime, now, timezone),
+        }),
+        isBackdated({ at: pickedTime, enteredAt: now }) &&
+          t('cooling.reading.backdated'),
+      )
+    : t('cooling.reading.takenNow', { time: getLocalTime(now, timezone) });
+
   return (
     <>
       <Chip
         icon="time-outline"
         trailingIcon="chevron-down"
-        label={
-          pickedTime
-            ? t('cooling.reading.takenAt', {
-                time: formatRecentTime(pickedTime, now, timezone),
-              })
-            : t('cooling.reading.takenNow', {
-                time: getLocalTime(now, timezone),
-              })
-        }
+        label={label}
         onPress={() =>
           setPickerValue(getLocalTime(pickedTime ?? now, timezone))
         }

@@ -6,7 +6,7 @@ export const cooling = {
   hours_one: '1 hour',
   hours_other: '{{count}} hours',
   shortMinutes: '{{minutes}} min',
-  shortHours: '{{hours}} h {{minutes}} min',
+  shortHours: '{{hours}} h',
   limitBy: '{{limit}} °C by {{time}}',
   start: {
     dishLabel: 'What’s cooling?',
@@ -27,8 +27,7 @@ export const cooling = {
     timeTitle: 'When was it taken?',
     takenNow: 'Taken now, {{time}}',
     takenAt: 'Taken {{time}}',
-    backdated:
-      'That’s over 10 minutes ago, so the record will also show when you entered it.',
+    backdated: 'Backdated',
     stillCooling: 'Still cooling',
     stageMet: 'First stage met',
     passed: 'Cooled in time',
@@ -84,6 +83,10 @@ export const cooling = {
     reading: 'It was {{temperature}} after {{duration}}.',
     noReading: 'No reading was taken after the start.',
   },
+  signOutWarning_one:
+    '1 batch is still cooling. It stays on this device, but its reminders stop until someone from this kitchen signs in.',
+  signOutWarning_other:
+    '{{count}} batches are still cooling. They stay on this device, but their reminders stop until someone from this kitchen signs in.',
   closedTitle: 'Batch finished',
   closedMessage: 'Its record is saved.',
 } as const;

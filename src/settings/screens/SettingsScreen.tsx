@@ -6,6 +6,7 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import MenuRow from '../../components/MenuRow';
 import { useConfirmation } from '../../context/ConfirmationContext';
+import { selectOpenDrafts } from '../../cooling/coolingSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectQueueEntries } from '../../sync/queue/queueSelectors';
 import type { MainScreenProps } from '../../types/navigation';
@@ -20,14 +21,19 @@ const SettingsScreen = ({ navigation }: MainScreenProps<'Settings'>) => {
   const unsyncedCount = useAppSelector(
     state => selectQueueEntries(state).length,
   );
+  const batchCount = useAppSelector(state => selectOpenDrafts(state).length);
 
   const confirmSignOut = async () => {
+    const message =
+      unsyncedCount > 0
+        ? t('settings.signOutUnsynced', { count: unsyncedCount })
+        : t('settings.signOutMessage');
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),
       message:
-        unsyncedCount > 0
-          ? t('settings.signOutUnsynced', { count: unsyncedCount })
-          : t('settings.signOutMessage'),
+        batchCount > 0
+          ? `${t('cooling.signOutWarning', { count: batchCount })}\n\n${message}`
+          : message,
       confirmLabel: t('settings.signOut'),
       isDestructive: true,
     });
