@@ -9,6 +9,7 @@ import { createFakeFiles } from './createFakeFiles';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeNotifications } from './createFakeNotifications';
 import { createFakePhotos } from './createFakePhotos';
+import { createFakePushGateway } from './createFakePushGateway';
 import { createFakeSecureStorage } from './createFakeSecureStorage';
 import { createFakeSignInBrowser } from './createFakeSignInBrowser';
 import { createFakeStorage } from './createFakeStorage';
@@ -56,6 +57,7 @@ export function createFakeServices({
     storage: createFakeStorage(stores?.storage),
     secureStorage: createFakeSecureStorage(stores?.secureStorage),
     notifications: createFakeNotifications(),
+    pushGateway: createFakePushGateway(),
     camera: createFakeCamera(photos),
     photos,
     files: createFakeFiles(apiUrl, network.httpAdapter, stores?.files),

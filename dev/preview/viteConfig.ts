@@ -52,6 +52,14 @@ export function buildServerOptions(
         target: apiUrl,
         ws: true,
         rewrite: url => url.replace('/api', ''),
+        // A browser's WebSocket cannot set headers, so the preview sends its token as the subprotocol.
+        configure: proxy =>
+          proxy.on('proxyReqWs', (request, { headers }) =>
+            request.setHeader(
+              'Authorization',
+              `Bearer ${headers['sec-websocket-protocol']}`,
+            ),
+          ),
       },
       '/inbox/': {
         target: inboxUrl,

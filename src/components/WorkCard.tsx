@@ -1,6 +1,14 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinLabels } from '../i18n/formatters';
-import { commonStyles, sizes, spacing, tones, useLayout } from '../theme';
+import {
+  colors,
+  commonStyles,
+  sizes,
+  spacing,
+  tones,
+  useLayout,
+} from '../theme';
 import Badge, { type BadgeProps } from './Badge';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
@@ -15,6 +23,8 @@ type Props = {
   badge: BadgeProps;
   /** Further badges, shown beneath the subtitle. */
   tags?: BadgeProps[];
+  /** A row beneath the pressable area, which can hold its own control. */
+  footer?: ReactNode;
   isSelected?: boolean;
   onPress?: () => void;
 };
@@ -25,6 +35,7 @@ const WorkCard = ({
   subtitle,
   badge,
   tags = [],
+  footer,
   isSelected = false,
   onPress,
 }: Props) => {
@@ -32,16 +43,7 @@ const WorkCard = ({
   const lowerBadges = hasLargeText ? [badge, ...tags] : tags;
 
   return (
-    <Touchable
-      aria-label={joinLabels(
-        title,
-        subtitle,
-        badge.label,
-        ...tags.map(tag => tag.label),
-      )}
-      aria-selected={isSelected}
-      disabled={!onPress}
-      onPress={onPress}
+    <View
       style={[
         commonStyles.card,
         styles.card,
@@ -51,28 +53,56 @@ const WorkCard = ({
       <View
         style={[styles.edge, { backgroundColor: tones[badge.tone].solid }]}
       />
-      <View style={commonStyles.row}>
-        <IconTile icon={icon} />
-        <TitleBlock title={title} subtitle={subtitle} />
-        {!hasLargeText && <Badge {...badge} />}
-      </View>
-      {lowerBadges.length > 0 && (
-        <View style={[commonStyles.wrappingRow, styles.lowerBadges]}>
-          {lowerBadges.map(lowerBadge => (
-            <Badge key={lowerBadge.label} {...lowerBadge} />
-          ))}
+      <Touchable
+        aria-label={joinLabels(
+          title,
+          subtitle,
+          badge.label,
+          ...tags.map(tag => tag.label),
+        )}
+        aria-selected={isSelected}
+        disabled={!onPress}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <View style={commonStyles.row}>
+          <IconTile icon={icon} />
+          <TitleBlock title={title} subtitle={subtitle} />
+          {!hasLargeText && <Badge {...badge} />}
+        </View>
+        {lowerBadges.length > 0 && (
+          <View style={[commonStyles.wrappingRow, styles.lowerBadges]}>
+            {lowerBadges.map(lowerBadge => (
+              <Badge key={lowerBadge.label} {...lowerBadge} />
+            ))}
+          </View>
+        )}
+      </Touchable>
+      {footer && (
+        <View
+          style={[
+            commonStyles.row,
+            styles.footer,
+            hasLargeText && commonStyles.wrappingRow,
+          ]}
+        >
+          {footer}
         </View>
       )}
-    </Touchable>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {
-    padding: spacing.md,
-    paddingLeft: spacing.lg,
-    gap: spacing.xs,
-    overflow: 'hidden',
+  card: { overflow: 'hidden' },
+  content: { padding: spacing.md, paddingLeft: spacing.lg, gap: spacing.xs },
+  footer: {
+    justifyContent: 'space-between',
+    marginLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
   },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
   lowerBadges: { gap: spacing.xs, marginLeft: sizes.iconTile + spacing.md },

@@ -3,9 +3,14 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import AlertsScreen from '../alerts/screens/AlertsScreen';
+import { useAlertBadge } from '../alerts/useOpenAlertCounts';
+import { usePermission } from '../auth/useCurrentUser';
 import HistoryScreen from '../history/screens/HistoryScreen';
+import { usePushMessages } from '../notification/push/usePushMessages';
 import { useNotificationRouter } from '../notification/useNotificationRouter';
 import { usePermissionRequest } from '../notification/usePermissionRequest';
+import OverviewScreen from '../overview/screens/OverviewScreen';
 import MoreScreen from '../settings/screens/MoreScreen';
 import { useLayout } from '../theme';
 import TodayScreen from '../today/screens/TodayScreen';
@@ -22,8 +27,11 @@ const renderScreenLayout = ({ children }: { children: ReactNode }) => (
 
 const MainTabs = () => {
   const { isTablet } = useLayout();
+  const alertBadge = useAlertBadge();
+  const canViewDashboard = usePermission('viewDashboard');
   usePermissionRequest();
   useNotificationRouter();
+  usePushMessages();
 
   return (
     <Tab.Navigator
@@ -36,6 +44,14 @@ const MainTabs = () => {
     >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        options={{ tabBarBadge: alertBadge }}
+      />
+      {canViewDashboard && (
+        <Tab.Screen name="Overview" component={OverviewScreen} />
+      )}
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

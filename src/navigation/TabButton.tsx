@@ -21,6 +21,8 @@ const TAB_ICONS: Record<
 > = {
   Today: { selected: 'today', unselected: 'today-outline' },
   History: { selected: 'time', unselected: 'time-outline' },
+  Alerts: { selected: 'notifications', unselected: 'notifications-outline' },
+  Overview: { selected: 'stats-chart', unselected: 'stats-chart-outline' },
   More: { selected: 'grid', unselected: 'grid-outline' },
 };
 

@@ -6,6 +6,7 @@ export const notificationTargetSchema = z.discriminatedUnion('screen', [
     siteId: z.string(),
     instanceId: z.string(),
   }),
+  z.object({ screen: z.literal('alerts') }),
 ]);
 
 /** A notification's `data`: what a press on it opens. */

@@ -34,6 +34,11 @@ export function useNotificationRouter(): void {
     const target = notificationTargetSchema.safeParse(data).data;
     if (target?.screen === 'check') {
       openCheck(target.siteId, target.instanceId);
+    } else if (target?.screen === 'alerts') {
+      navigation.popTo('Tabs', {
+        screen: 'Alerts',
+        params: { siteId: null, status: 'open' },
+      });
     }
   });
 

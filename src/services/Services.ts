@@ -12,6 +12,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { Notifications } from './Notifications';
 import type { PdfViewerProps } from './PdfViewer';
 import type { Photos } from './Photos';
+import type { PushGateway } from './PushGateway';
 import type { SecureStorage } from './SecureStorage';
 import type { Sharing } from './Sharing';
 import type { SignInBrowser } from './SignInBrowser';
@@ -26,6 +27,7 @@ export interface Services {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   notifications: Notifications;
+  pushGateway: PushGateway;
   camera: Camera;
   photos: Photos;
   files: Files;

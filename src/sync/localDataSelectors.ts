@@ -18,7 +18,7 @@ import { getEntryRows, isReadingStored } from './queue/queueEntry';
 import { selectQueueEntries } from './queue/queueSelectors';
 
 /** Keeps the last row for each id. */
-function mergeById<Row extends { id: string }>(rows: Row[]): Row[] {
+export function mergeById<Row extends { id: string }>(rows: Row[]): Row[] {
   return [...new Map(rows.map(row => [row.id, row])).values()];
 }
 

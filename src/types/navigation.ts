@@ -28,6 +28,9 @@ export type MainTabParamList = {
   Today: undefined;
   /** Parameters replace the filters. `from` and `to` go together. */
   History: { siteId?: string; from?: string; to?: string } | undefined;
+  /** By default, the open alerts of every site. */
+  Alerts: { siteId?: string | null; status?: 'open' | 'closed' } | undefined;
+  Overview: undefined;
   More: undefined;
 };
 

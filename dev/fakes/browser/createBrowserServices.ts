@@ -2,6 +2,7 @@ import { createFakeCamera } from '../createFakeCamera';
 import { createFakeServices } from '../createFakeServices';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserSharing } from './browserSharing';
+import { createBrowserPushGateway } from './createBrowserPushGateway';
 import { drawFridgePhoto } from './drawFridgePhoto';
 import IframePdfViewer from './IframePdfViewer';
 import { openIndexedDbStore } from './openIndexedDbStore';
@@ -22,6 +23,7 @@ export async function createBrowserServices(apiUrl: string) {
 
   return {
     ...fakeServices,
+    pushGateway: createBrowserPushGateway(apiUrl, fakeServices.network),
     camera: createFakeCamera(fakeServices.photos, drawFridgePhoto),
     PdfViewer: IframePdfViewer,
     sharing: browserSharing,

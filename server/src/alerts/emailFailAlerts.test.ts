@@ -41,7 +41,7 @@ describe('emailFailAlerts', () => {
     const [{ subject, text }] = await listFailEmails(manager);
     expect(subject).toBe('Failed check at Oakfield: Fridge temperature');
     expect(text).toContain('Reading: 7.2 °C');
-    expect(text).toContain('Lower limit: 0 °C');
+    expect(text).toContain('Limits: 0 to 5 °C');
     expect(text).toContain('Action taken: Moved food to another fridge');
   });
 

@@ -1,7 +1,6 @@
 import {
   type CheckRecord,
   formatDate,
-  formatLimit,
   formatTemperature,
   getLocalDate,
   getLocalTime,
@@ -11,6 +10,7 @@ import {
 import { compileEmail } from '../mail/compileEmail';
 import { EMAIL_COLORS, EMAIL_STYLES } from '../mail/layout';
 import type { Email } from '../mail/mailer';
+import { describeLimits } from '../reports/describeRecord';
 import type { NamedAlert } from './alertDetails';
 
 /** A fact whose value is empty is left out. */
@@ -59,10 +59,6 @@ ${NEXT_STEP}
 ${FOOTNOTE}`,
 });
 
-function describeLimit(limitC: number | null | undefined) {
-  return typeof limitC === 'number' && `${formatLimit(limitC)} °C`;
-}
-
 function listRecordFacts(
   record: CheckRecord,
   { template, site: { timezone } }: NamedAlert,
@@ -71,8 +67,7 @@ function listRecordFacts(
   const date = formatDate(getLocalDate(deviceTime, timezone), 'long');
   return [
     { label: 'Reading', value: valueC !== null && formatTemperature(valueC) },
-    { label: 'Lower limit', value: describeLimit(template?.minC) },
-    { label: 'Upper limit', value: describeLimit(template?.maxC) },
+    { label: 'Limits', value: describeLimits(template) },
     {
       label: 'Old limits',
       value:

@@ -1,4 +1,5 @@
 export { adhoc } from './adhoc';
+export { alerts } from './alerts';
 export { auth } from './auth';
 export { checks } from './checks';
 export { closures } from './closures';
@@ -13,6 +14,7 @@ export { imports } from './imports';
 export { more } from './more';
 export { notificationChannels } from './notificationChannels';
 export { organisation } from './organisation';
+export { overview } from './overview';
 export { recording } from './recording';
 export { records } from './records';
 export { recovery } from './recovery';

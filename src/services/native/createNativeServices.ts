@@ -3,6 +3,7 @@ import { systemClock } from '@trivet/domain';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { getUniqueId } from 'react-native-device-info';
+import { createWebSocketGateway } from '../../notification/push/createWebSocketGateway';
 import type { Services } from '../Services';
 import AndroidPdfViewer from './AndroidPdfViewer';
 import { createNativeConnectivity } from './createNativeConnectivity';
@@ -19,20 +20,27 @@ import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSharing } from './nativeSharing';
 import { nativeSignInBrowser } from './nativeSignInBrowser';
 import { nativeStorage } from './nativeStorage';
+import { openNativeSocket } from './openNativeSocket';
 import { resolveApiUrl } from './resolveApiUrl';
 
 export function createNativeServices(): Services {
   const crashReporter = createNativeCrashReporter();
   const apiUrl = resolveApiUrl(API_URL);
+  const connectivity = createNativeConnectivity(apiUrl);
 
   return {
     apiUrl,
     httpAdapter: axios.getAdapter('xhr'),
-    connectivity: createNativeConnectivity(apiUrl),
+    connectivity,
     clock: systemClock,
     storage: nativeStorage,
     secureStorage: nativeSecureStorage,
     notifications: createNativeNotifications(crashReporter.recordError),
+    pushGateway: createWebSocketGateway({
+      apiUrl,
+      connectivity,
+      openSocket: openNativeSocket,
+    }),
     camera: nativeCamera,
     photos: nativePhotos,
     files: nativeFiles,

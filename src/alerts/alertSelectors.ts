@@ -1,0 +1,52 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  type AlertDetail,
+  buildAlertDetail,
+  isAlertOpen,
+} from '@trivet/domain';
+import type { RootState } from '../store/types';
+import {
+  selectAlerts,
+  selectRecordsByInstanceId,
+} from '../sync/localDataSelectors';
+import { isReadingStored } from '../sync/queue/queueEntry';
+
+const selectEntriesById = (state: RootState) => state.queue.entries;
+
+/** The alerts of the cached sites and of the queue, as `GET /alerts` would give them. */
+export const selectDeviceAlerts = createSelector(
+  [
+    selectAlerts,
+    (state: RootState) => state.cache.instances,
+    selectEntriesById,
+    selectRecordsByInstanceId,
+  ],
+  (alerts, instances, entriesById, recordsByInstanceId): AlertDetail[] =>
+    alerts.flatMap(alert => {
+      const instance =
+        instances[alert.instanceId] ??
+        entriesById[alert.refId]?.upload.instance;
+      return instance
+        ? buildAlertDetail(alert, instance, recordsByInstanceId[instance.id])
+        : [];
+    }),
+);
+
+export const selectOpenDeviceAlerts = createSelector(
+  [selectDeviceAlerts],
+  alerts => alerts.filter(isAlertOpen),
+);
+
+/** The alerts of fails that the server has not stored yet. */
+export const selectUnsyncedAlerts = createSelector(
+  [
+    selectOpenDeviceAlerts,
+    selectEntriesById,
+    (state: RootState) => state.cache.alerts,
+  ],
+  (alerts, entriesById, cachedAlerts) =>
+    alerts.filter(({ id, refId }) => {
+      const entry = entriesById[refId];
+      return entry && !isReadingStored(entry) && !(id in cachedAlerts);
+    }),
+);

@@ -1,0 +1,57 @@
+import {
+  type AlertDetail,
+  type AlertFilter,
+  isAlertOpen,
+} from '@trivet/domain';
+import { useListAlertsInfiniteQuery } from '../api/alertsApi';
+import { baseApi } from '../api/baseApi';
+import { useLiveQueryOptions } from '../api/liveQueryOptions';
+import { useRetainedData } from '../api/useRetainedData';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { mergeById } from '../sync/localDataSelectors';
+import { selectIsOffline } from '../sync/syncSlice';
+import { requestSync } from '../sync/syncTriggers';
+import { selectDeviceAlerts, selectUnsyncedAlerts } from './alertSelectors';
+
+export type AlertListState = ReturnType<typeof useAlertList>;
+
+function matchesFilter(alert: AlertDetail, { siteId, status }: AlertFilter) {
+  return (
+    (siteId === undefined || alert.siteId === siteId) &&
+    isAlertOpen(alert) === (status === 'open')
+  );
+}
+
+/** Returns the server's alerts plus unsynced fails, or the device's alerts when the server is unavailable. */
+export function useAlertList(filter: AlertFilter) {
+  const dispatch = useAppDispatch();
+  const isOffline = useAppSelector(selectIsOffline);
+  const deviceAlerts = useAppSelector(selectDeviceAlerts);
+  const unsyncedAlerts = useAppSelector(selectUnsyncedAlerts);
+  const query = useListAlertsInfiniteQuery(filter, useLiveQueryOptions());
+  const pages = useRetainedData(query.currentData, filter)?.pages;
+
+  const isFromDevice = isOffline || query.error !== undefined;
+  const alerts = isFromDevice
+    ? deviceAlerts
+    : mergeById([
+        ...unsyncedAlerts,
+        ...(pages?.flatMap(page => page.items) ?? []),
+      ]);
+
+  return {
+    alerts: alerts.filter(alert => matchesFilter(alert, filter)),
+    isFromDevice,
+    isLoading: !isFromDevice && (!pages || query.isFetchingNextPage),
+    error: isOffline ? undefined : query.error,
+    loadNextPage() {
+      if (!isFromDevice && query.hasNextPage && !query.isFetching) {
+        query.fetchNextPage();
+      }
+    },
+    refreshList() {
+      dispatch(baseApi.util.invalidateTags(['Activity']));
+      return dispatch(requestSync());
+    },
+  };
+}
