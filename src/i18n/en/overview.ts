@@ -56,6 +56,6 @@ export const overview = {
   empty: {
     title: 'No kitchens to compare',
     message: 'Each of your kitchens will appear here, the worst first.',
-    action: 'Add a kitchen',
+    action: 'Add a site',
   },
 } as const;
