@@ -45,16 +45,31 @@ async function openAlerts(client) {
 const findRow = (name: RegExp) => screen.findByRole('button', { name });
 const findTab = (name: string) => screen.findByRole('tab', { name });
 
-it('lists and counts the fail of a site that the device has not cached', async () => {
-  const { admin } = await createKitchenWithFail();
-  for (let index = 0; index < MAX_CACHED_SITES; index += 1) {
-    await createTestSite(admin, { name: `School ${index}` });
-  }
+describe('the fail of a site that the device has not cached', () => {
+  let device;
 
-  await openAlerts(admin);
+  beforeEach(async () => {
+    const { admin } = await createKitchenWithFail();
+    for (let index = 0; index < MAX_CACHED_SITES; index += 1) {
+      await createTestSite(admin, { name: `School ${index}` });
+    }
+    device = await openAlerts(admin);
+  });
 
-  expect(await findRow(FAIL_ROW)).toBeOnTheScreen();
-  expect(await findTab('Alerts, 1')).toBeOnTheScreen();
+  it('is listed and counted', async () => {
+    expect(await findRow(FAIL_ROW)).toBeOnTheScreen();
+    expect(await findTab('Alerts, 1')).toBeOnTheScreen();
+  });
+
+  it('stays listed and counted when the connection drops', async () => {
+    await findRow(FAIL_ROW);
+    await findTab('Alerts, 1');
+
+    await setOnline(device, false);
+
+    expect(await findRow(FAIL_ROW)).toBeOnTheScreen();
+    expect(await findTab('Alerts, 1')).toBeOnTheScreen();
+  });
 });
 
 it('opens a fail’s record', async () => {

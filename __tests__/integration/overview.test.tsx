@@ -56,7 +56,7 @@ it.each(['phone', 'tablet'])(
     await openOverview(await createCaterer(), size);
 
     expect(await listRowLabels()).toEqual([
-      expect.stringMatching(/^Westfield, 1 missed, 0% on time.*Never/),
+      expect.stringMatching(/^Westfield, Not syncing, 1 missed, 0%.*Never/),
       expect.stringMatching(/^Oakfield, 1 fail to review, 100%.*2 hours ago/),
       expect.stringMatching(/^Abbey, Closed today, Nothing due/),
     ]);

@@ -5,6 +5,7 @@ import {
   isAlertOpen,
 } from '@trivet/domain';
 import type { RootState } from '../store/types';
+import { selectIsSiteCached } from '../sync/cache/cacheSelectors';
 import {
   selectAlerts,
   selectRecordsByInstanceId,
@@ -50,3 +51,9 @@ export const selectUnsyncedAlerts = createSelector(
       return entry && !isReadingStored(entry) && !(id in cachedAlerts);
     }),
 );
+
+/** Returns a new array each time, so select it with `shallowEqual`. */
+export function selectCachedSiteIds(state: RootState): string[] {
+  const siteIds = state.cache.metadata?.siteIds ?? [];
+  return siteIds.filter(siteId => selectIsSiteCached(state, siteId));
+}

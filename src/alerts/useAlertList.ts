@@ -3,6 +3,7 @@ import {
   type AlertFilter,
   isAlertOpen,
 } from '@trivet/domain';
+import { shallowEqual } from 'react-redux';
 import { useListAlertsInfiniteQuery } from '../api/alertsApi';
 import { baseApi } from '../api/baseApi';
 import { useLiveQueryOptions } from '../api/liveQueryOptions';
@@ -11,7 +12,11 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { mergeById } from '../sync/localDataSelectors';
 import { selectIsOffline } from '../sync/syncSlice';
 import { requestSync } from '../sync/syncTriggers';
-import { selectDeviceAlerts, selectUnsyncedAlerts } from './alertSelectors';
+import {
+  selectCachedSiteIds,
+  selectDeviceAlerts,
+  selectUnsyncedAlerts,
+} from './alertSelectors';
 
 export type AlertListState = ReturnType<typeof useAlertList>;
 
@@ -22,22 +27,29 @@ function matchesFilter(alert: AlertDetail, { siteId, status }: AlertFilter) {
   );
 }
 
-/** Returns the server's alerts plus unsynced fails, or the device's alerts when the server is unavailable. */
+/**
+ * Returns the server's alerts plus unsynced fails. Without the server, cached
+ * sites use the device's alerts and the others keep those last fetched.
+ */
 export function useAlertList(filter: AlertFilter) {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
+  const cachedSiteIds = useAppSelector(selectCachedSiteIds, shallowEqual);
   const deviceAlerts = useAppSelector(selectDeviceAlerts);
   const unsyncedAlerts = useAppSelector(selectUnsyncedAlerts);
   const query = useListAlertsInfiniteQuery(filter, useLiveQueryOptions());
   const pages = useRetainedData(query.currentData, filter)?.pages;
 
   const isFromDevice = isOffline || query.error !== undefined;
-  const alerts = isFromDevice
-    ? deviceAlerts
-    : mergeById([
-        ...unsyncedAlerts,
-        ...(pages?.flatMap(page => page.items) ?? []),
-      ]);
+  const serverAlerts = pages?.flatMap(page => page.items) ?? [];
+  const uncachedAlerts = serverAlerts.filter(
+    ({ siteId }) => !cachedSiteIds.includes(siteId),
+  );
+  const alerts = mergeById(
+    isFromDevice
+      ? [...uncachedAlerts, ...deviceAlerts]
+      : [...unsyncedAlerts, ...serverAlerts],
+  );
 
   return {
     alerts: alerts.filter(alert => matchesFilter(alert, filter)),

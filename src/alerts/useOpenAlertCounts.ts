@@ -3,11 +3,16 @@ import {
   DEADLINE_ALERT_KINDS,
   type OpenAlertCount,
 } from '@trivet/domain';
+import { shallowEqual } from 'react-redux';
 import { useCountOpenAlertsQuery } from '../api/alertsApi';
 import { POLLING_OPTIONS } from '../api/liveQueryOptions';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOffline } from '../sync/syncSlice';
-import { selectOpenDeviceAlerts, selectUnsyncedAlerts } from './alertSelectors';
+import {
+  selectCachedSiteIds,
+  selectOpenDeviceAlerts,
+  selectUnsyncedAlerts,
+} from './alertSelectors';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -25,16 +30,24 @@ export function sumDeadlineCounts(counts: OpenAlertCount[]): number {
   );
 }
 
-/** Covers all of the user's sites online, and the cached ones otherwise. A site and kind can appear more than once. */
+/**
+ * Without the server, cached sites are counted on the device and the others keep
+ * their last counts. A site and kind can appear more than once.
+ */
 export function useOpenAlertCounts(): OpenAlertCount[] {
   const isOffline = useAppSelector(selectIsOffline);
+  const cachedSiteIds = useAppSelector(selectCachedSiteIds, shallowEqual);
   const deviceAlerts = useAppSelector(selectOpenDeviceAlerts);
   const unsyncedAlerts = useAppSelector(selectUnsyncedAlerts);
   const { data, error } = useCountOpenAlertsQuery(undefined, POLLING_OPTIONS);
 
-  return data && !error && !isOffline
-    ? [...data.items, ...unsyncedAlerts.map(toCount)]
-    : deviceAlerts.map(toCount);
+  if (data && !error && !isOffline) {
+    return [...data.items, ...unsyncedAlerts.map(toCount)];
+  }
+  const uncachedCounts = data?.items.filter(
+    ({ siteId }) => !cachedSiteIds.includes(siteId),
+  );
+  return [...(uncachedCounts ?? []), ...deviceAlerts.map(toCount)];
 }
 
 export function useAlertBadge(): string | undefined {

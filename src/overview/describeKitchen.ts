@@ -20,9 +20,6 @@ export function formatPercent(percent: number | null): string {
 
 function getDefaultBadge(overview: SiteOverview): BadgeProps {
   const { completedCount, openCount, skippedCount } = overview.todayTotals;
-  if (overview.isDeviceSilent) {
-    return { tone: 'fail', label: t('overview.statuses.silent') };
-  }
   if (overview.isClosedToday) {
     return { tone: 'neutral', label: t('overview.statuses.closed') };
   }
@@ -34,6 +31,7 @@ function getDefaultBadge(overview: SiteOverview): BadgeProps {
 /** Returns a badge for each of today's problems, or one that says why there is none. */
 export function listStatusBadges(overview: SiteOverview): BadgeProps[] {
   const problems = [
+    ['silent', 'warning', Number(overview.isDeviceSilent)],
     ['fails', 'fail', overview.openFailCount],
     ['missed', 'fail', overview.todayTotals.missedCount],
     ['overdue', 'warning', overview.todayTotals.overdueCount],

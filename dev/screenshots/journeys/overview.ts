@@ -7,23 +7,29 @@ const captureOverview: Journey = async (device, captureScreen) => {
   await device.signInAs('admin');
   await device.openTab('Overview');
   await device.waitForText('need attention');
-  await captureScreen('overview');
+  await captureScreen('7-days');
 
   await device.pressControl('radio', 'Today');
   await device.waitForText('need attention');
-  await captureScreen('overview-today');
+  await captureScreen('today');
 
   await searchField.last().fill('Westfield');
-  await captureScreen('overview-no-results');
+  await captureScreen('no-results');
   await device.pressButton('Clear search');
+
+  await device.page.route('**/overview?dayCount=28', () => {});
+  await device.pressControl('radio', '28 days');
+  await captureScreen('loading');
+  await device.pressControl('radio', 'Today');
 
   await device.setOnline(false);
   await device.waitForText('may be out of date');
-  await captureScreen('overview-outdated');
+  await captureScreen('outdated');
 
-  await device.pressControl('radio', '28 days');
-  await device.waitForText('No connection');
-  await captureScreen('overview-offline');
+  await device.openApp({ offline: '' });
+  await device.openTab('Overview');
+  await device.waitForText('so it needs a connection');
+  await captureScreen('offline');
 };
 
 export default captureOverview;

@@ -22,14 +22,6 @@ const AcknowledgeSiteButton = ({ site, count, variant }: Props) => {
   const [acknowledgeSite, { isLoading }] = useAcknowledgeSiteMutation();
 
   const submitAcknowledgement = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('alerts.bulk.title', { count }),
-      message: t('alerts.bulk.message', { siteName: site.name }),
-      confirmLabel: t('alerts.bulk.confirm'),
-    });
-    if (!isConfirmed) {
-      return;
-    }
     try {
       const { acknowledgedCount } = await acknowledgeSite(site.id).unwrap();
       showSuccessMessage(t('alerts.bulk.done', { count: acknowledgedCount }));
@@ -38,12 +30,20 @@ const AcknowledgeSiteButton = ({ site, count, variant }: Props) => {
     }
   };
 
+  const confirmAcknowledgement = () => {
+    requestConfirmation({
+      title: t('alerts.bulk.title', { count }),
+      message: t('alerts.bulk.message', { siteName: site.name }),
+      confirmLabel: t('alerts.bulk.confirm'),
+    }).then(isConfirmed => (isConfirmed ? submitAcknowledgement() : undefined));
+  };
+
   return (
     <Button
       variant={variant}
       label={t('alerts.bulk.action', { count })}
       isLoading={isLoading}
-      onPress={submitAcknowledgement}
+      onPress={confirmAcknowledgement}
     />
   );
 };

@@ -41,6 +41,7 @@ const AlertCard = ({
   const failedValueC = alert.kind === 'fail' ? (record?.valueC ?? null) : null;
   const formatTime = (instant: string) =>
     formatRecentTime(instant, now, site.timezone);
+  const origin = describeAlertOrigin(alert, formatTime);
 
   const openAlert = () =>
     record
@@ -54,10 +55,7 @@ const AlertCard = ({
         check.name,
         failedValueC !== null && formatTemperature(failedValueC),
       )}
-      subtitle={joinDetails(
-        showsSiteName && site.name,
-        describeAlertOrigin(alert, formatTime),
-      )}
+      subtitle={showsSiteName ? `${site.name}\n${origin}` : origin}
       badge={getBadge(alert.kind)}
       onPress={record || instance.cancelledAt === null ? openAlert : undefined}
       footer={

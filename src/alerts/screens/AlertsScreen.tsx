@@ -40,6 +40,7 @@ const AlertsScreen = ({
   const counts = useOpenAlertCounts().filter(
     ({ siteId }) => !site || siteId === site.id,
   );
+  const count = sumAlertCounts(counts);
   const deadlineCount = sumDeadlineCounts(counts);
   const showSite = (siteId: string | null) => navigation.setParams({ siteId });
 
@@ -47,7 +48,7 @@ const AlertsScreen = ({
     <Screen>
       <ScreenHeader
         title={t('tabs.Alerts')}
-        subtitle={t('alerts.openCount', { count: sumAlertCounts(counts) })}
+        subtitle={count > 0 ? t('alerts.openCount', { count }) : undefined}
         trailing={
           sites.length > 1 && (
             <View style={styles.siteFilter}>

@@ -76,7 +76,8 @@ const KitchenList = ({
       ListHeaderComponent={
         <Stack gap="md" style={!isTable && styles.cardsHeader}>
           {notice}
-          <SummaryTiles overviews={kitchens} />
+          {/* Hidden during a search, so that the keyboard does not cover the matches. */}
+          {searchText === '' && <SummaryTiles overviews={kitchens} />}
           {kitchens.length > 1 && (
             <SearchField
               label={t('overview.search')}
