@@ -48,6 +48,6 @@ it('removes the banner on returning with the permission granted', async () => {
   await returnToForeground();
 
   await waitFor(() =>
-    expect(screen.queryByText('Notifications are off.')).toBeNull(),
+    expect(screen.queryByText('Notifications are off.')).not.toBeOnTheScreen(),
   );
 });

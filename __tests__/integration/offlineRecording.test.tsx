@@ -33,7 +33,9 @@ it('lists the re-check of an offline fail', async () => {
 it('shows both records on a second device after reconnecting', async () => {
   await screen.findByText(/2 unsynced/);
   await setOnline(device, true);
-  await waitFor(() => expect(screen.queryByText(/unsynced/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/unsynced/)).not.toBeOnTheScreen(),
+  );
 
   await restartApp(await createSignedInDevice(kitchen.admin));
 

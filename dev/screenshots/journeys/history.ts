@@ -44,6 +44,13 @@ const captureHistory: Journey = async (device, captureScreen) => {
   await captureScreen('offline');
   await chooseDates('Last 7 days');
   await captureScreen('closed-days');
+
+  await device.setOnline(true);
+  await device.page.evaluate(() =>
+    window.device.network.setFault(() => new Promise(() => {})),
+  );
+  await chooseDates('Last 90 days');
+  await captureScreen('loading');
 };
 
 export default captureHistory;

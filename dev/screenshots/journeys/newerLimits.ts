@@ -15,12 +15,13 @@ const captureNewerLimits: Journey = async (device, captureScreen) => {
   await updateTemplate(caterer.adminContext, templateId, { maxC: 4 });
   await publishTemplate(caterer.adminContext, templateId);
 
-  await device.setTime('2027-01-13T07:55:00.000Z');
+  await device.setTime('2027-01-13T10:15:00.000Z');
   await device.waitForText('Wednesday 13 January');
   await device.pressRow('Dairy fridge');
   await device.pressButton('Priya Shah');
   await device.typeOnKeypad('4.6');
   await device.pressButton('Save check');
+  await device.waitForText('1 unsynced');
   await device.setOnline(true);
   await device.openTab('History');
   await device.waitForText('Fails newer limits');

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   // Offsets chart-kit's own padding.
   frame: {
     marginLeft: -spacing.md,
-    marginRight: -spacing.xs,
+    marginRight: -spacing.sm,
     marginBottom: -spacing.md,
   },
 });
