@@ -1,9 +1,10 @@
 import {
-  calculateCompletionPercent,
   type EmailPeriod,
   getLocalTime,
   getRecorderName,
   type ReportSubscription,
+  sumTotals,
+  type Totals,
 } from '@trivet/domain';
 import type { Email } from '../mail/mailer';
 import {
@@ -15,7 +16,6 @@ import {
 } from '../reports/describeRecord';
 import {
   describeNewerLimitFails,
-  type HeadlineTotals,
   listHeadlineFigures,
 } from '../reports/describeTotals';
 import {
@@ -33,19 +33,7 @@ import { getUnsubscribeUrl } from './unsubscribe';
 /** Fails are never truncated. */
 const MAX_PAST_DUE_LINES = 10;
 
-function sumTotals(summaries: SiteSummary[]): HeadlineTotals {
-  const sumCounts = (key: Exclude<keyof HeadlineTotals, 'completionPercent'>) =>
-    summaries.reduce((sum, { totals }) => sum + totals[key], 0);
-  const counts = {
-    completedCount: sumCounts('completedCount'),
-    missedCount: sumCounts('missedCount'),
-    overdueCount: sumCounts('overdueCount'),
-    failedCount: sumCounts('failedCount'),
-  };
-  return { ...counts, completionPercent: calculateCompletionPercent(counts) };
-}
-
-function describeTotals(totals: HeadlineTotals): string {
+function describeTotals(totals: Totals): string {
   return [
     ...(totals.completionPercent === null
       ? []
@@ -129,7 +117,7 @@ export function buildReportEmail(
 ): Email {
   const isDaily = subscription.frequency === 'daily';
   const onlySite = summaries.length === 1 ? summaries[0]?.site : undefined;
-  const totals = sumTotals(summaries);
+  const totals = sumTotals(summaries.map(summary => summary.totals));
   const cutoffText = isDaily
     ? `, up to ${getLocalTime(period.dueAt, period.timezone)}`
     : '';

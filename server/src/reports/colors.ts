@@ -9,6 +9,6 @@ export const REPORT_COLORS = {
   failTint: '#FFF2F2',
   late: '#92400E',
   passTint: '#E1F1E2',
-  highCompletion: '#43A047',
-  lowCompletion: '#F59E0B',
+  pass: '#43A047',
+  warning: '#F59E0B',
 };

@@ -7,21 +7,13 @@ import {
   type ReportRecord,
 } from './loadChecks';
 
-export type HeadlineTotals = Pick<
-  Totals,
-  | 'completionPercent'
-  | 'completedCount'
-  | 'missedCount'
-  | 'overdueCount'
-  | 'failedCount'
->;
 export type HeadlineFigure = { label: string; value: string; color: string };
 
 export function formatPercent(percent: number | null): string {
   return percent === null ? '–' : `${percent}%`;
 }
 
-export function listHeadlineFigures(totals: HeadlineTotals): HeadlineFigure[] {
+export function listHeadlineFigures(totals: Totals): HeadlineFigure[] {
   const { text, fail, late } = REPORT_COLORS;
   const buildCount = (label: string, count: number, color: string) => ({
     label,

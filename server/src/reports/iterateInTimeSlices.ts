@@ -7,6 +7,8 @@ const TIME_SLICE_MS = 2;
 export async function* iterateInTimeSlices<Item>(
   items: Iterable<Item>,
 ): AsyncGenerator<Item> {
+  // The caller may already have used a slice.
+  await setImmediate();
   let sliceStartMs = performance.now();
   for (const item of items) {
     yield item;

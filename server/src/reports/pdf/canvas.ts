@@ -18,7 +18,6 @@ export async function createCanvas(info: PDFKit.DocumentInfo): Promise<Canvas> {
   const { create: parseFont } = await import('fontkit');
 
   const font = parseFont(await readFile(FONT_PATHS.regular));
-  const characters = new Set('characterSet' in font ? font.characterSet : []);
   const document = new PDFDocument({
     size: 'A4',
     margin: 0,
@@ -32,6 +31,8 @@ export async function createCanvas(info: PDFKit.DocumentInfo): Promise<Canvas> {
 
   return {
     document,
-    hasGlyph: character => characters.has(character.codePointAt(0) ?? 0),
+    hasGlyph: character =>
+      'hasGlyphForCodePoint' in font &&
+      font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
   };
 }

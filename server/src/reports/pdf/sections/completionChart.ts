@@ -6,6 +6,9 @@ import {
   getIsoWeekday,
   groupBy,
   listDates,
+  rateCompletion,
+  type Rating,
+  SCHOOL_WEEKDAYS,
 } from '@trivet/domain';
 import { REPORT_COLORS } from '../../colors';
 import { formatPercent } from '../../describeTotals';
@@ -15,7 +18,12 @@ import type { Canvas } from '../canvas';
 import { drawLines, getLineHeight } from '../text';
 import { CONTENT_WIDTH, PAGE_MARGIN, TEXT_STYLES } from '../theme';
 
-const HIGH_COMPLETION_PERCENT = 90;
+const BAR_COLORS: Record<Rating, string> = {
+  good: REPORT_COLORS.pass,
+  fair: REPORT_COLORS.warning,
+  poor: REPORT_COLORS.fail,
+  none: REPORT_COLORS.border,
+};
 const MAX_BAR_HEIGHT = 52;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 28;
@@ -58,23 +66,18 @@ function* buildBars(
   );
   for (const [label, dates] of groupBy(listDates(period), interval.getLabel)) {
     const instances = dates.flatMap(date => instancesByDate.get(date) ?? []);
-    const isClosed = dates.every(date => findClosure(closures, site.id, date));
-    const openText = instances.length === 0 ? 'No checks' : '–';
+    const isClosed = dates.every(
+      date =>
+        !SCHOOL_WEEKDAYS.includes(getIsoWeekday(date)) ||
+        findClosure(closures, site.id, date),
+    );
+    const idleText = isClosed ? 'Closed' : 'No checks';
     yield {
       label,
       percent: calculateTotals(instances, createdAt).completionPercent,
-      emptyText: isClosed ? 'Closed' : openText,
+      emptyText: instances.length === 0 ? idleText : '–',
     };
   }
-}
-
-function getBarColor(percent: number | null): string {
-  if (percent === null) {
-    return REPORT_COLORS.border;
-  }
-  return percent >= HIGH_COMPLETION_PERCENT
-    ? REPORT_COLORS.highCompletion
-    : REPORT_COLORS.lowCompletion;
 }
 
 export function* buildCompletionChart(
@@ -123,7 +126,7 @@ export function* buildCompletionChart(
             height,
             radius,
           )
-          .fill(getBarColor(percent));
+          .fill(BAR_COLORS[rateCompletion(percent)]);
         drawLabel(
           [percent === null && isWide ? emptyText : formatPercent(percent)],
           baseline - height - LABEL_GAP - labelHeight,

@@ -98,7 +98,7 @@ function drawLimits(canvas: Canvas, points: Point[], top: number): void {
     document
       .lineWidth(0.5)
       .dash(2, { space: 2 })
-      .stroke(REPORT_COLORS.highCompletion)
+      .stroke(REPORT_COLORS.pass)
       .undash();
   });
   for (const limitC of listLimits(steps)) {
