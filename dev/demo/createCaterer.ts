@@ -26,7 +26,6 @@ import { createUser } from '../../server/src/users/service';
 import { DEMO_ACCOUNTS } from './accounts';
 import { HOME_KITCHEN, type Kitchen, KITCHENS } from './kitchens';
 import { SCHEDULE_PLANS, type SchedulePlan } from './schedules';
-import { createDemoSubscriptions } from './subscriptions';
 import { DEMO_TEMPLATES, FRIDGE_VERSION_1 } from './templates';
 
 const GRACE_MINS = 60;
@@ -124,7 +123,6 @@ export function createCaterer(
       siteIds.push(await createKitchen(context, kitchen, templateIdsByKey));
     }
     await createAccount(context, { ...manager, role: 'manager', siteIds });
-    await createDemoSubscriptions(context, siteIds);
 
     const sixthMonday = addDays(
       firstDate,

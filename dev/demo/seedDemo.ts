@@ -26,6 +26,7 @@ import { HOME_KITCHEN, KITCHENS, SILENT_KITCHEN } from './kitchens';
 import { type Caterer, loadCaterer, selectDemoAdmin } from './loadCaterer';
 import { getDeviceId, recordKitchenDay } from './recordKitchenDay';
 import { getTodayTimes, type SchedulePlan } from './schedules';
+import { createDemoSubscriptions } from './subscriptions';
 import { DEMO_TEMPLATES } from './templates';
 
 const HISTORY_DAY_COUNT = 56;
@@ -195,4 +196,7 @@ export async function seedDemo(
   );
   await simulateDate(caterer, today, 0);
   await saveContacts(caterer, now);
+  if (isNew) {
+    await createDemoSubscriptions(caterer);
+  }
 }

@@ -1,13 +1,17 @@
 import type { ReportSubscriptionInput } from '@trivet/domain';
-import type { UserContext } from '../../server/src/context';
 import { createSubscription } from '../../server/src/reportSubscriptions/service';
 import { DEMO_ACCOUNTS } from './accounts';
+import { HOME_KITCHEN } from './kitchens';
+import type { Caterer } from './loadCaterer';
 
-/** `siteIds` are in the order of `KITCHENS`. */
-export async function createDemoSubscriptions(
-  context: UserContext,
-  siteIds: string[],
-): Promise<void> {
+export async function createDemoSubscriptions({
+  adminContext,
+  kitchens,
+}: Caterer): Promise<void> {
+  const siteIds = kitchens.map(({ site }) => site.id);
+  const homeSiteIds = kitchens
+    .filter(({ kitchen }) => kitchen === HOME_KITCHEN)
+    .map(({ site }) => site.id);
   const { admin, manager } = DEMO_ACCOUNTS;
   const inputs: ReportSubscriptionInput[] = [
     { email: admin.email, frequency: 'weekly', siteIds, active: true },
@@ -15,11 +19,11 @@ export async function createDemoSubscriptions(
     {
       email: 'head@oakfield.example',
       frequency: 'weekly',
-      siteIds: siteIds.slice(0, 1),
+      siteIds: homeSiteIds,
       active: false,
     },
   ];
   for (const input of inputs) {
-    await createSubscription(context, input);
+    await createSubscription(adminContext, input);
   }
 }

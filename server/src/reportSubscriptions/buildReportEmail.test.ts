@@ -48,7 +48,7 @@ describe('the report email', () => {
       await kitchen.uploadRecord(FAILED_READING);
 
       expect((await receiveEmailAt(email))[part]).toMatch(
-        /Fridge temperature: 7.2 °C.*Action: Moved food to another fridge \(Sam Carter\)/s,
+        /Fridge temperature · 7.2 °C.*Action: Moved food to another fridge \(Sam Carter\)/s,
       );
     },
   );

@@ -51,7 +51,7 @@ function buildFailView(record: ReportRecord, period: ReportPeriod): FailView {
     ({ action, responsible }) => `Action: ${action} (${responsible})`,
   );
   return {
-    title: `${record.checkName}: ${describeFindings(record).join('; ')}`,
+    title: `${record.checkName} · ${describeFindings(record).join('; ')}`,
     details: [
       describeResult(record),
       record.dishOrSupplier,

@@ -43,7 +43,7 @@ export const renderReportEmail = compileEmail<ReportView>({
   subject: '{{title}} for {{scope}}, {{shortPeriod}}: {{summary}}',
   html: `
 <h1 style="${EMAIL_STYLES.heading};margin-bottom:4px">{{title}}</h1>
-<p style="${EMAIL_STYLES.footnote}">{{scope}} · {{longPeriod}}</p>
+<p style="${EMAIL_STYLES.footnote}">{{scope}}<br>{{longPeriod}}</p>
 <table role="presentation" cellpadding="0" cellspacing="0" style="${STYLES.figures}">
   <tr>
     {{#each figures}}

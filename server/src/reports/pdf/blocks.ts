@@ -54,6 +54,15 @@ export function buildHeading(canvas: Canvas, title: string): Block {
   };
 }
 
+export function buildContinuedHeading(canvas: Canvas, title: string): Block {
+  const text = buildTextBlock(
+    canvas,
+    [`${title}, continued`],
+    TEXT_STYLES.subheading,
+  );
+  return { ...text, height: text.height + HEADING_PADDING_BOTTOM };
+}
+
 export function fillBand(
   { document }: Canvas,
   top: number,

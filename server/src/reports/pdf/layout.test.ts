@@ -67,7 +67,9 @@ describe('the pages of a long PDF', () => {
   });
 
   it('repeat the header of a table that continues', () => {
-    expect(pages.at(-1)).toMatch(/^DUE CHECK FOUND LIMITS RESULT/);
+    expect(pages.at(-1)).toMatch(
+      /^Full record log, continued DUE CHECK FOUND LIMITS RESULT/,
+    );
   });
 });
 

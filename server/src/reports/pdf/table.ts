@@ -1,5 +1,10 @@
 import { REPORT_COLORS } from '../colors';
-import { type Block, fillBand } from './blocks';
+import {
+  type Block,
+  buildContinuedHeading,
+  buildHeading,
+  fillBand,
+} from './blocks';
 import type { Canvas } from './canvas';
 import {
   drawLines,
@@ -32,7 +37,8 @@ export type Row = {
   groupTitle?: string;
 };
 
-export type Table = {
+export type Table = Pick<Block, 'startsPage'> & {
+  title: string;
   /** `weight` is the column's share of the width, relative to the others. */
   columns: { title: string; weight: number }[];
   rows: Iterable<Row>;
@@ -156,20 +162,22 @@ function* buildRowBlocks(
 
 export function* buildTable(
   canvas: Canvas,
-  { columns, rows, style = TEXT_STYLES.body }: Table,
+  { title, startsPage, columns, rows, style = TEXT_STYLES.body }: Table,
 ): Generator<Block> {
   const boxes = positionColumns(columns);
   const header = buildHeader(canvas, boxes);
+  yield { ...buildHeading(canvas, title), startsPage };
   yield header;
 
-  let repeatedHeaders = [header];
+  const tableHeaders = [buildContinuedHeading(canvas, title), header];
+  let repeatedHeaders = tableHeaders;
   let groupTitle: string | undefined;
   for (const row of rows) {
     if (row.groupTitle && row.groupTitle !== groupTitle) {
       groupTitle = row.groupTitle;
       const groupHeader = buildGroupHeader(canvas, groupTitle);
-      yield { ...groupHeader, repeatedHeaders: [header] };
-      repeatedHeaders = [header, groupHeader];
+      yield { ...groupHeader, repeatedHeaders: tableHeaders };
+      repeatedHeaders = [...tableHeaders, groupHeader];
     }
     for (const block of buildRowBlocks(canvas, boxes, row, style)) {
       yield { ...block, repeatedHeaders };

@@ -3,8 +3,8 @@ import { type Emphasis, EMPHASIS_STYLES, type TextStyle } from './theme';
 
 const LINE_SPACING = 1.3;
 const REPLACEMENT_CHARACTER = '□';
-/** After each space, except the one between a number and its unit. */
-const WORD_BOUNDARY = /(?<= )(?!°C|min\b)/;
+/** After a word's hyphen or a space, except the space between a number and its unit. */
+const WORD_BOUNDARY = /(?<= |\p{L}-)(?!°C|min\b)/u;
 
 /** Starts on a new line. An empty or absent one takes no space. */
 export type Paragraph =

@@ -6,24 +6,15 @@ import { emphasise } from '../text';
 import { type Emphasis, TEXT_STYLES } from '../theme';
 
 type TableSection<Item> = Omit<Table, 'rows'> & {
-  title: string;
   items: Item[];
   buildRow(item: Item): Row;
   /** Printed when there are no `items`. Without it, an empty section is left out. */
   emptyText?: string;
-  startsPage?: boolean;
 };
 
 export function* buildTableSection<Item>(
   canvas: Canvas,
-  {
-    title,
-    items,
-    buildRow,
-    emptyText,
-    startsPage,
-    ...table
-  }: TableSection<Item>,
+  { items, buildRow, emptyText, ...table }: TableSection<Item>,
 ): Generator<Block> {
   // Lazy, so that a long table is built across many time slices.
   function* buildRows() {
@@ -33,10 +24,9 @@ export function* buildTableSection<Item>(
   }
 
   if (items.length > 0) {
-    yield { ...buildHeading(canvas, title), startsPage };
     yield* buildTable(canvas, { ...table, rows: buildRows() });
   } else if (emptyText) {
-    yield buildHeading(canvas, title);
+    yield buildHeading(canvas, table.title);
     yield buildTextBlock(
       canvas,
       [emphasise('muted', emptyText)],

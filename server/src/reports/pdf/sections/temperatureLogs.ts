@@ -4,7 +4,7 @@ import { CATEGORY_LABELS, describeResult } from '../../describeRecord';
 import { formatDay } from '../../formatPeriod';
 import type { ReportCheck } from '../../loadChecks';
 import type { Report, ReportPeriod } from '../../loadReport';
-import { type Block, buildHeading } from '../blocks';
+import type { Block } from '../blocks';
 import type { Canvas } from '../canvas';
 import { buildTable } from '../table';
 import { emphasise, type Paragraph } from '../text';
@@ -79,12 +79,12 @@ function listColumns({ name, checks }: Unit) {
     }));
 }
 
-function buildLogTable(canvas: Canvas, units: Unit[], period: ReportPeriod) {
+function buildLogGrid(units: Unit[], period: ReportPeriod) {
   const columns = units.flatMap(listColumns);
   const dates = removeDuplicates(
     columns.flatMap(({ checksByDate }) => [...checksByDate.keys()]),
   ).sort();
-  return buildTable(canvas, {
+  return {
     // A seventh of the width, however many columns follow.
     columns: [{ title: 'Day', weight: columns.length / 6 }, ...columns],
     rows: dates.map(date => ({
@@ -98,7 +98,7 @@ function buildLogTable(canvas: Canvas, units: Unit[], period: ReportPeriod) {
         ),
       ],
     })),
-  });
+  };
 }
 
 export function* buildTemperatureLogs(
@@ -114,9 +114,12 @@ export function* buildTemperatureLogs(
   let startsPage = true;
   for (const [title, sectionUnits] of Object.entries(unitsByTitle)) {
     for (const units of splitIntoBatches(sectionUnits, UNITS_PER_TABLE)) {
-      yield { ...buildHeading(canvas, title), startsPage };
+      yield* buildTable(canvas, {
+        title,
+        startsPage,
+        ...buildLogGrid(units, period),
+      });
       startsPage = false;
-      yield* buildLogTable(canvas, units, period);
       for (const unit of units) {
         yield* buildTrendChart(canvas, unit.name, unit.checks, period);
       }

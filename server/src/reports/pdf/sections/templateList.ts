@@ -10,7 +10,9 @@ import { buildTableSection } from './tableSection';
 /** Shows what each record was checked against, including the items behind "6 items passed". */
 export function buildTemplateList(canvas: Canvas, { checks, site }: Report) {
   const versions = removeDuplicates(
-    listRecords(checks).flatMap(({ template }) => template ?? []),
+    listRecords(checks)
+      .flatMap(({ template, newerTemplate }) => [template, newerTemplate])
+      .filter(version => version !== undefined),
   ).sort(
     (first, second) =>
       first.name.localeCompare(second.name, 'en-GB') ||

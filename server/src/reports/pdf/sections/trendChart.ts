@@ -1,79 +1,27 @@
-import {
-  formatLimit,
-  formatReading,
-  groupBy,
-  removeDuplicates,
-  type TemperatureLimits,
-} from '@trivet/domain';
+import { formatLimit, formatReading, groupBy } from '@trivet/domain';
 import { REPORT_COLORS } from '../../colors';
 import { formatCount } from '../../describeRecord';
 import { formatDay } from '../../formatPeriod';
-import {
-  isFail,
-  isVoided,
-  listRecords,
-  type ReportCheck,
-} from '../../loadChecks';
+import type { ReportCheck } from '../../loadChecks';
 import type { ReportPeriod } from '../../loadReport';
 import { type Block, buildTextBlock } from '../blocks';
 import type { Canvas } from '../canvas';
-import { drawLines } from '../text';
-import { CONTENT_RIGHT, PAGE_MARGIN, TEXT_STYLES } from '../theme';
+import { drawLines, getLineHeight } from '../text';
+import { CONTENT_RIGHT, TEXT_STYLES } from '../theme';
+import {
+  createScale,
+  listLimits,
+  listPoints,
+  PLOT_HEIGHT,
+  PLOT_LEFT,
+  PLOT_WIDTH,
+  type Point,
+} from './trendPoints';
 
-const PLOT_LEFT = PAGE_MARGIN + 38;
-const PLOT_WIDTH = CONTENT_RIGHT - PLOT_LEFT;
-const PLOT_HEIGHT = 76;
 const DATE_AXIS_HEIGHT = 14;
 const MAX_DATE_LABELS = 7;
 /** With more points than this, only fails get a marker. */
 const MAX_MARKED_POINTS = 100;
-
-/** A reading, centred between `left` and `right`, with the limits in force for it. */
-type Point = TemperatureLimits & {
-  left: number;
-  right: number;
-  valueC: number;
-  isFail: boolean;
-};
-
-/** Gives each day an equal width, which its readings share. */
-function listPoints(checksByDay: ReportCheck[][]): Point[] {
-  const dayWidth = PLOT_WIDTH / checksByDay.length;
-  return checksByDay.flatMap((checks, dayIndex) => {
-    const readings = listRecords(checks).flatMap(record => {
-      const { valueC } = record;
-      const { minC = null, maxC = null } =
-        record.newerTemplate ?? record.template ?? {};
-      return valueC === null || isVoided(record)
-        ? []
-        : { valueC, minC, maxC, isFail: isFail(record) };
-    });
-    const getX = (index: number) =>
-      PLOT_LEFT + (dayIndex + index / readings.length) * dayWidth;
-    return readings.map((reading, index) => ({
-      ...reading,
-      left: getX(index),
-      right: getX(index + 1),
-    }));
-  });
-}
-
-function listLimits(points: Point[]): number[] {
-  return removeDuplicates(
-    points.flatMap(({ minC, maxC }) => [minC, maxC]),
-  ).filter(limitC => limitC !== null);
-}
-
-/** Returns a function from °C to y that fits every reading and limit in the plot. */
-function createScale(points: Point[], top: number) {
-  const values = [...points.map(({ valueC }) => valueC), ...listLimits(points)];
-  const highestC = Math.max(...values);
-  const spanC = Math.max(highestC - Math.min(...values), 1);
-  const paddingC = spanC / 8;
-  return (valueC: number) =>
-    top +
-    ((highestC + paddingC - valueC) / (spanC + 2 * paddingC)) * PLOT_HEIGHT;
-}
 
 /** Shades the allowed range, with a step wherever the limits changed. */
 function drawLimits(canvas: Canvas, points: Point[], top: number): void {
@@ -101,12 +49,20 @@ function drawLimits(canvas: Canvas, points: Point[], top: number): void {
       .stroke(REPORT_COLORS.pass)
       .undash();
   });
-  for (const limitC of listLimits(steps)) {
-    const label = {
-      text: `${formatLimit(limitC)} °C`,
-      style: TEXT_STYLES.caption,
-    };
-    drawLines(canvas, [label], PLOT_LEFT - 5, getY(limitC) - 5, 'right');
+}
+
+/** Labels the newest limits first, and omits a label that would overlap another. */
+function drawLimitLabels(canvas: Canvas, points: Point[], top: number): void {
+  const getY = createScale(points, top);
+  const style = TEXT_STYLES.caption;
+  const labelYs: number[] = [];
+  for (const limitC of listLimits(points.toReversed())) {
+    const y = getY(limitC) - getLineHeight(style) / 2;
+    if (labelYs.every(labelY => Math.abs(labelY - y) >= style.size)) {
+      const text = `${formatLimit(limitC)} °C`;
+      drawLines(canvas, [{ text, style }], PLOT_LEFT - 5, y, 'right');
+      labelYs.push(y);
+    }
   }
 }
 
@@ -199,6 +155,7 @@ export function* buildTrendChart(
     marginTop: 4,
     draw(top) {
       drawLimits(canvas, points, top);
+      drawLimitLabels(canvas, points, top);
       drawReadings(canvas, points, top);
       drawDates(
         canvas,
