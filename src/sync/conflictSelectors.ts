@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isAlertOpen } from '@trivet/domain';
+import { compareInstants, isAlertOpen } from '@trivet/domain';
 import { buildCheck, type Check } from '../checks/Check';
 import { selectCurrentSite } from '../sites/siteSelectors';
 import type { RootState } from '../store/types';
@@ -20,6 +20,9 @@ export const selectConflicts = createSelector(
   (site, alerts, instances, versions, recordsByInstanceId): Conflict[] =>
     alerts
       .filter(alert => alert.kind === 'conflict' && isAlertOpen(alert))
+      .sort((first, second) =>
+        compareInstants(second.createdAt, first.createdAt),
+      )
       .flatMap(({ instanceId, createdAt }) => {
         const instance = instances[instanceId];
         const records = (recordsByInstanceId[instanceId] ?? []).filter(

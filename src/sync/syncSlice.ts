@@ -21,7 +21,12 @@ export const syncSlice = createSlice({
   initialState,
   reducers: {
     connectivityChanged(state, action: PayloadAction<boolean>) {
+      const hasReconnected = action.payload && !state.isOnline;
       state.isOnline = action.payload;
+      if (hasReconnected) {
+        // The failure dates from the time offline, and a new sync is starting.
+        state.failure = null;
+      }
     },
     syncStarted(state) {
       state.isSyncing = true;

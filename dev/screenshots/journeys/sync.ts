@@ -21,6 +21,13 @@ async function tamperWithNextUpload({ page }: Device): Promise<void> {
   );
 }
 
+function deletePhotoFiles({ page }: Device): Promise<void> {
+  return page.evaluate(async () => {
+    const { photos } = window.device;
+    await Promise.all((await photos.listPhotoNames()).map(photos.deletePhoto));
+  });
+}
+
 const captureSync: Journey = async (device, captureScreen) => {
   await device.signInAs('cook');
   await device.waitForText('Dairy fridge');
@@ -38,13 +45,16 @@ const captureSync: Journey = async (device, captureScreen) => {
   await device.pressButton('Save and next');
   await device.waitForText('Dairy fridge saved');
   await device.typeOnKeypad('4.1');
+  await device.pressButton('Photo');
+  await device.waitForText('Photo added');
   await device.pressButton(/^Save( check)?$/);
   await device.pressButton(/3 unsynced/);
   await captureScreen('waiting');
 
+  await deletePhotoFiles(device);
   await tamperWithNextUpload(device);
   await device.setOnline(true);
-  await device.waitForText('Both are kept');
+  await device.waitForText('its photo is no longer');
   await captureScreen('rejected');
   await device.pressButton('Close');
   await captureScreen('banner');
@@ -52,6 +62,11 @@ const captureSync: Journey = async (device, captureScreen) => {
     .getByRole('button', { name: /^Dairy fridge.*Needs attention$/ })
     .scrollIntoViewIfNeeded();
   await captureScreen('rows');
+
+  await device.pressButton(/3 checks need attention/);
+  await device.pressButton('Correct');
+  await captureScreen('correct-photo');
+  await device.pressButton('Save and send');
 
   await device.pressButton(/2 checks need attention/);
   await device.pressButton('Correct');

@@ -1,8 +1,8 @@
 import type { AppThunk } from '../../store/types';
-import type { QueueEntry } from '../queue/queueEntry';
-import { removeEntries, storeEntries } from '../queue/queueThunks';
 import { selectTemplateVersions } from '../cache/cacheSelectors';
 import { buildEntryCheck } from '../describeRecord';
+import type { QueueEntry } from '../queue/queueEntry';
+import { deletePhoto, removeEntries, storeEntries } from '../queue/queueThunks';
 import { applyCorrection } from './applyCorrection';
 import type { Correction } from './correctionForm';
 
@@ -11,7 +11,7 @@ export function correctEntry(
   entry: QueueEntry,
   correction: Correction,
 ): AppThunk {
-  return async (dispatch, getState, { services, syncScheduler }) => {
+  return async (dispatch, getState, { syncScheduler }) => {
     const { user } = getState().session;
     if (!user) {
       throw new Error('correctEntry requires a signed-in user');
@@ -31,9 +31,7 @@ export function correctEntry(
       entry.photoName !== null &&
       entry.photoName !== correctedEntry.photoName
     ) {
-      await services.photos
-        .deletePhoto(entry.photoName)
-        .catch(error => services.crashReporter.recordError(error));
+      await dispatch(deletePhoto(entry.photoName));
     }
   };
 }

@@ -49,6 +49,14 @@ export function removeEntries(entries: QueueEntry[]): AppThunk {
   };
 }
 
+/** Never rejects, because a leftover file must not block its entry. */
+export function deletePhoto(photoName: string): AppThunk {
+  return (_dispatch, _getState, { services }) =>
+    services.photos
+      .deletePhoto(photoName)
+      .catch(error => services.crashReporter.recordError(error));
+}
+
 /** Queues the rejected entries again, unchanged, and resolves after the next sync. */
 export function retryEntries(): AppThunk {
   return async (dispatch, getState, { syncScheduler }) => {

@@ -10,7 +10,7 @@ import { writeRows } from '../cache/cacheStorage';
 import type { CacheRows } from '../cache/cacheTables';
 import { selectRecordsByInstanceId } from '../localDataSelectors';
 import { getEntryRows, type QueueEntry } from './queueEntry';
-import { removeEntries, storeEntries } from './queueThunks';
+import { deletePhoto, removeEntries, storeEntries } from './queueThunks';
 
 /** Returns the device's version of the rows that the next pull will bring for `entries`. */
 function buildProvisionalRows(
@@ -52,13 +52,14 @@ export function completeEntries(entries: QueueEntry[]): AppThunk {
     const rows = buildProvisionalRows(getState(), entries);
     await writeRows(services.storage, rows);
     dispatch(rowsCached(rows));
-    await dispatch(removeEntries(entries));
 
+    // Photos go first: after an interruption the entry completes again, whereas a file would stay for ever.
     for (const { photoName } of entries) {
       if (photoName !== null) {
-        await services.photos.deletePhoto(photoName);
+        await dispatch(deletePhoto(photoName));
       }
     }
+    await dispatch(removeEntries(entries));
   };
 }
 
