@@ -62,8 +62,8 @@ it('shows a template whose stages are equal as one stage', async () => {
 it('records a cooling check that is not needed as skipped', async () => {
   const { kitchen } = await openCoolingCheck();
 
-  await pressButton(/^Not needed/);
-  await pressButton(/closed/);
+  await pressButton('Not needed today');
+  await pressButton('Not on today’s menu');
 
   await waitFor(async () =>
     expect(await listServerRecords(server, kitchen)).toMatchObject([

@@ -67,6 +67,17 @@ const captureCooling: Journey = async (device, captureScreen) => {
   await captureScreen('final-stage');
   await device.pressButton('End early');
   await captureScreen('end-early');
+
+  // Without its drafts, the device shows what any other device in the kitchen does.
+  await device.page.evaluate(async () => {
+    const { storage } = window.device;
+    const keys = await storage.getAllKeys();
+    await storage.removeMany(keys.filter(key => key.startsWith('cooling/')));
+  });
+  await device.openApp();
+  await device.pressRow('Cooling cooked food');
+  await device.pressButton('Priya Shah');
+  await captureScreen('started-elsewhere');
 };
 
 export default captureCooling;
