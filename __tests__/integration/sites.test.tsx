@@ -3,7 +3,9 @@ import type { Site } from '@trivet/domain';
 import type { SessionClient } from '../support/apiClient';
 import {
   createTestOrganisation,
+  createTestSchedule,
   createTestSite,
+  createTestTemplate,
   createTestUser,
 } from '../support/factories';
 import { renderApp } from '../support/renderApp';
@@ -113,6 +115,24 @@ describe('a manager', () => {
 
     expect(
       await screen.findByLabelText('Oakfield, Ref. 100123 · Lunch 12:30'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is told to keep a service that a schedule depends on', async () => {
+    const template = await createTestTemplate(admin);
+    await createTestSchedule(admin, {
+      siteId: site.id,
+      templateId: template.id,
+      frequency: 'per_service',
+      times: [],
+      weekdays: [1],
+    });
+
+    await pressButton('Remove Lunch');
+    await pressButton('Save changes');
+
+    expect(
+      await screen.findByRole('alert', { name: /^Keep at least one service/ }),
     ).toBeOnTheScreen();
   });
 

@@ -6,6 +6,7 @@ import {
   createEmailAddress,
   createTestOrganisation,
   createTestSite,
+  createTestUser,
   inviteTestUser,
 } from '../support/factories';
 import { renderApp, setOnline } from '../support/renderApp';
@@ -120,6 +121,18 @@ describe('editing', () => {
 
     expect(
       await screen.findByLabelText(/^Jo Kowal, Manager/),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves Users & sites when the admin gives up their role', async () => {
+    await createTestUser(server, admin, { role: 'admin' });
+    await openUser('Alex Morgan');
+
+    await pressControl('radio', /^Manager/);
+    await pressButton('Save changes');
+
+    expect(
+      await screen.findByRole('heading', { name: 'More' }),
     ).toBeOnTheScreen();
   });
 

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import Provider, { type Configuration } from 'oidc-provider';
 import { closeHttpServer, listenOnPort } from '../../server/src/http/listen';
 import { LOOPBACK_HOST } from '../startLocalApi';
+import { createMemoryAdapter } from './createMemoryAdapter';
 import { renderLoginPage } from './loginPage';
 
 const CLIENT_ID = 'trivet-development';
@@ -18,6 +19,7 @@ function buildConfiguration(
 ): Configuration {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: CLIENT_ID,

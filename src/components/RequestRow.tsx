@@ -25,11 +25,8 @@ const RequestRow = ({
   const requestConfirmation = useConfirmation();
   const isSending = useRef(false);
 
-  const handlePress = async () => {
-    const isConfirmed =
-      !confirmation ||
-      (await requestConfirmation({ ...confirmation, isDestructive: true }));
-    if (!isConfirmed || isSending.current) {
+  const runRequest = async () => {
+    if (isSending.current) {
       return;
     }
     isSending.current = true;
@@ -40,6 +37,20 @@ const RequestRow = ({
       showErrorMessage(describeFailure(error));
     }
     isSending.current = false;
+  };
+
+  const handlePress = () => {
+    if (confirmation) {
+      requestConfirmation({ ...confirmation, isDestructive: true }).then(
+        isConfirmed => {
+          if (isConfirmed) {
+            runRequest();
+          }
+        },
+      );
+    } else {
+      runRequest();
+    }
   };
 
   return (

@@ -14,7 +14,7 @@ export function useSaveAndClose<Values extends FieldValues, Output>(
   saveInput: (input: Output) => Promise<string>,
 ) {
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, submitCount } = form.formState;
   const { skipPrompt } = useDiscardPrompt(isDirty);
 
   /** Leaves without asking about unsaved changes. */
@@ -35,5 +35,5 @@ export function useSaveAndClose<Values extends FieldValues, Output>(
     }
   });
 
-  return { isSubmitting, onSubmit, closeScreen };
+  return { isSubmitting, submitCount, onSubmit, closeScreen };
 }

@@ -22,6 +22,9 @@ export function useSiteForm(site: Site | undefined) {
   });
 
   const submitProps = useSaveAndClose(form, async input => {
+    input.mealServices.sort((first, second) =>
+      first.time.localeCompare(second.time),
+    );
     if (site) {
       const changedFields = pickChangedFields(site, input);
       await updateSite({ id: site.id, ...changedFields }).unwrap();

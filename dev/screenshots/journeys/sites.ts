@@ -33,7 +33,7 @@ const captureSites: Journey = async (device, captureScreen) => {
   await device.waitForText('Reactivate site');
   await captureScreen('deactivated');
   await device.pressButton('Back');
-  await device.waitForText(/^Deactivated$/);
+  await device.waitForText(/Deactivated$/);
   await captureScreen('list');
 };
 

@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 import ConnectionNotice from '../../sync/components/ConnectionNotice';
 import Button from '../Button';
 import ActionBar from './ActionBar';
+import FormScrollView from './FormScrollView';
 import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
-import ScreenScrollView from './ScreenScrollView';
 
 type Props = {
   title: string;
   subtitle?: string;
   submitLabel: string;
   isSubmitting: boolean;
+  /** Each increase scrolls to the first field error. */
+  submitCount?: number;
   onSubmit: () => void;
   children: ReactNode;
 };
@@ -22,6 +24,7 @@ const OnlineFormScreen = ({
   subtitle,
   submitLabel,
   isSubmitting,
+  submitCount = 0,
   onSubmit,
   children,
 }: Props) => {
@@ -34,10 +37,10 @@ const OnlineFormScreen = ({
         subtitle={subtitle}
         onBack={navigation.goBack}
       />
-      <ScreenScrollView>
+      <FormScrollView submitCount={submitCount}>
         <ConnectionNotice />
         {children}
-      </ScreenScrollView>
+      </FormScrollView>
       <ActionBar>
         <Button
           label={submitLabel}

@@ -77,6 +77,7 @@ const FurtherActionScreen = ({
       subtitle={checkName}
       submitLabel={t('records.saveAction')}
       isSubmitting={form.formState.isSubmitting}
+      submitCount={form.formState.submitCount}
       onSubmit={saveAction}
     >
       <CorrectiveActionFields {...actionForm} />

@@ -43,6 +43,7 @@ const RecordEditorScreen = ({
       subtitle={checkName}
       submitLabel={t('records.editor.submit')}
       isSubmitting={form.formState.isSubmitting}
+      submitCount={form.formState.submitCount}
       onSubmit={saveChanges}
     >
       <FormTextField

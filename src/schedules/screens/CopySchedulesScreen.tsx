@@ -54,6 +54,7 @@ const CopySchedulesScreen = ({
       subtitle={t('schedules.copy.from', { name: site.name })}
       submitLabel={t(result ? 'common.done' : 'schedules.copy.title')}
       isSubmitting={form.formState.isSubmitting}
+      submitCount={form.formState.submitCount}
       onSubmit={result ? navigation.goBack : submitForm}
     >
       {result ? (

@@ -1,14 +1,21 @@
 import { MAX_TIMES_PER_DAY } from '@trivet/domain';
-import { Controller, useFieldArray, useWatch } from 'react-hook-form';
+import {
+  Controller,
+  useFieldArray,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import DateTimeField from '../../components/form/DateTimeField';
+import FieldError from '../../components/form/FieldError';
 import FormTextField from '../../components/form/FormTextField';
 import IconButton from '../../components/IconButton';
 import Stack from '../../components/layout/Stack';
+import { describeFieldError } from '../../i18n/errorMessages';
 import { colors, commonStyles } from '../../theme';
 import type { SiteFormControl } from '../useSiteForm';
 
@@ -28,6 +35,7 @@ const MealServiceFields = ({ control }: Props) => {
     name: 'mealServices',
   });
   const mealServices = useWatch({ control, name: 'mealServices' }) ?? [];
+  const { errors } = useFormState({ control });
   const suggestions = SUGGESTED_SERVICES.map(({ key, time }) => ({
     name: t(`sites.services.suggestions.${key}`),
     time,
@@ -72,6 +80,7 @@ const MealServiceFields = ({ control }: Props) => {
           </View>
         </Card>
       ))}
+      <FieldError message={describeFieldError(errors.mealServices?.message)} />
       {fields.length < MAX_TIMES_PER_DAY && (
         <View style={commonStyles.wrappingRow}>
           {[...suggestions, UNNAMED_SERVICE].map(service => {

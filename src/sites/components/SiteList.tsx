@@ -21,7 +21,10 @@ type Props = {
 };
 
 function describeSite(site: Site): string {
-  return joinDetails(describeSiteReference(site), describeMealServices(site));
+  return joinDetails(
+    describeSiteReference(site),
+    site.active ? describeMealServices(site) : t('sites.list.deactivated'),
+  );
 }
 
 const NoSites = () => {
@@ -47,12 +50,16 @@ const NoSites = () => {
 const SiteList = ({ sites, searchText, hasFloatingButton, onPress }: Props) => {
   const dispatch = useAppDispatch();
   const refreshControl = useRefreshControl(() => dispatch(requestSync()));
+  const matches = sites.filter(site =>
+    matchesSearch(searchText, site.name, site.externalId),
+  );
 
   return (
     <ScreenList
-      data={sites.filter(site =>
-        matchesSearch(searchText, site.name, site.externalId),
-      )}
+      data={[
+        ...matches.filter(site => site.active),
+        ...matches.filter(site => !site.active),
+      ]}
       hasFloatingButton={hasFloatingButton}
       refreshControl={refreshControl}
       ListEmptyComponent={
@@ -64,14 +71,9 @@ const SiteList = ({ sites, searchText, hasFloatingButton, onPress }: Props) => {
       }
       renderItem={({ item: site }) => (
         <MenuRow
-          icon="school-outline"
+          icon={site.active ? 'school-outline' : 'power-outline'}
           title={site.name}
           subtitle={describeSite(site)}
-          badge={
-            site.active
-              ? undefined
-              : { tone: 'neutral', label: t('sites.list.deactivated') }
-          }
           onPress={() => onPress(site)}
         />
       )}

@@ -1,4 +1,5 @@
 import { listTimezones } from '@trivet/domain';
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../components/form/FormTextField';
@@ -18,11 +19,8 @@ const TIMEZONE_OPTIONS = listTimezones().map(timezone => ({
   label: timezone.replaceAll('_', ' '),
 }));
 
-const SiteEditorScreen = ({
-  navigation,
-  route,
-}: MainScreenProps<'SiteEditor'>) => {
-  const site = route.params?.site;
+const SiteEditorScreen = ({ route }: MainScreenProps<'SiteEditor'>) => {
+  const [site, setSite] = useState(route.params?.site);
   const { t } = useTranslation();
   const { control, submitProps } = useSiteForm(site);
 
@@ -77,12 +75,7 @@ const SiteEditorScreen = ({
         <SectionTitle title={t('sites.services.title')} />
         <MealServiceFields control={control} />
       </Stack>
-      {site && (
-        <SiteActivationRow
-          site={site}
-          onChange={changedSite => navigation.setParams({ site: changedSite })}
-        />
-      )}
+      {site && <SiteActivationRow site={site} onChange={setSite} />}
     </OnlineFormScreen>
   );
 };

@@ -1,10 +1,8 @@
 import { hasPermission, ROLES } from '@trivet/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Field from '../../components/form/Field';
 import MultiSelectField from '../../components/form/MultiSelectField';
-import OptionRow from '../../components/form/OptionRow';
-import Stack from '../../components/layout/Stack';
+import RadioField from '../../components/form/RadioField';
 import { describeFieldError } from '../../i18n/errorMessages';
 import { toSiteOption } from '../../sites/siteOptions';
 import { selectSites } from '../../sites/siteSelectors';
@@ -29,22 +27,17 @@ const AccessFields = ({ control }: Props) => {
 
   return (
     <>
-      <Field
+      <RadioField
         label={t('users.editor.role')}
         error={describeFieldError(role.fieldState.error?.message)}
-      >
-        <Stack role="radiogroup">
-          {ROLES.map(value => (
-            <OptionRow
-              key={value}
-              label={t(`more.roles.${value}`)}
-              description={t(`users.roleDescriptions.${value}`)}
-              isSelected={value === role.field.value}
-              onPress={() => role.field.onChange(value)}
-            />
-          ))}
-        </Stack>
-      </Field>
+        options={ROLES.map(value => ({
+          value,
+          label: t(`more.roles.${value}`),
+          description: t(`users.roleDescriptions.${value}`),
+        }))}
+        value={role.field.value}
+        onChange={role.field.onChange}
+      />
       {needsSites && sites.length > 0 && (
         <MultiSelectField
           label={t('users.editor.sites')}

@@ -1,4 +1,5 @@
 import { isInvitationPending } from '@trivet/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Field from '../../components/form/Field';
@@ -7,14 +8,12 @@ import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
 import Notice from '../../components/Notice';
 import type { MainScreenProps } from '../../types/navigation';
 import AccessFields from '../components/AccessFields';
-import UserActions from '../components/UserActions';
+import PendingInvitation from '../components/PendingInvitation';
+import UserActivationRow from '../components/UserActivationRow';
 import { useUserForm } from '../useUserForm';
 
-const UserEditorScreen = ({
-  navigation,
-  route,
-}: MainScreenProps<'UserEditor'>) => {
-  const user = route.params?.user;
+const UserEditorScreen = ({ route }: MainScreenProps<'UserEditor'>) => {
+  const [user, setUser] = useState(route.params?.user);
   const { t } = useTranslation();
   const { control, submitProps } = useUserForm(user);
 
@@ -25,13 +24,7 @@ const UserEditorScreen = ({
       subtitle={user?.displayName}
       submitLabel={t(user ? 'users.editor.save' : 'users.invitation.send')}
     >
-      {user && isInvitationPending(user) && (
-        <Notice
-          tone="info"
-          icon="mail-outline"
-          message={t('users.invitation.pending')}
-        />
-      )}
+      {user && isInvitationPending(user) && <PendingInvitation user={user} />}
       {user?.active === false && (
         <Notice
           tone="neutral"
@@ -67,12 +60,7 @@ const UserEditorScreen = ({
         />
       )}
       <AccessFields control={control} />
-      {user && (
-        <UserActions
-          user={user}
-          onChange={changedUser => navigation.setParams({ user: changedUser })}
-        />
-      )}
+      {user && <UserActivationRow user={user} onChange={setUser} />}
     </OnlineFormScreen>
   );
 };
