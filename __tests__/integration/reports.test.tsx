@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   respondWithError,
   respondWithHtml,
@@ -11,6 +11,7 @@ import { createTestSubscription } from '../support/reportingKitchen';
 import { setUpAppTest } from '../support/setUpAppTest';
 import {
   fillField,
+  openConfirmation,
   openTab,
   pressButton,
   pressControl,
@@ -81,7 +82,11 @@ describe('making a report', () => {
   it('makes another report after one is cancelled', async () => {
     await openReports();
     device.network.injectFaultOnce('GET /reports', stallRequest);
-    await pressButton('Make report');
+    // pressButton would wait for the stalled download.
+    fireEvent.press(await screen.findByRole('button', { name: 'Make report' }));
+    await waitFor(() =>
+      expect(device.network.requestLog.join()).toContain('GET /reports'),
+    );
 
     await pressButton('Cancel');
     await pressButton('Make report');
@@ -159,7 +164,7 @@ describe('email recipients', () => {
   it('removes a recipient after confirmation', async () => {
     await openRecipient();
 
-    await pressButton('Remove recipient');
+    await openConfirmation('Remove recipient');
     await pressButton('Remove');
 
     expect(await screen.findByText('No recipients yet')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ export function buildChanges(canvas: Canvas, report: Report) {
     title: 'Edits, voids and flags',
     emptyText: 'No record from this period was edited, voided or flagged.',
     columns: [
-      { title: 'When', weight: 18 },
+      { title: 'When', weight: 20 },
       { title: 'Record', weight: 24 },
       { title: 'Change', weight: 60 },
     ],

@@ -16,7 +16,7 @@ export function buildCoolingLog(canvas: Canvas, { checks, period }: Report) {
   return buildTableSection(canvas, {
     title: 'Cooling log',
     columns: [
-      { title: 'When', weight: 18 },
+      { title: 'When', weight: 20 },
       { title: 'Food', weight: 19 },
       { title: 'Readings', weight: 25 },
       { title: 'Limits', weight: 19 },

@@ -71,9 +71,9 @@ export function buildFails(canvas: Canvas, { checks, period }: Report) {
     title: 'Fails and what was done',
     emptyText: 'No check failed in this period.',
     columns: [
-      { title: 'When', weight: 18 },
-      { title: 'Check', weight: 20 },
-      { title: 'Found', weight: 20 },
+      { title: 'When', weight: 20 },
+      { title: 'Check', weight: 21 },
+      { title: 'Found', weight: 18 },
       { title: 'Action', weight: 24 },
       { title: 'Re-check', weight: 20 },
     ],

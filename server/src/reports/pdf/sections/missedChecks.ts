@@ -61,7 +61,7 @@ export function* buildMissedChecks(
     yield* buildTableSection(canvas, {
       ...section,
       columns: [
-        { title: 'Due', weight: 18 },
+        { title: 'Due', weight: 20 },
         { title: 'Check', weight: 24 },
         { title: 'What happened', weight: 60 },
       ],
