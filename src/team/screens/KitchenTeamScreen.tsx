@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import SelectField from '../../components/form/SelectField';
+import ChipScroller from '../../components/ChipScroller';
+import FilterChip from '../../components/FilterChip';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import EmptyState from '../../components/states/EmptyState';
@@ -27,13 +28,15 @@ const KitchenTeamScreen = ({ navigation }: MainScreenProps<'KitchenTeam'>) => {
         onBack={navigation.goBack}
       >
         {site && sites.length > 1 && (
-          <SelectField
-            label={t('team.site')}
-            icon="school-outline"
-            options={sites.map(toSiteOption)}
-            value={site.id}
-            onChange={setSiteId}
-          />
+          <ChipScroller>
+            <FilterChip
+              title={t('team.site')}
+              icon="school-outline"
+              options={sites.map(toSiteOption)}
+              value={site.id}
+              onChange={setSiteId}
+            />
+          </ChipScroller>
         )}
       </ScreenHeader>
       {site ? (
