@@ -4,6 +4,7 @@ import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import {
   fillField,
+  openConfirmation,
   openTab,
   pickDateTime,
   pressButton,
@@ -29,7 +30,7 @@ describe('a new closure', () => {
 
   it('replaces a missed check on Today with the closure', async () => {
     await pressButton('Save closed days');
-    await screen.findByText('Closed now');
+    await screen.findByText('Now');
     await pressButton('Back');
     await openTab('Today');
 
@@ -57,7 +58,7 @@ it('returns the check to Today when its closure is removed', async () => {
   await openClosedDays();
 
   await pressRow('Training day');
-  await pressButton('Remove these closed days');
+  await openConfirmation('Remove these closed days');
   await pressButton('Remove');
   await screen.findByText('No closed days');
   await pressButton('Back');

@@ -43,7 +43,7 @@ const captureClosedDays: Journey = async (device, captureScreen) => {
   await device.pressControl('checkbox', /^Oakfield/);
   await device.pressButton('Done');
   await device.pressButton('Save closed days');
-  await device.waitForText('Closed now');
+  await device.waitForText(/^Now$/);
   await device.pressControl('alert', 'Boiler repair saved');
   await captureScreen('list');
 

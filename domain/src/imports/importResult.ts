@@ -37,7 +37,7 @@ export type ImportRow = {
   identifier: string;
   issues: ImportIssue[];
   changes: ImportChange[];
-  skipReason: 'closed_school' | 'deactivated' | null;
+  skipReason: 'closed_school' | 'total_row' | 'deactivated' | null;
 };
 
 export type ImportResult = Record<`${ImportRowStatus}Count`, number> & {

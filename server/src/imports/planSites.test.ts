@@ -45,6 +45,7 @@ it.each<[string, string, Partial<Site>[], string[]]>([
     [{ externalId: '1', timezone: 'Europe/Dublin' }],
     ['unchanged'],
   ],
+  ['skips a total row', 'Oak,1\nTotal,1', [], ['created', 'skipped']],
   [
     'skips a deactivated site',
     'Elm,1',
@@ -125,3 +126,14 @@ it('reads a schools register export and skips its closed schools', () => {
     { name: 'Oak Primary', identifier: '900002', status: 'created' },
   ]);
 });
+
+it.each(['100,492', '100 492', '100492.0', '100,492.00'])(
+  'matches the reference "%s" to 100492',
+  reference => {
+    const [plan] = planFile(`name,reference\nOak,"${reference}"`, [
+      { externalId: '100492' },
+    ]);
+
+    expect(plan.row.status).toBe('unchanged');
+  },
+);

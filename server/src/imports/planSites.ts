@@ -1,5 +1,6 @@
 import {
   type ImportIssue,
+  type ImportRow,
   listTimezones,
   type Site,
   siteInputSchema,
@@ -15,7 +16,7 @@ import {
   toImportIssues,
 } from './importPlan';
 import type { CsvRow } from './readCsv';
-import { createSiteIndex, type SiteIndex } from './siteIndex';
+import { cleanReference, createSiteIndex, type SiteIndex } from './siteIndex';
 import { cleanText, createTextIndex, getMatchKey } from './text';
 
 type Column = 'name' | 'reference' | 'timezone' | 'status';
@@ -64,8 +65,11 @@ type Lookups = {
 
 type Match = { site?: Site; issue?: ImportIssue };
 
-function isClosedSchool(row: SiteRow): boolean {
-  return getMatchKey(row.status) === 'closed';
+function getSkipReason(row: SiteRow): ImportRow['skipReason'] {
+  if (/^(grand )?totals?:?$/.test(getMatchKey(row.name))) {
+    return 'total_row';
+  }
+  return getMatchKey(row.status) === 'closed' ? 'closed_school' : null;
 }
 
 function refuseMatch(
@@ -125,10 +129,11 @@ function planSite(
   const label = {
     rowNumber: row.rowNumber,
     name: cleanText(row.name),
-    identifier: cleanText(row.reference),
+    identifier: row.reference,
   };
-  if (isClosedSchool(row)) {
-    return planSkip(label, 'closed_school');
+  const skipReason = getSkipReason(row);
+  if (skipReason) {
+    return planSkip(label, skipReason);
   }
   const { site: before, issue } = row.reference
     ? matchByReference(row, lookups)
@@ -144,7 +149,7 @@ function planSite(
   const input = validateInput(siteInputSchema, {
     ...before,
     name: label.name,
-    externalId: label.identifier || before?.externalId,
+    externalId: before?.externalId ?? row.reference,
     timezone:
       findTimezones(row.timezone)[0] ?? (row.timezone || before?.timezone),
   });
@@ -164,11 +169,15 @@ function planSite(
 }
 
 export function planSites(
-  rows: SiteRow[],
+  fileRows: SiteRow[],
   storedSites: Site[],
   orgId: string,
 ): RowPlan<Site>[] {
-  const openRows = rows.filter(row => !isClosedSchool(row));
+  const rows = fileRows.map(row => ({
+    ...row,
+    reference: cleanReference(row.reference),
+  }));
+  const openRows = rows.filter(row => !getSkipReason(row));
   const lookups = {
     sites: createSiteIndex(storedSites),
     findRowsByName: createTextIndex(openRows, row => row.name),

@@ -15,6 +15,9 @@ import { cleanText } from './text';
 
 const MIDNIGHT = '00:00';
 
+// Accepts a date that lacks VALUE=DATE, as some calendar programs write it.
+ICAL.design.strict = false;
+
 function parseEvents(text: string): ICAL.Event[] {
   try {
     const calendar = ICAL.Component.fromString(text);

@@ -73,3 +73,15 @@ it.each([
 ])('refuses with "%s"', (expectedMessage, text) => {
   expect(() => readSites(text)).toThrow(expectedMessage);
 });
+
+it.each(['utf8', 'windows-1252'])(
+  'decodes %s that first differs from ASCII at the end of a large file',
+  encoding => {
+    const rows = readSites(
+      `name\n${'The Oakfield Primary and Nursery School\n'.repeat(4000)}St Thérèse’s`,
+      encoding,
+    );
+
+    expect(rows.at(-1).name).toBe('St Thérèse’s');
+  },
+);

@@ -3,7 +3,7 @@ export const closures = {
   allKitchens: 'All kitchens',
   upcoming: 'Upcoming',
   past: 'Past',
-  closedNow: 'Closed now',
+  closedNow: 'Now',
   dayCount_one: '1 day',
   dayCount_other: '{{count}} days',
   kitchenCount: '{{count}} kitchens',

@@ -61,6 +61,7 @@ export const imports = {
   },
   skipReasons: {
     closed_school: 'The register lists this school as closed.',
+    total_row: 'This is a total, not a school.',
     deactivated: 'Deactivated in Trivet, so left as it is.',
   },
   row: 'Row {{rowNumber}}',
