@@ -1,5 +1,5 @@
 import type { Site } from '@trivet/domain';
-import { createTextIndex } from './text';
+import { cleanText, createTextIndex } from './text';
 
 export type SiteIndex = ReturnType<typeof createSiteIndex>;
 
