@@ -30,13 +30,15 @@ beforeEach(async () => {
   });
 });
 
+async function openSiteList() {
+  await renderApp(await createSignedInDevice(admin));
+  await openTab('More');
+  await pressRow('Users & sites');
+  await openTab('Sites');
+}
+
 describe('an admin', () => {
-  beforeEach(async () => {
-    await renderApp(await createSignedInDevice(admin));
-    await openTab('More');
-    await pressRow('Users & sites');
-    await openTab('Sites');
-  });
+  beforeEach(openSiteList);
 
   it('sees a renamed site in the list', async () => {
     await pressRow('Oakfield');
@@ -93,6 +95,20 @@ describe('an admin', () => {
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
+});
+
+it('finds the last of 300 sites by its reference', async () => {
+  await server.queryRows(
+    `insert into sites (org_id, name, external_id, timezone, meal_services, active)
+     select $1, 'School ' || number, 'URN' || number, 'Europe/London', '[]', true
+     from generate_series(2, 300) as number`,
+    [site.orgId],
+  );
+  await openSiteList();
+
+  await fillField('Find a site or reference', 'urn300');
+
+  expect(await screen.findByText('School 300')).toBeOnTheScreen();
 });
 
 describe('a manager', () => {
