@@ -48,7 +48,7 @@ export function buildHeading(canvas: Canvas, title: string): Block {
     marginTop: HEADING_MARGIN_TOP,
     keepWithNext: true,
     draw(top) {
-      canvas.document.outline.addItem(title);
+      canvas.pdf.outline.addItem(title);
       return text.draw(top);
     },
   };
@@ -64,10 +64,10 @@ export function buildContinuedHeading(canvas: Canvas, title: string): Block {
 }
 
 export function fillBand(
-  { document }: Canvas,
+  { pdf }: Canvas,
   top: number,
   height: number,
   color: string,
 ): void {
-  document.rect(PAGE_MARGIN, top, CONTENT_WIDTH, height).fill(color);
+  pdf.rect(PAGE_MARGIN, top, CONTENT_WIDTH, height).fill(color);
 }

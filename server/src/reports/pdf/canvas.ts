@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 export type Canvas = {
-  document: PDFKit.PDFDocument;
+  pdf: PDFKit.PDFDocument;
   hasGlyph(character: string): boolean;
 };
 
@@ -18,7 +18,7 @@ export async function createCanvas(info: PDFKit.DocumentInfo): Promise<Canvas> {
   const { create: parseFont } = await import('fontkit');
 
   const font = parseFont(await readFile(FONT_PATHS.regular));
-  const document = new PDFDocument({
+  const pdf = new PDFDocument({
     size: 'A4',
     margin: 0,
     autoFirstPage: false,
@@ -26,11 +26,11 @@ export async function createCanvas(info: PDFKit.DocumentInfo): Promise<Canvas> {
     displayTitle: true,
     info,
   });
-  document.registerFont('regular', FONT_PATHS.regular);
-  document.registerFont('bold', FONT_PATHS.bold);
+  pdf.registerFont('regular', FONT_PATHS.regular);
+  pdf.registerFont('bold', FONT_PATHS.bold);
 
   return {
-    document,
+    pdf,
     hasGlyph: character =>
       'hasGlyphForCodePoint' in font &&
       font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),

@@ -4,7 +4,7 @@ import { iterateInTimeSlices } from '../iterateInTimeSlices';
 import type { Report } from '../loadReport';
 import type { Block } from './blocks';
 import { type Canvas, createCanvas } from './canvas';
-import { paginate, type PositionedBlock } from './paginate';
+import { paginateBlocks, type PositionedBlock } from './paginateBlocks';
 import { buildChanges } from './sections/changes';
 import { buildClosures } from './sections/closures';
 import { buildCompletionChart } from './sections/completionChart';
@@ -49,21 +49,21 @@ function* buildBlocks(
 }
 
 async function* drawPages(
-  { document }: Canvas,
+  { pdf }: Canvas,
   pages: PositionedBlock[][],
   footer: ReturnType<typeof buildFooter>,
 ): AsyncGenerator<string | Buffer> {
   for (const [pageIndex, page] of pages.entries()) {
-    document.addPage();
+    pdf.addPage();
     for await (const { block, top } of iterateInTimeSlices(page)) {
       await block.draw(top);
     }
     footer.draw(pageIndex + 1, pages.length);
-    document.flushPages();
-    yield document.read();
+    pdf.flushPages();
+    yield pdf.read();
   }
-  document.end();
-  yield* document;
+  pdf.end();
+  yield* pdf;
 }
 
 /**
@@ -82,7 +82,7 @@ export async function renderPdf(
     CreationDate: new Date(report.createdAt),
   });
   const footer = buildFooter(canvas, report);
-  const pages = await paginate(
+  const pages = await paginateBlocks(
     buildBlocks(context, canvas, report, format),
     footer.contentBottom,
   );

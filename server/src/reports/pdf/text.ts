@@ -12,7 +12,7 @@ export type Paragraph =
 
 export type Line = { text: string; style: TextStyle };
 
-export function emphasise(
+export function styleText(
   emphasis: Emphasis | undefined,
   text: string | null | undefined | false,
 ): Paragraph {
@@ -27,8 +27,8 @@ export function measureHeight(lines: Line[]): number {
   return lines.reduce((height, { style }) => height + getLineHeight(style), 0);
 }
 
-function measureWidth({ document }: Canvas, { text, style }: Line): number {
-  return document.font(style.font, style.size).widthOfString(text);
+function measureWidth({ pdf }: Canvas, { text, style }: Line): number {
+  return pdf.font(style.font, style.size).widthOfString(text);
 }
 
 function replaceMissingGlyphs({ hasGlyph }: Canvas, text: string): string {
@@ -49,25 +49,28 @@ function wrapLine(
   { text, style }: Line,
   maxWidth: number,
 ): Line[] {
-  const measure = (part: string) => measureWidth(canvas, { text: part, style });
-  if (measure(text) <= maxWidth) {
+  const measurePart = (part: string) =>
+    measureWidth(canvas, { text: part, style });
+  if (measurePart(text) <= maxWidth) {
     return [{ text, style }];
   }
 
   const parts = text
     .split(WORD_BOUNDARY)
-    .flatMap(word => (measure(word.trimEnd()) > maxWidth ? [...word] : word));
+    .flatMap(word =>
+      measurePart(word.trimEnd()) > maxWidth ? [...word] : word,
+    );
   const lines: Line[] = [];
   let lineText = '';
   let lineWidth = 0;
   for (const part of parts) {
-    if (lineText && lineWidth + measure(part.trimEnd()) > maxWidth) {
+    if (lineText && lineWidth + measurePart(part.trimEnd()) > maxWidth) {
       lines.push({ text: lineText.trimEnd(), style });
       lineText = '';
       lineWidth = 0;
     }
     lineText += part;
-    lineWidth += measure(part);
+    lineWidth += measurePart(part);
   }
   return [...lines, { text: lineText, style }];
 }
@@ -104,7 +107,7 @@ export function drawLines(
   for (const line of lines) {
     const { text, style } = line;
     const width = align === 'left' ? 0 : measureWidth(canvas, line);
-    canvas.document
+    canvas.pdf
       .font(style.font, style.size)
       .fillColor(style.color)
       .text(text, x - (align === 'center' ? width / 2 : width), y, {

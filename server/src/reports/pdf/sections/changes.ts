@@ -4,7 +4,7 @@ import { formatInstant } from '../../formatPeriod';
 import { listRecords } from '../../loadChecks';
 import type { Report } from '../../loadReport';
 import type { Canvas } from '../canvas';
-import { emphasise } from '../text';
+import { styleText } from '../text';
 import { buildTableSection } from './tableSection';
 
 export function buildChanges(canvas: Canvas, report: Report) {
@@ -29,7 +29,7 @@ export function buildChanges(canvas: Canvas, report: Report) {
         [formatInstant(at, period)],
         [
           record.checkName,
-          emphasise('muted', formatInstant(record.deviceTime, period)),
+          styleText('muted', formatInstant(record.deviceTime, period)),
         ],
         [description],
       ],

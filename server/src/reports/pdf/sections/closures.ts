@@ -2,7 +2,7 @@ import { getLocalDate } from '@trivet/domain';
 import { formatInstant, formatShortRange } from '../../formatPeriod';
 import type { Report } from '../../loadReport';
 import type { Canvas } from '../canvas';
-import { emphasise } from '../text';
+import { styleText } from '../text';
 import { buildTableSection } from './tableSection';
 
 export function buildClosures(canvas: Canvas, { closures, period }: Report) {
@@ -23,7 +23,7 @@ export function buildClosures(canvas: Canvas, { closures, period }: Report) {
           [name],
           [
             `${createdByName}, ${formatInstant(createdAt, period)}`,
-            emphasise(
+            styleText(
               'late',
               isRetrospective && 'Entered after the closure began',
             ),

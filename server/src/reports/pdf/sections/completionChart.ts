@@ -118,7 +118,7 @@ export function* buildCompletionChart(
           ((percent ?? 0) / 100) * MAX_BAR_HEIGHT,
         );
         const radius = Math.min(barWidth / 5, height / 2);
-        canvas.document
+        canvas.pdf
           .roundedRect(
             x - barWidth / 2,
             baseline - height,

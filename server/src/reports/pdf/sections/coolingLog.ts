@@ -9,7 +9,7 @@ import { formatInstant } from '../../formatPeriod';
 import { listRecords } from '../../loadChecks';
 import type { Report } from '../../loadReport';
 import type { Canvas } from '../canvas';
-import { emphasise } from '../text';
+import { styleText } from '../text';
 import { buildTableSection, getResultEmphasis } from './tableSection';
 
 export function buildCoolingLog(canvas: Canvas, { checks, period }: Report) {
@@ -29,15 +29,15 @@ export function buildCoolingLog(canvas: Canvas, { checks, period }: Report) {
       cells: [
         [
           formatInstant(record.deviceTime, period),
-          emphasise('muted', getRecorderName(record)),
+          styleText('muted', getRecorderName(record)),
         ],
         [record.dishOrSupplier ?? record.checkName],
         describeCoolingReadings(record.coolingReadings, period),
         [describeRecordLimits(record)],
         [
-          emphasise(getResultEmphasis(record), describeResult(record)),
+          styleText(getResultEmphasis(record), describeResult(record)),
           ...describeFindings(record).map(finding =>
-            emphasise('muted', finding),
+            styleText('muted', finding),
           ),
         ],
       ],

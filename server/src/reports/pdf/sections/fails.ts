@@ -16,7 +16,7 @@ import {
 import type { Report, ReportPeriod } from '../../loadReport';
 import type { Canvas } from '../canvas';
 import type { Row } from '../table';
-import { emphasise } from '../text';
+import { styleText } from '../text';
 import { buildTableSection, getResultEmphasis } from './tableSection';
 
 function buildFailRow(record: ReportRecord, period: ReportPeriod): Row {
@@ -32,7 +32,7 @@ function buildFailRow(record: ReportRecord, period: ReportPeriod): Row {
       const isAddedLater = index > 0 || record.outcome !== 'fail';
       return [
         action,
-        emphasise(
+        styleText(
           'muted',
           isAddedLater
             ? `${responsible}, ${formatInstant(createdAt, period)}`
@@ -48,20 +48,20 @@ function buildFailRow(record: ReportRecord, period: ReportPeriod): Row {
     cells: [
       [
         formatInstant(record.deviceTime, period),
-        emphasise('muted', getRecorderName(record)),
+        styleText('muted', getRecorderName(record)),
       ],
       [
         record.checkName,
         record.dishOrSupplier,
-        emphasise('muted', describeRecordLimits(record)),
+        styleText('muted', describeRecordLimits(record)),
       ],
-      findings.map(finding => emphasise(emphasis, finding)),
-      hasAction ? actions : [emphasise(emphasis, 'No action recorded')],
+      findings.map(finding => styleText(emphasis, finding)),
+      hasAction ? actions : [styleText(emphasis, 'No action recorded')],
       rechecks.length > 0 ? rechecks : [hasAction ? 'Not needed' : 'None'],
     ],
     notes: [
-      emphasise('muted', note && `Note: ${note}`),
-      emphasise('muted', voidReason && `Reason for voiding: ${voidReason}`),
+      styleText('muted', note && `Note: ${note}`),
+      styleText('muted', voidReason && `Reason for voiding: ${voidReason}`),
     ],
   };
 }

@@ -5,7 +5,7 @@ import { isVoided, type ReportCheck } from '../../loadChecks';
 import type { Report, ReportPeriod } from '../../loadReport';
 import type { Block } from '../blocks';
 import type { Canvas } from '../canvas';
-import { emphasise } from '../text';
+import { styleText } from '../text';
 import { buildTableSection } from './tableSection';
 
 const SECTIONS: {
@@ -73,7 +73,7 @@ export function* buildMissedChecks(
           [formatInstant(check.instance.dueAt, period)],
           [
             check.name,
-            emphasise('muted', check.instance.recheckOfRecordId && 'Re-check'),
+            styleText('muted', check.instance.recheckOfRecordId && 'Re-check'),
           ],
           describeEvents(check, period),
         ],

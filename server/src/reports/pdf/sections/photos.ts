@@ -9,7 +9,7 @@ import { isFail, listRecords } from '../../loadChecks';
 import type { Report } from '../../loadReport';
 import { type Block, buildHeading } from '../blocks';
 import type { Canvas } from '../canvas';
-import { drawLines, emphasise, measureHeight, wrapParagraphs } from '../text';
+import { drawLines, styleText, measureHeight, wrapParagraphs } from '../text';
 import { CONTENT_WIDTH, PAGE_MARGIN, TEXT_STYLES } from '../theme';
 
 const PHOTOS_PER_ROW = 2;
@@ -53,10 +53,10 @@ function drawPhoto(
   x: number,
   top: number,
 ): void {
-  const { document } = canvas;
-  document.rect(x, top, FRAME_WIDTH, FRAME_HEIGHT).fill(REPORT_COLORS.panel);
+  const { pdf } = canvas;
+  pdf.rect(x, top, FRAME_WIDTH, FRAME_HEIGHT).fill(REPORT_COLORS.panel);
   if (photo) {
-    document.image(photo, x, top, {
+    pdf.image(photo, x, top, {
       fit: [FRAME_WIDTH, FRAME_HEIGHT],
       align: 'center',
       valign: 'center',
@@ -97,8 +97,8 @@ export function* buildPhotos(
         getRecorderName(record),
       ];
       const paragraphs = [
-        emphasise('strong', record.checkName),
-        emphasise('muted', details.join(' · ')),
+        styleText('strong', record.checkName),
+        styleText('muted', details.join(' · ')),
       ];
       return {
         recordId: record.id,

@@ -12,7 +12,7 @@ import type { ReportCheck, ReportRecord } from '../../loadChecks';
 import type { Report } from '../../loadReport';
 import type { Canvas } from '../canvas';
 import type { Row } from '../table';
-import { emphasise, type Paragraph } from '../text';
+import { styleText, type Paragraph } from '../text';
 import { TEXT_STYLES } from '../theme';
 import { buildTableSection, getResultEmphasis } from './tableSection';
 
@@ -51,10 +51,10 @@ function listNotes(
   };
   return [
     ...Object.entries(valuesByLabel).map(([label, value]) =>
-      emphasise('muted', value && `${label}: ${value}`),
+      styleText('muted', value && `${label}: ${value}`),
     ),
     ...listRecordChanges(record, report).map(({ description }) =>
-      emphasise('muted', description),
+      styleText('muted', description),
     ),
   ];
 }
@@ -66,12 +66,12 @@ function buildLogRow({ check, record }: LogEntry, report: Report): Row {
     [isScheduled(instance) ? instance.localTime : 'Ad-hoc'],
     [
       check.name,
-      emphasise('muted', instance.recheckOfRecordId && 'Re-check'),
-      emphasise('muted', record?.dishOrSupplier),
+      styleText('muted', instance.recheckOfRecordId && 'Re-check'),
+      styleText('muted', record?.dishOrSupplier),
     ],
   ];
   if (!record) {
-    const status = emphasise('late', category && CATEGORY_LABELS[category]);
+    const status = styleText('late', category && CATEGORY_LABELS[category]);
     return {
       groupTitle,
       cells: [
@@ -92,14 +92,14 @@ function buildLogRow({ check, record }: LogEntry, report: Report): Row {
       ...checkCells,
       [
         ...describeFindings(record).map(finding =>
-          emphasise(emphasis, finding),
+          styleText(emphasis, finding),
         ),
-        emphasise('muted', record.probe),
+        styleText('muted', record.probe),
       ],
       [describeRecordLimits(record)],
       [
-        emphasise(emphasis, describeResult(record)),
-        emphasise('late', record.flags.includes('late') && 'Late'),
+        styleText(emphasis, describeResult(record)),
+        styleText('late', record.flags.includes('late') && 'Late'),
       ],
       [getRecorderName(record)],
       [formatTime(record.deviceTime)],

@@ -2,7 +2,7 @@ import { isFail, isVoided, type ReportRecord } from '../../loadChecks';
 import { type Block, buildHeading, buildTextBlock } from '../blocks';
 import type { Canvas } from '../canvas';
 import { buildTable, type Row, type Table } from '../table';
-import { emphasise } from '../text';
+import { styleText } from '../text';
 import { type Emphasis, TEXT_STYLES } from '../theme';
 
 type TableSection<Item> = Omit<Table, 'rows'> & {
@@ -29,7 +29,7 @@ export function* buildTableSection<Item>(
     yield buildHeading(canvas, table.title);
     yield buildTextBlock(
       canvas,
-      [emphasise('muted', emptyText)],
+      [styleText('muted', emptyText)],
       TEXT_STYLES.body,
     );
   }

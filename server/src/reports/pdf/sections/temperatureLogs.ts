@@ -7,7 +7,7 @@ import type { Report, ReportPeriod } from '../../loadReport';
 import type { Block } from '../blocks';
 import type { Canvas } from '../canvas';
 import { buildTable } from '../table';
-import { emphasise, type Paragraph } from '../text';
+import { styleText, type Paragraph } from '../text';
 import { getResultEmphasis } from './tableSection';
 import { buildTrendChart } from './trendChart';
 
@@ -55,13 +55,13 @@ function describeReadings({
       isLate && 'Late',
       instance.recheckOfRecordId && 'Re-check',
     ];
-    return emphasise(
+    return styleText(
       emphasis ?? (isLate ? 'late' : undefined),
       words.filter(Boolean).join(' '),
     );
   });
   return category === 'missed' || category === 'overdue'
-    ? [...readings, emphasise('late', CATEGORY_LABELS[category])]
+    ? [...readings, styleText('late', CATEGORY_LABELS[category])]
     : readings;
 }
 
@@ -93,7 +93,7 @@ function buildLogGrid(units: Unit[], period: ReportPeriod) {
         ...columns.map(
           ({ checksByDate }) =>
             checksByDate.get(date)?.flatMap(describeReadings) ?? [
-              emphasise('muted', '–'),
+              styleText('muted', '–'),
             ],
         ),
       ],

@@ -3,7 +3,7 @@ import { describeLimits } from '../../describeRecord';
 import { listRecords } from '../../loadChecks';
 import type { Report } from '../../loadReport';
 import type { Canvas } from '../canvas';
-import { emphasise } from '../text';
+import { styleText } from '../text';
 import { TEXT_STYLES } from '../theme';
 import { buildTableSection } from './tableSection';
 
@@ -30,14 +30,14 @@ export function buildTemplateList(canvas: Canvas, { checks, site }: Report) {
     items: versions,
     buildRow: version => ({
       cells: [
-        [version.name, emphasise('muted', `Version ${version.version}`)],
+        [version.name, styleText('muted', `Version ${version.version}`)],
         [describeLimits(version), ...version.items.map(item => `• ${item}`)],
         [
           formatDate(
             getLocalDate(version.publishedAt, site.timezone),
             'shortWithYear',
           ),
-          emphasise('muted', version.publishedByName),
+          styleText('muted', version.publishedByName),
         ],
       ],
     }),

@@ -21,7 +21,7 @@ const GAP = 12;
 const RULE_HEIGHT = 2.5;
 
 function drawBrand(canvas: Canvas, top: number): void {
-  canvas.document
+  canvas.pdf
     .save()
     .translate(CONTENT_RIGHT - BRAND_WIDTH, top)
     .scale(LOGO_SCALE)

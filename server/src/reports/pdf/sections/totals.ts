@@ -8,7 +8,7 @@ import { listRecords } from '../../loadChecks';
 import type { Report } from '../../loadReport';
 import { type Block, buildHeading, buildTextBlock } from '../blocks';
 import type { Canvas } from '../canvas';
-import { drawLines, emphasise } from '../text';
+import { drawLines, styleText } from '../text';
 import { CONTENT_WIDTH, PAGE_MARGIN, TEXT_STYLES } from '../theme';
 
 const TILE_HEIGHT = 60;
@@ -24,7 +24,7 @@ function buildTiles(canvas: Canvas, totals: Totals): Block {
     draw(top) {
       figures.forEach(({ value, label, color }, index) => {
         const x = PAGE_MARGIN + index * (width + TILE_GAP);
-        canvas.document
+        canvas.pdf
           .roundedRect(x, top, width, TILE_HEIGHT, TILE_RADIUS)
           .lineWidth(1)
           .stroke(REPORT_COLORS.border);
@@ -62,7 +62,7 @@ export function* buildTotals(
   yield buildTiles(canvas, totals);
 
   const notes = [
-    emphasise('fail', describeNewerLimitFails(listRecords(checks))),
+    styleText('fail', describeNewerLimitFails(listRecords(checks))),
     describeOtherCounts(totals),
     `Completed means recorded by the deadline, pass or fail. A check recorded late still counts as missed. Times are ${site.timezone}.`,
   ];

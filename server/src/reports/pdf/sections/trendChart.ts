@@ -25,7 +25,7 @@ const MAX_MARKED_POINTS = 100;
 
 /** Shades the allowed range, with a step wherever the limits changed. */
 function drawLimits(canvas: Canvas, points: Point[], top: number): void {
-  const { document } = canvas;
+  const { pdf } = canvas;
   const getY = createScale(points, top);
   const steps = points.filter(
     ({ minC, maxC }, index) =>
@@ -37,13 +37,13 @@ function drawLimits(canvas: Canvas, points: Point[], top: number): void {
     const right = steps[index + 1]?.left ?? CONTENT_RIGHT;
     const bandTop = step.maxC === null ? top : getY(step.maxC);
     const bandBottom = step.minC === null ? top + PLOT_HEIGHT : getY(step.minC);
-    document
+    pdf
       .rect(left, bandTop, right - left, bandBottom - bandTop)
       .fill(REPORT_COLORS.passTint);
     for (const limitC of listLimits([step])) {
-      document.moveTo(left, getY(limitC)).lineTo(right, getY(limitC));
+      pdf.moveTo(left, getY(limitC)).lineTo(right, getY(limitC));
     }
-    document
+    pdf
       .lineWidth(0.5)
       .dash(2, { space: 2 })
       .stroke(REPORT_COLORS.pass)
@@ -66,11 +66,7 @@ function drawLimitLabels(canvas: Canvas, points: Point[], top: number): void {
   }
 }
 
-function drawReadings(
-  { document }: Canvas,
-  points: Point[],
-  top: number,
-): void {
+function drawReadings({ pdf }: Canvas, points: Point[], top: number): void {
   const getY = createScale(points, top);
   const isDense = points.length > MAX_MARKED_POINTS;
   const markers = points.map(point => ({
@@ -80,19 +76,19 @@ function drawReadings(
   }));
 
   markers.forEach(({ x, y }, index) =>
-    index === 0 ? document.moveTo(x, y) : document.lineTo(x, y),
+    index === 0 ? pdf.moveTo(x, y) : pdf.lineTo(x, y),
   );
-  document
+  pdf
     .lineWidth(isDense ? 0.5 : 1)
     .lineJoin('round')
     .stroke(REPORT_COLORS.secondaryText);
   for (const marker of markers) {
     if (marker.isFail) {
-      document
+      pdf
         .circle(marker.x, marker.y, isDense ? 2.5 : 4)
         .fill(REPORT_COLORS.fail);
     } else if (!isDense) {
-      document.circle(marker.x, marker.y, 2).fill(REPORT_COLORS.secondaryText);
+      pdf.circle(marker.x, marker.y, 2).fill(REPORT_COLORS.secondaryText);
     }
   }
 }
@@ -106,7 +102,7 @@ function drawDates(
   const interval = Math.ceil(dates.length / MAX_DATE_LABELS);
   const offset = Math.floor(interval / 2);
   dates.forEach((date, index) => {
-    if (index % interval === offset && index + offset < dates.length) {
+    if (index % interval === offset && index + offset / 2 < dates.length) {
       const x = PLOT_LEFT + ((index + 0.5) * PLOT_WIDTH) / dates.length;
       const label = {
         text: formatDay(date, period),

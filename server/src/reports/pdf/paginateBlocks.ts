@@ -12,7 +12,7 @@ function measureBlocks(blocks: Block[]): number {
 }
 
 /** Assigns `blocks` to pages whose content ends at `contentBottom`. */
-export async function paginate(
+export async function paginateBlocks(
   blocks: Iterable<Block>,
   contentBottom: number,
 ): Promise<PositionedBlock[][]> {
