@@ -1,4 +1,4 @@
-import type { CheckInstance } from '../instances/instance';
+import type { CheckInstance, Outcome } from '../instances/instance';
 import { compareInstants } from '../time/instants';
 import type { CheckRecord } from './record';
 
@@ -17,10 +17,12 @@ export function isSameUnit(
 /** Returns the temperatures of the records that are not voided, in time order. */
 export function listTemperatureReadings(
   records: CheckRecord[],
-): { at: string; valueC: number }[] {
+): { at: string; valueC: number; outcome: Outcome }[] {
   return records
-    .flatMap(({ deviceTime, valueC, voidedAt }) =>
-      valueC !== null && voidedAt === null ? [{ at: deviceTime, valueC }] : [],
+    .flatMap(({ deviceTime, valueC, outcome, voidedAt }) =>
+      valueC !== null && voidedAt === null
+        ? [{ at: deviceTime, valueC, outcome }]
+        : [],
     )
     .sort((first, second) => compareInstants(first.at, second.at));
 }

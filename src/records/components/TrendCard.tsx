@@ -10,6 +10,7 @@ import {
 } from '@trivet/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getBadge } from '../../checks/checkBadges';
 import Card from '../../components/Card';
 import { useHistory } from '../../history/useHistory';
 import type { LinkedRecord } from '../recordSelectors';
@@ -50,7 +51,11 @@ const TrendCard = ({ record, limits, timezone, now }: Props) => {
         label={t('records.trend')}
         points={readings.map(reading => ({
           ...reading,
-          tone: evaluateTemperature(reading.valueC, limits),
+          // Earlier readings keep the outcome of their own version's limits.
+          tone:
+            reading.at === record.deviceTime
+              ? evaluateTemperature(reading.valueC, limits)
+              : getBadge(reading.outcome).tone,
         }))}
         limitsC={[limits.minC, limits.maxC].filter(limitC => limitC !== null)}
         formatTime={at => formatDate(getLocalDate(at, timezone), 'weekday')}
