@@ -71,7 +71,7 @@ const DishStep = ({
             })}
           />
         )}
-        {timingWarning && (
+        {instance.startedAt === null && timingWarning && (
           <Notice tone="warning" icon="time-outline" message={timingWarning} />
         )}
         <FormTextField
