@@ -7,11 +7,11 @@ import {
   createTestUser,
   publishTestTemplate,
 } from '../support/factories';
+import { pressAndConfirm } from '../support/pressAndConfirm';
 import { renderApp, setOnline } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import { listDueTimes } from '../support/storedRows';
 import {
-  openConfirmation,
   openTab,
   pressButton,
   pressControl,
@@ -82,8 +82,7 @@ it('cancels upcoming checks when a template is retired', async () => {
   await openTemplates(admin);
   await pressRow('Fridge temperature');
 
-  await openConfirmation(/^Retire template/);
-  await pressButton('Retire');
+  await pressAndConfirm('Retire template', 'Retire');
 
   await screen.findByText('Fridge temperature retired');
   expect(await listDueTimes(server, site.id)).toEqual([]);

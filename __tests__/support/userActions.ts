@@ -1,8 +1,4 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 const KEY_LABELS: Record<string, string> = {
   '.': 'Decimal point',
@@ -19,12 +15,6 @@ export async function pressControl(role: string, name: Label): Promise<void> {
 
 export function pressButton(name: Label): Promise<void> {
   return pressControl('button', name);
-}
-
-/** For a button whose handler settles only after the user answers its confirmation sheet. */
-export async function openConfirmation(name: Label): Promise<void> {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons.at(-1)!);
 }
 
 /** Presses the first list row whose label starts with `title`. */

@@ -2,7 +2,14 @@ import type { StoredInstance } from '@trivet/domain';
 import { sql } from 'kysely';
 import { resolveDeadlineAlerts } from '../alerts/queries';
 import { splitIntoBatches } from '../database/batches';
+import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
+import { defineBulkInsert } from '../database/defineBulkInsert';
+
+const buildInsertQuery = defineBulkInsert('instances', [
+  ...INSTANCE_COLUMNS,
+  'cancelReason',
+]);
 
 /** An instance that an upload has already created is left as it is. */
 export async function insertInstances(
@@ -14,11 +21,9 @@ export async function insertInstances(
     first.id < second.id ? -1 : 1,
   );
   for (const batch of splitIntoBatches(sortedInstances)) {
-    await transaction
-      .insertInto('instances')
-      .values(batch)
-      .onConflict(conflict => conflict.column('id').doNothing())
-      .execute();
+    await sql`${buildInsertQuery(batch)} on conflict (id) do nothing`.execute(
+      transaction,
+    );
   }
 }
 
