@@ -12,7 +12,8 @@ type Props = {
 const TitleBlock = ({ title, subtitle, titleColor }: Props) => (
   <View style={commonStyles.fill}>
     <AppText variant="bodyStrong" color={titleColor}>
-      {title}
+      {/* A no-break space keeps a reading and its unit on one line. */}
+      {title.replace(' °C', '\u00A0°C')}
     </AppText>
     {subtitle ? (
       <AppText variant="detail" color={colors.secondaryText}>

@@ -30,6 +30,13 @@ const captureOverview: Journey = async (device, captureScreen) => {
   await device.openTab('Overview');
   await device.waitForText('so it needs a connection');
   await captureScreen('offline');
+
+  await device.page.route('**/overview?dayCount=7', route =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await device.setOnline(true);
+  await device.waitForText('No kitchens to compare');
+  await captureScreen('empty');
 };
 
 export default captureOverview;

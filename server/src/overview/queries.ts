@@ -3,7 +3,7 @@ import {
   RECENT_DAY_COUNT,
   type SiteOverview,
 } from '@trivet/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import {
   buildCategoryExpression,
@@ -35,12 +35,28 @@ export async function listOverviewRows(
   siteRanges: SiteRange[],
   now: string,
 ): Promise<OverviewRow[]> {
+  // `offset 0` keeps the planner from inlining the category, which each count would then evaluate again.
+  const selectInstances = (
+    from: RawBuilder<unknown>,
+    to: RawBuilder<unknown>,
+  ) => sql`(
+    select local_date, missed_after, outcome, cancelled_at,
+      ${buildCategoryExpression(now)} as category
+    from instances
+    where site_id = site.id and local_date between ${from} and ${to}
+    offset 0
+  ) as instances`;
+  const rangeInstances = selectInstances(sql`site."from"`, sql`site."to"`);
+  const recentInstances = selectInstances(
+    sql`site.today - ${sql.lit(RECENT_DAY_COUNT - 1)}`,
+    sql`site.today`,
+  );
+  const counts = buildCountsExpression(now, sql.ref('category'));
+
   const { rows } = await sql<OverviewRow>`
     select
       site.id as site_id, site.today, recent.*, open_alerts.*,
-      (select ${buildCountsExpression(now)} from instances
-        where site_id = site.id and local_date between site."from" and site."to"
-      ) as counts,
+      (select ${counts} from ${rangeInstances}) as counts,
       exists (select from site_closures
         where site_id = site.id and deleted_at is null
           and site.today between start_date and end_date
@@ -53,14 +69,9 @@ export async function listOverviewRows(
       select json_object_agg(local_date, counts) as counts_by_date,
         max(last_missed_at) as last_missed_at
       from (
-        select local_date, ${buildCountsExpression(now)} as counts,
-          max(missed_after) filter (
-            where ${buildCategoryExpression(now)} = 'missed'
-          ) as last_missed_at
-        from instances
-        where site_id = site.id and local_date <= site.today
-          and local_date > site.today - ${sql.lit(RECENT_DAY_COUNT)}
-        group by local_date
+        select local_date, ${counts} as counts,
+          max(missed_after) filter (where category = 'missed') as last_missed_at
+        from ${recentInstances} group by local_date
       ) as recent_days
     ) as recent
     cross join lateral (

@@ -16,8 +16,8 @@ import { buildTotals } from './totals';
 
 function buildSiteOverview(row: OverviewRow, now: string): SiteOverview {
   const { counts, countsByDate, today, lastMissedAt, ...columns } = row;
-  const getCounts = (date: string) =>
-    countsByDate?.[date] ?? calculateTotals([], now);
+  const emptyCounts = calculateTotals([], now);
+  const getCounts = (date: string) => countsByDate?.[date] ?? emptyCounts;
 
   return {
     ...columns,

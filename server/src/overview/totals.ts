@@ -3,7 +3,7 @@ import {
   type InstanceCategory,
   type Totals,
 } from '@trivet/domain';
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 
 // The SQL counterpart of the domain's getInstanceCategory and calculateTotals.
 // A property test holds them equal.
@@ -29,8 +29,10 @@ export function buildCategoryExpression(
 }
 
 /** An aggregate over `instances`, for any filter and grouping. `buildTotals` completes its result. */
-export function buildCountsExpression(now: string): RawBuilder<Counts> {
-  const category = buildCategoryExpression(now);
+export function buildCountsExpression(
+  now: string,
+  category: Expression<unknown> = buildCategoryExpression(now),
+): RawBuilder<Counts> {
   return sql`json_build_object(
     'completedCount', count(*) filter (where ${category} = 'completed'),
     'missedCount', count(*) filter (where ${category} in ('missed', 'late')),

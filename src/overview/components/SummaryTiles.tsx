@@ -90,7 +90,13 @@ const SummaryTiles = ({ overviews }: Props) => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: { flexGrow: 1, flexBasis: 150, gap: 10, padding: 10 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 150,
+    gap: spacing.sm,
+    padding: 10,
+    paddingRight: 0,
+  },
   largeTile: { gap: spacing.md, padding: spacing.lg },
   wideTile: { flexBasis: 240 },
 });
