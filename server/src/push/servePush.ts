@@ -31,7 +31,7 @@ async function closeSockets(socketServer: WebSocketServer): Promise<void> {
   clearTimeout(terminateTimeout);
 }
 
-/** Serves the WebSocket at `/push`. Its handshake carries the same Authorization header as any request. */
+/** Serves the WebSocket at `/push`. Its handshake carries the usual Authorization header. */
 export function servePush(httpServer: Server, dependencies: Dependencies) {
   const dispatcher = createPushDispatcher(dependencies);
   const socketServer = new WebSocketServer({

@@ -23,7 +23,7 @@ export function createWebSocketGateway({
   const socketUrl = `${apiUrl.replace(/^http/, 'ws')}/push`;
   const { emitMessage, onMessage } = createMessageEmitter();
 
-  function register(
+  function registerDevice(
     deviceToken: string,
     submitRegistration: SubmitRegistration,
   ) {
@@ -71,5 +71,5 @@ export function createWebSocketGateway({
     };
   }
 
-  return { register, onMessage };
+  return { register: registerDevice, onMessage };
 }
