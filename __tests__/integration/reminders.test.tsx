@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { signOutUser } from '../../src/auth/sessionThunks';
 import {
@@ -17,6 +17,7 @@ import {
   pressRow,
   recordTemperature,
 } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
 
 const { server, setTime, createSignedInDevice, startStore } = setUpAppTest();
 let kitchen: TestKitchen;
@@ -39,6 +40,7 @@ beforeEach(async () => {
     schedule: { unitLabel: 'Dairy fridge' },
   });
   device = await createSignedInDevice(kitchen.admin);
+  await waitUntil(() => listFireTimes().length > 0);
 });
 
 describe('scheduling', () => {
@@ -53,7 +55,9 @@ describe('scheduling', () => {
 
     await startStore(device);
 
-    expect(listFireTimes().at(-1)).toBe('2027-03-06T09:50:00.000Z');
+    await waitFor(() =>
+      expect(listFireTimes().at(-1)).toBe('2027-03-06T09:50:00.000Z'),
+    );
   });
 
   it('skips a six-week closure', async () => {
@@ -64,7 +68,9 @@ describe('scheduling', () => {
 
     device = await createSignedInDevice(kitchen.admin);
 
-    expect(listFireTimes()[0]).toBe('2027-02-22T09:50:00.000Z');
+    await waitFor(() =>
+      expect(listFireTimes()[0]).toBe('2027-02-22T09:50:00.000Z'),
+    );
   });
 
   it('cancels the reminder of a recorded check', async () => {
@@ -73,7 +79,9 @@ describe('scheduling', () => {
 
     await recordTemperature('Dairy fridge', '3');
 
-    expect(listFireTimes()[0]).toBe('2027-01-12T09:50:00.000Z');
+    await waitFor(() =>
+      expect(listFireTimes()[0]).toBe('2027-01-12T09:50:00.000Z'),
+    );
   });
 
   it('follows the lead time in Settings', async () => {
@@ -83,7 +91,9 @@ describe('scheduling', () => {
 
     await pressControl('radio', '30 min');
 
-    expect(listFireTimes()[0]).toBe('2027-01-11T09:30:00.000Z');
+    await waitFor(() =>
+      expect(listFireTimes()[0]).toBe('2027-01-11T09:30:00.000Z'),
+    );
   });
 
   it('cancels every reminder on sign-out', async () => {

@@ -51,7 +51,12 @@ export function addReminderListeners(startListening: StartListening): void {
       state.session.user !== null &&
       (syncStarted.match(action) ||
         SOURCE_SLICES.some(name => state[name] !== previousState[name])),
-    effect: (_action, { dispatch }) => dispatch(updateReminders()),
+    effect: async (_action, { cancelActiveListeners, delay, dispatch }) => {
+      // A save or a pull dispatches several actions. Planning once after them keeps it from delaying either.
+      cancelActiveListeners();
+      await delay(0);
+      await dispatch(updateReminders());
+    },
   });
 
   startListening({
