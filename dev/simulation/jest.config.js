@@ -6,5 +6,7 @@ module.exports = {
   displayName: 'simulation',
   rootDir: '../..',
   testMatch: ['<rootDir>/dev/simulation/longRun.test.ts'],
+  // Jest's sandbox makes each lookup of a global slow.
+  sandboxInjectedGlobals: ['Array', 'Date', 'Map', 'Math', 'Object', 'Symbol'],
   testTimeout: 30 * 60_000,
 };

@@ -5,6 +5,7 @@ const options = {
   seed: process.env.SEED ?? 'long',
   siteCount: 6,
   recordCount: 10_000,
+  maxRecordsPerStep: 24,
   dayCount: 21,
   eventCounts: {
     changeConnectivity: 300,

@@ -13,7 +13,6 @@ import {
 } from './startSimulatedDevice';
 
 const DEVICES_PER_SITE = 2;
-const MAX_RECORDS_PER_STEP = 12;
 const MAX_FINAL_SYNC_COUNT = 1000;
 const MINUTES_PER_DAY = 1440;
 
@@ -22,6 +21,8 @@ export type SimulationOptions = {
   seed: string;
   siteCount: number;
   recordCount: number;
+  /** The most records that a device saves in a row. */
+  maxRecordsPerStep: number;
   /** At most 27, so that devices evict nothing and can be compared with the whole database. */
   dayCount: number;
   eventCounts: Partial<Record<EventName, number>>;
@@ -62,7 +63,7 @@ async function runSteps(
       await EVENTS[event.name](simulation, device);
       continue;
     }
-    await saveRecords(simulation, device, MAX_RECORDS_PER_STEP);
+    await saveRecords(simulation, device, options.maxRecordsPerStep);
     if (savedRecords.length === previousCount) {
       // A new user cannot record before the first pull.
       device.services.network.setOnline(true);

@@ -4,6 +4,7 @@ const report = testSimulation({
   seed: 'short',
   siteCount: 2,
   recordCount: 300,
+  maxRecordsPerStep: 12,
   dayCount: 3,
   eventCounts: {
     changeConnectivity: 15,

@@ -18,6 +18,8 @@ beforeEach(async () => {
   app.network.requestLog.length = 0;
 });
 
+afterEach(() => app.runSync());
+
 function reconnectDevice() {
   app.network.setOnline(false);
   app.network.setOnline(true);
