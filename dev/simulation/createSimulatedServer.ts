@@ -43,7 +43,7 @@ export async function createSimulatedServer() {
 
   function countLoggedError(line: string): void {
     const { error, msg } = JSON.parse(line);
-    const message = error?.message ?? msg;
+    const message = [msg, error?.code].filter(Boolean).join(': ');
     errorCounts[message] = (errorCounts[message] ?? 0) + 1;
   }
 
@@ -52,7 +52,7 @@ export async function createSimulatedServer() {
     url: '',
     clock,
     database,
-    /** The errors that the server has logged, by message. */
+    /** The errors that the server has logged, by message and error code. */
     errorCounts,
 
     async startProcess() {
