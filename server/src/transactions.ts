@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { addAuditEntries } from './audit/auditEntries';
 import type { Dependencies, UserContext } from './context';
 import type { Database } from './database/connection';
+import { runRetryingTransaction } from './database/runRetryingTransaction';
 
 /** `database` is an open transaction, and `now` is the time of all its writes. */
 export type InTransaction<Context> = Context & { now: string };
@@ -12,7 +13,11 @@ type Callback<Context, Result> = (
   context: InTransaction<Context>,
 ) => Promise<Result>;
 
-/** Joins the caller's transaction if there is one, so that service functions compose atomically. */
+/**
+ * Joins the caller's transaction if there is one, so that service functions
+ * compose atomically. `callback` runs again after a deadlock, so it must have
+ * no effect outside the database.
+ */
 export function runInTransaction<Context extends Dependencies, Result>(
   context: Context,
   callback: Callback<Context, Result>,
@@ -25,7 +30,7 @@ export function runInTransaction<Context extends Dependencies, Result>(
     });
   return context.database.isTransaction
     ? runCallback(context.database)
-    : context.database.transaction().execute(runCallback);
+    : runRetryingTransaction(context.database, runCallback);
 }
 
 /** Runs `callback` in a transaction that holds the organisation's lock. Reads and uploads never take that lock. */
