@@ -1,5 +1,6 @@
 import type { ClosureGroup } from '@trivet/domain';
 import {
+  createTestClosure,
   createTestKitchen,
   createTestSite,
   createTestUser,
@@ -55,6 +56,28 @@ it('restores the instances that a shortened group no longer covers', async () =>
   expect(await listDueTimes(server, group.siteIds[0])).toEqual([
     '2027-01-12 10:00',
   ]);
+});
+
+it('merges a group into the one whose name and dates it is given', async () => {
+  const floodPeriod = { ...period, name: 'Flood' };
+  await createTestClosure(admin, { ...floodPeriod, siteId: group.siteIds[0] });
+
+  await admin.post('/site-closures/groups/update', {
+    group,
+    period: floodPeriod,
+  });
+
+  expect(await listGroups()).toEqual([
+    { ...floodPeriod, siteIds: [expect.any(String), expect.any(String)] },
+  ]);
+});
+
+it('refuses a patch that would repeat a closure of the same site', async () => {
+  const { id } = await createTestClosure(admin, { siteId: group.siteIds[0] });
+
+  const response = await admin.patch(`/site-closures/${id}`, period);
+
+  expect(response.body.error.fieldErrors).toEqual({ name: 'duplicate' });
 });
 
 it('deletes the closure only at the named sites', async () => {

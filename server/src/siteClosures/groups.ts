@@ -7,12 +7,15 @@ import {
   type SiteClosure,
 } from '@trivet/domain';
 import type { UserContext } from '../context';
-import { matchAny } from '../database/expressions';
 import { createNotFoundError } from '../http/errors';
 import { getSites } from '../sites/queries';
 import { changeConfiguration } from '../transactions';
-import { selectSiteClosures } from './queries';
-import { changeClosurePeriods, markClosuresDeleted } from './writes';
+import { listPeriodClosures, selectSiteClosures } from './queries';
+import {
+  changeClosurePeriods,
+  listRedundantClosures,
+  markClosuresDeleted,
+} from './writes';
 
 export async function listClosureGroups(
   context: UserContext,
@@ -28,30 +31,32 @@ async function getGroupClosures(
   group: ClosureGroup,
 ): Promise<SiteClosure[]> {
   await getSites(context, group.siteIds, 'siteIds');
-  const candidates = await selectSiteClosures(context)
-    .where('siteId', '=', matchAny(group.siteIds))
-    .where('startDate', '=', group.startDate)
-    .execute();
-  const closures = candidates.filter(
-    closure => getPeriodKey(closure) === getPeriodKey(group),
-  );
+  const closures = await listPeriodClosures(context, group.siteIds, group);
   if (closures.length === 0) {
     throw createNotFoundError('Site closure', getPeriodKey(group));
   }
   return closures;
 }
 
+/** Merges the group into another that already has `period`. */
 export function updateClosureGroup(
   userContext: UserContext,
   { group, period }: ClosureGroupUpdate,
 ): Promise<void> {
-  return changeConfiguration(userContext, async context =>
-    changeClosurePeriods(
+  return changeConfiguration(userContext, async context => {
+    const closures = await getGroupClosures(context, group);
+    const redundantClosures = await listRedundantClosures(
       context,
-      await getGroupClosures(context, group),
+      closures,
       period,
-    ),
-  );
+    );
+    await markClosuresDeleted(context, redundantClosures);
+    await changeClosurePeriods(
+      context,
+      closures.filter(closure => !redundantClosures.includes(closure)),
+      period,
+    );
+  });
 }
 
 export function deleteClosureGroup(

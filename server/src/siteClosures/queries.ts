@@ -1,4 +1,9 @@
-import type { Page, SiteClosure } from '@trivet/domain';
+import {
+  type ClosurePeriod,
+  getPeriodKey,
+  type Page,
+  type SiteClosure,
+} from '@trivet/domain';
 import type { UserContext } from '../context';
 import { SITE_CLOSURE_COLUMNS } from '../database/columns';
 import { matchAny } from '../database/expressions';
@@ -41,4 +46,19 @@ export function getSiteClosure(
   return selectSiteClosures(context)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('Site closure', id));
+}
+
+/** Lists the closures at `siteIds` that have the name and dates of `period`. */
+export async function listPeriodClosures(
+  context: UserContext,
+  siteIds: string[],
+  period: ClosurePeriod,
+): Promise<SiteClosure[]> {
+  const candidates = await selectSiteClosures(context)
+    .where('siteId', '=', matchAny(siteIds))
+    .where('startDate', '=', period.startDate)
+    .execute();
+  return candidates.filter(
+    closure => getPeriodKey(closure) === getPeriodKey(period),
+  );
 }

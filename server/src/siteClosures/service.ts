@@ -14,6 +14,7 @@ import { getSiteClosure } from './queries';
 import {
   changeClosurePeriods,
   insertNewClosures,
+  listRedundantClosures,
   markClosuresDeleted,
 } from './writes';
 
@@ -54,6 +55,9 @@ export function updateSiteClosure(
     const before = await getSiteClosure(context, id);
     const after = applyPatch(siteClosureInputSchema, before, patch);
     requireUnchanged(before, after, ['siteId']);
+    if ((await listRedundantClosures(context, [before], after)).length > 0) {
+      throw createValidationError({ name: 'duplicate' });
+    }
     await changeClosurePeriods(context, [before], after);
     return getSiteClosure(context, id);
   });

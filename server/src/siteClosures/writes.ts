@@ -2,6 +2,7 @@ import {
   type AuditAction,
   type ClosurePeriod,
   getPeriodKey,
+  groupBy,
   removeDuplicates,
   type SiteClosure,
   type SiteClosureInput,
@@ -11,7 +12,7 @@ import { splitIntoBatches } from '../database/batches';
 import { matchAny } from '../database/expressions';
 import { writeAndReconcile } from '../instances/reconciliation';
 import { auditChanges, type WriteContext } from '../transactions';
-import { selectSiteClosures } from './queries';
+import { listPeriodClosures, selectSiteClosures } from './queries';
 
 type ClosureChange = {
   before?: SiteClosure;
@@ -57,6 +58,23 @@ async function saveClosures(
     }
   });
   await auditChanges(context, 'site_closure', changes);
+}
+
+/** Returns those of `closures` whose site has another closure with the name and dates of `period`. */
+export async function listRedundantClosures(
+  context: WriteContext,
+  closures: SiteClosure[],
+  period: ClosurePeriod,
+): Promise<SiteClosure[]> {
+  const matches = await listPeriodClosures(
+    context,
+    listSiteIds(closures),
+    period,
+  );
+  const matchesBySiteId = groupBy(matches, ({ siteId }) => siteId);
+  return closures.filter(({ id, siteId }) =>
+    matchesBySiteId.get(siteId)?.some(match => match.id !== id),
+  );
 }
 
 /** Stores and returns those of `inputs` that their site does not already have. */
