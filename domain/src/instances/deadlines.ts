@@ -18,6 +18,7 @@ export function isPastDeadline(
 /**
  * Marks a cooling check as started. A start by the deadline allows
  * `coolingMaxMins` plus grace for the record; a later start stays missed.
+ * Like a record, a start reinstates a cancelled instance.
  */
 export function startInstance(
   instance: CheckInstance,
@@ -34,6 +35,7 @@ export function startInstance(
   return {
     ...instance,
     startedAt,
+    cancelledAt: null,
     missedAfter: isExtended ? coolingDeadline : deadline,
   };
 }

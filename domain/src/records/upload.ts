@@ -8,7 +8,7 @@ import {
 import { coolingReadingSchema } from '../outcomes/cooling';
 import { itemResultSchema } from '../outcomes/passFail';
 import { temperatureSchema } from '../outcomes/temperature';
-import { addFieldErrors } from '../validation/fieldErrors';
+import { addFieldErrors, withCode } from '../validation/fieldErrors';
 import {
   allowOmitted,
   buildListSchema,
@@ -67,7 +67,13 @@ const instanceUploadSchema = instanceFieldsSchema.superRefine(
 /** `instance` lets the server create an instance that only the device has generated. */
 export const startRequestSchema = z.object({
   startedAt: instantSchema,
-  instance: allowOmitted(instanceUploadSchema),
+  instance: allowOmitted(
+    // A re-check is always a temperature check.
+    instanceUploadSchema.refine(instance => !instance.recheckOfRecordId, {
+      ...withCode('not_allowed'),
+      path: ['recheckOfRecordId'],
+    }),
+  ),
 });
 export type StartRequest = z.output<typeof startRequestSchema>;
 
