@@ -5,7 +5,7 @@ const { dependencies } = require('./package.json');
 // dependency is loaded from node_modules at run time.
 buildSync({
   entryPoints: ['src/main.ts'],
-  outfile: 'dist/main.mjs',
+  outfile: process.argv[2] ?? 'dist/main.mjs',
   format: 'esm',
   bundle: true,
   platform: 'node',

@@ -44,6 +44,7 @@ export function createApiClient(url: string, accessToken?: string): ApiClient {
   return buildClient(async (method, path, body, headers) => {
     const response = await fetch(url + path, {
       method: method.toUpperCase(),
+      redirect: 'manual',
       headers: {
         'Content-Type': 'application/json',
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),

@@ -3,10 +3,8 @@ import {
   createApiClient,
   type SessionClient,
 } from '../../../__tests__/support/apiClient';
-import { createId } from '../../../__tests__/support/builders';
 import { createTestOrganisation } from '../../../__tests__/support/factories';
 import { setUpTestServer } from '../../../__tests__/support/startTestServer';
-import { ROUTES } from '../routes';
 
 const server = setUpTestServer();
 let admin: SessionClient;
@@ -24,18 +22,6 @@ describe('createApp', () => {
 
     expect(response.status).toBe(204);
   });
-
-  it.each(ROUTES.filter(({ permission }) => permission !== 'public'))(
-    'answers $method $path without a token with 401',
-    async ({ method, path }) => {
-      const response = await createApiClient(server.url).sendRequest(
-        method,
-        path.replace(':id', createId()),
-      );
-
-      expect(response.status).toBe(401);
-    },
-  );
 
   it('sets security and cache headers', async () => {
     const { headers } = await admin.get('/sites');

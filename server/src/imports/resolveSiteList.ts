@@ -1,6 +1,8 @@
 import { type ImportIssue, removeDuplicates, type Site } from '@trivet/domain';
 import type { SiteIndex } from './siteIndex';
 
+const MAX_ISSUES_PER_CELL = 10;
+
 /** An active site takes precedence over a deactivated one of the same name. */
 function findSites(text: string, index: SiteIndex): Site[] {
   const sites = removeDuplicates([
@@ -43,6 +45,9 @@ export function resolveSiteList(
         code: site ? 'ambiguous_site' : 'unknown_site',
         value,
       });
+    }
+    if (issues.length === MAX_ISSUES_PER_CELL) {
+      break;
     }
   }
   return { siteIds, issues };

@@ -7,6 +7,7 @@ import { selectInScope } from '../database/scope';
 import { createNotFoundError } from '../http/errors';
 import { buildPage, paginateByName } from '../http/pagination';
 import { matchSearch, searchQuerySchema } from '../http/search';
+import { getSite } from '../sites/queries';
 
 export const userQuerySchema = searchQuerySchema.extend({
   status: z.enum(USER_STATUSES).optional(),
@@ -32,6 +33,7 @@ export async function listUsers(
     query = query.where(STATUS_CONDITIONS[status]);
   }
   if (siteId) {
+    await getSite(context, siteId);
     query = query.where(
       sql<boolean>`(role = 'admin' or ${siteId} = any(site_ids))`,
     );
