@@ -54,7 +54,7 @@ const FormScrollView = ({ submitCount, isNarrow, children }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.lg },
 });
 
 export default FormScrollView;

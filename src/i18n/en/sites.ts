@@ -9,6 +9,12 @@ export const sites = {
     onTrack: 'On track',
     needsConnection: 'Needs a connection',
   },
+  chooser: {
+    kitchen: 'Kitchen',
+    kitchens: 'Kitchens',
+    all: 'All kitchens',
+    placeholder: 'Choose kitchens',
+  },
   reference: 'Ref. {{externalId}}',
   editor: {
     addTitle: 'Add a site',
