@@ -2,35 +2,31 @@ import { type Alert, DEADLINE_ALERT_KINDS } from '@trivet/domain';
 import { sql } from 'kysely';
 import { ALERT_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
+import { defineBulkInsert } from '../database/defineBulkInsert';
+import type { Placeholder } from '../database/defineStatement';
 import { matchAny } from '../database/expressions';
 
-/**
- * Every alert is created here. An alert that exists is left as it is, unless it
- * was resolved, which reopens it. Returns the created and reopened alerts.
- */
+export const alertInsert = defineBulkInsert('alerts', ALERT_COLUMNS);
+
+/** Every alert is created by this query. An alert that exists is left as it is, unless it was resolved, which reopens it. */
+export function buildCreateAlertsQuery(alerts: Alert[] | Placeholder) {
+  return sql`
+    ${alertInsert.buildQuery(alerts)}
+    on conflict (id) do update set resolved_at = null
+      where alerts.resolved_at is not null
+  `;
+}
+
 export async function createAlerts(
   transaction: Database,
   alerts: Alert[],
-): Promise<Alert[]> {
-  if (alerts.length === 0) {
-    return [];
-  }
-  return transaction
-    .insertInto('alerts')
-    .values(alerts)
-    .onConflict(conflict =>
-      conflict
-        .column('id')
-        .doUpdateSet({ resolvedAt: null })
-        .where('alerts.resolvedAt', 'is not', null),
-    )
-    .returning(ALERT_COLUMNS)
-    .execute();
+): Promise<void> {
+  await buildCreateAlertsQuery(alerts).execute(transaction);
 }
 
 export function buildResolveAlertsQuery(
-  instanceIds: string[],
-  resolvedAt: string,
+  instanceIds: string[] | Placeholder,
+  resolvedAt: string | Placeholder,
   kinds = DEADLINE_ALERT_KINDS,
 ) {
   return sql`

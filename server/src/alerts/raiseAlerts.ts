@@ -2,6 +2,7 @@ import type { Dependencies } from '../context';
 import type { Database } from '../database/connection';
 import { buildCategoryExpression } from '../overview/totals';
 import { notifySitesChanged } from '../push/changeChannel';
+import { stampInstances } from '../records/instanceQueries';
 import { buildInstanceAlert } from './buildInstanceAlert';
 import { createAlerts, resolveDeadlineAlerts } from './queries';
 
@@ -53,6 +54,10 @@ async function raiseAlertBatch(
     instances.map(instance => buildInstanceAlert(instance.kind, instance, now)),
   );
   await resolveDeadlineAlerts(transaction, missedIds, now, ['overdue']);
+  await stampInstances(
+    transaction,
+    instances.map(({ id }) => id),
+  );
   return instances.map(({ siteId }) => siteId);
 }
 

@@ -12,7 +12,7 @@ export type AuditChange = {
 
 type Actor = Pick<User, 'id' | 'orgId' | 'displayName'>;
 
-const buildInsertQuery = defineBulkInsert('auditEntries', [
+export const auditInsert = defineBulkInsert('auditEntries', [
   'orgId',
   'entity',
   'entityId',
@@ -24,24 +24,22 @@ const buildInsertQuery = defineBulkInsert('auditEntries', [
   'at',
 ]);
 
-export function buildAuditQuery(
+export function buildAuditEntries(
   user: Actor,
   at: string,
   changes: AuditChange[],
 ) {
-  return buildInsertQuery(
-    changes.map(({ entity, entityId, action, before, after }) => ({
-      orgId: user.orgId,
-      entity,
-      entityId,
-      userId: user.id,
-      userName: user.displayName,
-      action,
-      before: before ? { ...before } : null,
-      after: after ? { ...after } : null,
-      at,
-    })),
-  );
+  return changes.map(({ entity, entityId, action, before, after }) => ({
+    orgId: user.orgId,
+    entity,
+    entityId,
+    userId: user.id,
+    userName: user.displayName,
+    action,
+    before: before ? { ...before } : null,
+    after: after ? { ...after } : null,
+    at,
+  }));
 }
 
 /** `transaction` is the one that writes `changes`, so that both commit or neither does. */
@@ -51,5 +49,7 @@ export async function addAuditEntries(
   at: string,
   changes: AuditChange[],
 ): Promise<void> {
-  await buildAuditQuery(user, at, changes).execute(transaction);
+  await auditInsert
+    .buildQuery(buildAuditEntries(user, at, changes))
+    .execute(transaction);
 }

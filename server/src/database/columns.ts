@@ -91,3 +91,8 @@ export const ALERT_COLUMNS = [
   'ackAt',
   'resolvedAt',
 ] as const;
+
+/** For SQL text, which Kysely's CamelCasePlugin does not convert. */
+export function toSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}

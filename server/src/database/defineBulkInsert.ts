@@ -1,39 +1,45 @@
-import { type RawBuilder, type Selectable, sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
+import { toSnakeCase } from './columns';
+import { Placeholder } from './defineStatement';
 import type { Tables } from './tables';
 
-function toSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
-}
-
 /**
- * Returns a builder of inserts whose rows travel as one JSON parameter, so the
- * statement is the same for any number of rows, including none. Properties
- * outside `columns` are ignored, and JSON columns take their parsed value.
+ * Defines an insert whose rows travel as one JSON parameter, so the statement
+ * is the same for any number of rows, including none. Properties outside
+ * `columns` are ignored, and JSON columns take their parsed value.
  */
 export function defineBulkInsert<
   Table extends keyof Tables,
   Column extends keyof Selectable<Tables[Table]> & string,
 >(table: Table, columns: readonly Column[]) {
-  const tableName = toSnakeCase(table);
-  const columnNames = columns.map(toSnakeCase).join(', ');
-  const keyPairs = columns.map(
-    column => [toSnakeCase(column), column] as const,
-  );
+  type Row = Pick<Selectable<Tables[Table]>, Column>;
+  const tableName = sql.raw(toSnakeCase(table));
+  const columnNames = sql.raw(columns.map(toSnakeCase).join(', '));
+  const keyPairs = columns.map(column => ({
+    column,
+    name: toSnakeCase(column),
+  }));
 
-  return (
-    rows: Pick<Selectable<Tables[Table]>, Column>[],
-  ): RawBuilder<unknown> => {
-    const json = JSON.stringify(
-      rows.map(row =>
-        Object.fromEntries(
-          keyPairs.map(([name, column]) => [name, row[column]]),
-        ),
-      ),
-    );
+  function renameKeys(row: Row): Record<string, unknown> {
+    const valuesByName: Record<string, unknown> = {};
+    for (const { column, name } of keyPairs) {
+      valuesByName[name] = row[column];
+    }
+    return valuesByName;
+  }
+
+  function serialiseRows(rows: Row[]): string {
+    return JSON.stringify(rows.map(renameKeys));
+  }
+
+  /** The value of a placeholder comes from `serialiseRows`. */
+  function buildQuery(rows: Row[] | Placeholder) {
+    const json = rows instanceof Placeholder ? rows : serialiseRows(rows);
     return sql`
-      insert into ${sql.raw(tableName)} (${sql.raw(columnNames)})
-      select ${sql.raw(columnNames)}
-      from json_populate_recordset(null::${sql.raw(tableName)}, ${json})
+      insert into ${tableName} (${columnNames})
+      select ${columnNames} from json_populate_recordset(null::${tableName}, ${json})
     `;
-  };
+  }
+
+  return { buildQuery, serialiseRows };
 }

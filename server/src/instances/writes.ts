@@ -6,7 +6,7 @@ import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { defineBulkInsert } from '../database/defineBulkInsert';
 
-const buildInsertQuery = defineBulkInsert('instances', [
+const storedInstanceInsert = defineBulkInsert('instances', [
   ...INSTANCE_COLUMNS,
   'cancelReason',
 ]);
@@ -21,7 +21,7 @@ export async function insertInstances(
     first.id < second.id ? -1 : 1,
   );
   for (const batch of splitIntoBatches(sortedInstances)) {
-    await sql`${buildInsertQuery(batch)} on conflict (id) do nothing`.execute(
+    await sql`${storedInstanceInsert.buildQuery(batch)} on conflict (id) do nothing`.execute(
       transaction,
     );
   }

@@ -1,41 +1,70 @@
+// Uploads and cooling starts take no lock while they read. Their write fails,
+// and is retried, if an instance has changed since. A transaction that adds,
+// flags or voids an instance's record, attaches a photo or raises an alert must
+// therefore also write the instance's row.
+
 import type { CheckInstance } from '@trivet/domain';
 import { sql } from 'kysely';
 import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { defineBulkInsert } from '../database/defineBulkInsert';
+import type { Placeholder } from '../database/defineStatement';
 import { matchAny } from '../database/expressions';
+import type { RelatedRows } from './relatedRows';
 
-/**
- * Locks `ids` until the transaction ends and returns the instances that exist,
- * at any site. Take this lock before reading the records that decide a result.
- */
+export type ReadInstances = {
+  instancesById: Map<string, CheckInstance>;
+  /** The `changeXid` that each stored instance had when it was read. */
+  changeXidsById: Record<string, string>;
+};
+
+export function indexInstances(rows: RelatedRows['instances']): ReadInstances {
+  const instancesById = new Map<string, CheckInstance>();
+  const changeXidsById: Record<string, string> = {};
+  for (const { changeXid, ...instance } of rows) {
+    instancesById.set(instance.id, instance);
+    changeXidsById[instance.id] = changeXid;
+  }
+  return { instancesById, changeXidsById };
+}
+
+/** Makes every other write to the instances `ids` wait until `transaction` ends. */
 export async function lockInstances(
   transaction: Database,
   ids: string[],
-): Promise<Map<string, CheckInstance>> {
-  // A row lock cannot cover an instance that two requests are about to create.
-  await sql`
-    select pg_advisory_xact_lock(hashtextextended(id, 0))
-    from json_array_elements_text(${JSON.stringify(ids.toSorted())}) as id
-  `.execute(transaction);
-
-  const instances = await transaction
+): Promise<void> {
+  await transaction
     .selectFrom('instances')
-    .select(INSTANCE_COLUMNS)
+    .select('id')
     .where('id', '=', matchAny(ids))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  return new Map(instances.map(instance => [instance.id, instance]));
 }
 
-const buildInsertQuery = defineBulkInsert('instances', INSTANCE_COLUMNS);
+/** Marks the instances `ids` as changed, so that a concurrent upload reads them again. */
+export async function stampInstances(
+  transaction: Database,
+  ids: string[],
+): Promise<void> {
+  await sql`
+    update instances set change_xid = pg_current_xact_id() where id = ${matchAny(ids)}
+  `.execute(transaction);
+}
 
-/** Inserts `instances`, or updates the columns that starting and recording change. */
-export function buildSaveInstancesQuery(instances: CheckInstance[]) {
+export const instanceInsert = defineBulkInsert('instances', INSTANCE_COLUMNS);
+
+/**
+ * Inserts `instances`, or updates the columns that starting and recording change.
+ * It fails if one of them was created or changed after `changeXidsById` was read.
+ */
+export function buildSaveInstancesQuery(
+  instances: CheckInstance[] | Placeholder,
+  changeXidsById: ReadInstances['changeXidsById'] | Placeholder,
+) {
   // Instance generation also writes in id order, so the two cannot deadlock.
   return sql`
-    ${buildInsertQuery(instances)} order by id
+    ${instanceInsert.buildQuery(instances)} order by id
     on conflict (id) do update set
       started_at = excluded.started_at,
       missed_after = excluded.missed_after,
@@ -46,5 +75,9 @@ export function buildSaveInstancesQuery(instances: CheckInstance[]) {
       cancel_reason = case
         when excluded.cancelled_at is not null then instances.cancel_reason
       end
+    where require_change_xid(
+      instances.change_xid,
+      (${changeXidsById}::jsonb ->> instances.id::text)::xid8
+    )
   `;
 }

@@ -1,6 +1,5 @@
 import { type CheckRecord, getSyncState, groupBy } from '@trivet/domain';
 import type { Database } from '../database/connection';
-import { defineBulkInsert } from '../database/defineBulkInsert';
 import { matchAny } from '../database/expressions';
 
 export const RECORD_COLUMNS = [
@@ -34,11 +33,6 @@ export const RECORD_COLUMNS = [
 ] as const;
 
 export type RecordRow = Pick<CheckRecord, (typeof RECORD_COLUMNS)[number]>;
-
-export const buildInsertRecordsQuery = defineBulkInsert(
-  'records',
-  RECORD_COLUMNS,
-);
 
 /** Completes `rows` with their `syncState` and corrective actions. */
 export async function hydrateRecords(

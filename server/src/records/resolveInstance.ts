@@ -7,7 +7,6 @@ import {
   getRecheckInstanceId,
   getScheduledInstanceId,
   type InstanceUpload,
-  removeDuplicates,
   type TemplateVersion,
   toInstant,
 } from '@trivet/domain';
@@ -22,19 +21,12 @@ export type ResolvedInstance = {
 };
 
 /** The server derives the id of an instance that it creates, so that one occurrence is never stored twice. */
-function getCanonicalId(upload: InstanceUpload): string {
+export function getCanonicalId(upload: InstanceUpload): string {
   const { id, scheduleId, localDate, localTime, recheckOfRecordId } = upload;
   if (scheduleId && localDate && localTime) {
     return getScheduledInstanceId(scheduleId, localDate, localTime);
   }
   return recheckOfRecordId ? getRecheckInstanceId(recheckOfRecordId) : id;
-}
-
-/** Lists the ids that `resolveInstance` looks up for `uploads`. */
-export function listCandidateIds(uploads: InstanceUpload[]): string[] {
-  return removeDuplicates(
-    uploads.flatMap(upload => [upload.id, getCanonicalId(upload)]),
-  );
 }
 
 function getUploadedTemplate(

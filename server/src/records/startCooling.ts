@@ -2,44 +2,37 @@ import {
   type CheckInstance,
   getCoolingLimits,
   getInstanceStatus,
+  type InstanceUpload,
   type InstanceWithStatus,
   isAfter,
   startInstance,
   type StartRequest,
-  type User,
 } from '@trivet/domain';
 import { resolveDeadlineAlerts } from '../alerts/queries';
 import type { UserContext } from '../context';
-import type { Database } from '../database/connection';
+import { INSTANCE_COLUMNS } from '../database/columns';
+import { retryWriteConflicts } from '../database/retryWriteConflicts';
+import { selectInScope } from '../database/scope';
 import { createNotFoundError, createValidationError } from '../http/errors';
-import { buildSaveInstancesQuery, lockInstances } from './instanceQueries';
-import { loadReferences } from './references';
-import {
-  listCandidateIds,
-  type ResolvedInstance,
-  resolveInstance,
-} from './resolveInstance';
+import { buildSaveInstancesQuery, indexInstances } from './instanceQueries';
+import { getReferencesInScope } from './references';
+import { loadRelatedRows } from './relatedRows';
+import { resolveInstance } from './resolveInstance';
 
-async function lockInstance(
-  transaction: Database,
-  user: User,
-  id: string,
-  upload: StartRequest['instance'],
-): Promise<ResolvedInstance> {
-  if (upload && upload.id !== id) {
-    throw createValidationError({ 'instance.id': 'invalid' });
+async function loadInstance(
+  { database, user }: UserContext,
+  upload: InstanceUpload,
+) {
+  const rows = await loadRelatedRows(database, [{ instance: upload }]);
+  const references = getReferencesInScope(rows, user);
+  if (references.sites.length === 0) {
+    throw createNotFoundError('Instance', upload.id);
   }
-  const instancesById = await lockInstances(
-    transaction,
-    upload ? listCandidateIds([upload]) : [id],
-  );
-  const instance = upload ?? instancesById.get(id);
-  const references =
-    instance && (await loadReferences(transaction, user, [{ instance }]));
-  if (!references || references.sites.length === 0) {
-    throw createNotFoundError('Instance', id);
-  }
-  return resolveInstance(instance, references, instancesById);
+  const { instancesById, changeXidsById } = indexInstances(rows.instances);
+  return {
+    ...resolveInstance(upload, references, instancesById),
+    changeXidsById,
+  };
 }
 
 /** The earliest start stands, and a recorded instance does not change. */
@@ -50,36 +43,53 @@ function canStart(instance: CheckInstance, startedAt: string): boolean {
   );
 }
 
-export function startCooling(
-  { database, clock, user }: UserContext,
-  id: string,
-  { startedAt, instance: upload }: StartRequest,
+async function saveStart(
+  context: UserContext,
+  upload: InstanceUpload,
+  startedAt: string,
 ): Promise<InstanceWithStatus> {
-  return database.transaction().execute(async transaction => {
-    const { instance, template } = await lockInstance(
-      transaction,
-      user,
-      id,
-      upload,
+  const { instance, template, changeXidsById } = await loadInstance(
+    context,
+    upload,
+  );
+  if (template?.type !== 'cooling') {
+    throw createValidationError(
+      { startedAt: 'not_allowed' },
+      `Instance ${upload.id} is not a cooling check`,
     );
-    if (template?.type !== 'cooling') {
-      throw createValidationError(
-        { startedAt: 'not_allowed' },
-        `Instance ${id} is not a cooling check`,
-      );
-    }
-    const now = clock.getCurrentTime().toISOString();
-    if (!canStart(instance, startedAt)) {
-      return { ...instance, status: getInstanceStatus(instance, now) };
-    }
+  }
+  const now = context.clock.getCurrentTime().toISOString();
+  if (!canStart(instance, startedAt)) {
+    return { ...instance, status: getInstanceStatus(instance, now) };
+  }
 
-    const { coolingMaxMins } = getCoolingLimits(template);
-    const startedInstance = startInstance(instance, startedAt, coolingMaxMins);
-    const status = getInstanceStatus(startedInstance, now);
-    await buildSaveInstancesQuery([startedInstance]).execute(transaction);
+  const { coolingMaxMins } = getCoolingLimits(template);
+  const startedInstance = startInstance(instance, startedAt, coolingMaxMins);
+  const status = getInstanceStatus(startedInstance, now);
+  await context.database.transaction().execute(async transaction => {
+    await buildSaveInstancesQuery([startedInstance], changeXidsById).execute(
+      transaction,
+    );
     if (status !== 'missed') {
       await resolveDeadlineAlerts(transaction, [instance.id], now);
     }
-    return { ...startedInstance, status };
   });
+  return { ...startedInstance, status };
+}
+
+export async function startCooling(
+  context: UserContext,
+  id: string,
+  { startedAt, instance }: StartRequest,
+): Promise<InstanceWithStatus> {
+  if (instance && instance.id !== id) {
+    throw createValidationError({ 'instance.id': 'invalid' });
+  }
+  const upload =
+    instance ??
+    (await selectInScope(context.database, context.user, 'instances')
+      .select(INSTANCE_COLUMNS)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(() => createNotFoundError('Instance', id)));
+  return retryWriteConflicts(() => saveStart(context, upload, startedAt));
 }

@@ -4,7 +4,7 @@ import { defineBulkInsert } from '../database/defineBulkInsert';
 import { writeAndReconcile } from '../instances/reconciliation';
 import { auditChanges, type WriteContext } from '../transactions';
 
-const buildInsertQuery = defineBulkInsert('schedules', SCHEDULE_COLUMNS);
+const scheduleInsert = defineBulkInsert('schedules', SCHEDULE_COLUMNS);
 
 /** Stores `schedules` with their audit entries and their instances for today and tomorrow. */
 export async function insertSchedules(
@@ -13,7 +13,7 @@ export async function insertSchedules(
 ): Promise<void> {
   const scheduleIds = schedules.map(({ id }) => id);
   await writeAndReconcile(context, { scheduleIds }, () =>
-    buildInsertQuery(schedules).execute(context.database),
+    scheduleInsert.buildQuery(schedules).execute(context.database),
   );
   await auditChanges(
     context,

@@ -1,21 +1,18 @@
 import { addMinutes, isAfter, type User } from '@trivet/domain';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import type { Placeholder } from '../database/defineStatement';
 import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
 
 /** Devices sync every minute; storing their contact less often keeps most syncs read-only. */
 const CONTACT_INTERVAL_MINS = 5;
 
-function getStaleThreshold(now: string): string {
-  return addMinutes(now, -CONTACT_INTERVAL_MINS);
-}
-
 /** Filters before the insert, because ON CONFLICT locks even a row that it leaves unchanged. */
 export function buildSaveContactsQuery(
-  deviceId: string,
-  siteIds: string[],
-  now: string,
+  deviceId: string | Placeholder,
+  siteIds: string[] | Placeholder,
+  now: string | Placeholder,
 ) {
   return sql`
     insert into device_contacts (site_id, device_id, last_contact_at)
@@ -23,7 +20,7 @@ export function buildSaveContactsQuery(
     where id = ${matchAny(siteIds)} and not exists (
       select from device_contacts
       where site_id = sites.id and device_id = ${deviceId}
-        and last_contact_at > ${getStaleThreshold(now)}
+        and last_contact_at + make_interval(mins => ${sql.lit(CONTACT_INTERVAL_MINS)}) > ${now}
     )
     order by id
     on conflict (site_id, device_id)
@@ -49,7 +46,7 @@ export async function saveSyncContact(
     .where('sites.id', '=', siteId)
     .executeTakeFirst();
   const shouldSave = site?.lastContactAt
-    ? !isAfter(site.lastContactAt, getStaleThreshold(now))
+    ? !isAfter(addMinutes(site.lastContactAt, CONTACT_INTERVAL_MINS), now)
     : user.role === 'staff';
   if (site && shouldSave) {
     await buildSaveContactsQuery(deviceId, [siteId], now).execute(database);

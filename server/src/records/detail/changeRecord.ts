@@ -6,7 +6,7 @@ import { lockInstances } from '../instanceQueries';
 import { getRecordDetail, getRecordInstanceId } from './getRecordDetail';
 
 /**
- * Runs `write` under the instance's lock, which uploads also take. Throws a 409
+ * Runs `write` under the instance's lock, for which an upload waits. Throws a 409
  * for a voided record, which never changes.
  */
 export function changeRecord<Result>(

@@ -44,6 +44,7 @@ function editRecord<Field extends 'flags' | 'photoUri'>(
   });
   record[field] = value;
   writes.editedRecords.add(record);
+  writes.instanceIds.add(record.instanceId);
 }
 
 function flagConflicts(batch: UploadBatch, records: RecordRow[]): void {
@@ -70,7 +71,7 @@ function addRecheckInstance(
   );
   if (!batch.instancesById.has(recheck.id)) {
     batch.instancesById.set(recheck.id, recheck);
-    batch.writes.recheckInstances.push(recheck);
+    batch.writes.instanceIds.add(recheck.id);
   }
 }
 
@@ -101,7 +102,7 @@ function addRecord(
 
   const instance = applyRecords(target.instance, [...existingRecords, record]);
   instancesById.set(instanceId, instance);
-  writes.recordedInstances.set(instanceId, instance);
+  writes.instanceIds.add(instanceId);
 
   if (needsFailAlert) {
     addAlert(

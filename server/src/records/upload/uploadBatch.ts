@@ -1,18 +1,11 @@
-import type {
-  Alert,
-  CheckInstance,
-  CheckRecord,
-  RecordUpload,
-  User,
-} from '@trivet/domain';
+import type { Alert, CheckRecord, RecordUpload, User } from '@trivet/domain';
 import type { AuditChange } from '../../audit/auditEntries';
 import type { Database } from '../../database/connection';
-import { matchAny } from '../../database/expressions';
-import { lockInstances } from '../instanceQueries';
+import { indexInstances, type ReadInstances } from '../instanceQueries';
 import type { Photo } from '../photos';
-import { RECORD_COLUMNS, type RecordRow } from '../queries';
-import { loadReferences, type References } from '../references';
-import { listCandidateIds } from '../resolveInstance';
+import type { RecordRow } from '../queries';
+import { getReferencesInScope, type References } from '../references';
+import { loadRelatedRows } from '../relatedRows';
 
 export type UploadEnvelope = {
   uploader: User;
@@ -25,8 +18,8 @@ export type UploadEnvelope = {
 export type PendingWrites = {
   newRecords: CheckRecord[];
   editedRecords: Set<RecordRow>;
-  recordedInstances: Map<string, CheckInstance>;
-  recheckInstances: CheckInstance[];
+  /** The instances of new and edited records, and new re-checks. */
+  instanceIds: Set<string>;
   photos: Photo[];
   alerts: Map<string, Alert>;
   auditChanges: AuditChange[];
@@ -36,62 +29,33 @@ export type PendingWrites = {
  * One request's unit of work. `instancesById` and `recordsById` start as the
  * stored rows and follow each applied upload, so a later upload sees earlier ones.
  */
-export type UploadBatch = UploadEnvelope & {
-  references: References;
-  instancesById: Map<string, CheckInstance>;
-  recordsById: Map<string, RecordRow>;
-  writes: PendingWrites;
-};
-
-/** Unscoped, because an id that another site uses must be rejected rather than inserted. */
-function listRelatedRecords(
-  transaction: Database,
-  uploads: RecordUpload[],
-  instanceIds: string[],
-): Promise<RecordRow[]> {
-  const recordIds = uploads
-    .flatMap(({ id, instance }) => [id, instance.recheckOfRecordId])
-    .filter(id => id !== null);
-  return transaction
-    .selectFrom('records')
-    .select(RECORD_COLUMNS)
-    .where(where =>
-      where('id', '=', matchAny(recordIds)).or(
-        'instanceId',
-        '=',
-        matchAny(instanceIds),
-      ),
-    )
-    .execute();
-}
+export type UploadBatch = UploadEnvelope &
+  ReadInstances & {
+    references: References;
+    recordsById: Map<string, RecordRow>;
+    writes: PendingWrites;
+  };
 
 export async function loadBatch(
-  transaction: Database,
+  database: Database,
   envelope: UploadEnvelope,
   uploads: RecordUpload[],
 ): Promise<UploadBatch> {
-  const instanceIds = listCandidateIds(uploads.map(({ instance }) => instance));
-  const references = await loadReferences(
-    transaction,
-    envelope.uploader,
-    uploads,
-  );
-  const instancesById = await lockInstances(transaction, instanceIds);
-  const records = await listRelatedRecords(transaction, uploads, instanceIds);
+  const rows = await loadRelatedRows(database, uploads);
+  const records = [...rows.records, ...rows.instanceRecords];
 
   return {
-    ...envelope,
-    references,
-    instancesById,
+    references: getReferencesInScope(rows, envelope.uploader),
     recordsById: new Map(records.map(record => [record.id, record])),
     writes: {
       newRecords: [],
       editedRecords: new Set(),
-      recordedInstances: new Map(),
-      recheckInstances: [],
+      instanceIds: new Set(),
       photos: [],
       alerts: new Map(),
       auditChanges: [],
     },
+    ...indexInstances(rows.instances),
+    ...envelope,
   };
 }

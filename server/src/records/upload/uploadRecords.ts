@@ -9,7 +9,7 @@ import {
 } from '@trivet/domain';
 import { z } from 'zod';
 import type { UserContext } from '../../context';
-import { runRetryingTransaction } from '../../database/runRetryingTransaction';
+import { retryWriteConflicts } from '../../database/retryWriteConflicts';
 import { ValidationError } from '../../http/errors';
 import type { RecordRow } from '../queries';
 import { applyUpload } from './applyUpload';
@@ -65,12 +65,12 @@ export async function uploadRecords(
     .filter(parsed => parsed.isValid)
     .map(({ value }) => value);
 
-  const results = await runRetryingTransaction(database, async transaction => {
-    const batch = await loadBatch(transaction, envelope, uploads);
+  const results = await retryWriteConflicts(async () => {
+    const batch = await loadBatch(database, envelope, uploads);
     const appliedRecords = parsedRecords.map(parsed =>
       parsed.isValid ? tryUpload(batch, parsed.value) : parsed,
     );
-    await saveBatch(transaction, batch);
+    await saveBatch(database, batch);
     return appliedRecords;
   });
   return {
