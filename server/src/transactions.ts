@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { addAuditEntries } from './audit/auditEntries';
 import type { Dependencies, UserContext } from './context';
 import type { Database } from './database/connection';
-import { runRetryingTransaction } from './database/runRetryingTransaction';
+import { retryDeadlocks } from './database/retryWriteConflicts';
 
 /** `database` is an open transaction, and `now` is the time of all its writes. */
 export type InTransaction<Context> = Context & { now: string };
@@ -30,7 +30,7 @@ export function runInTransaction<Context extends Dependencies, Result>(
     });
   return context.database.isTransaction
     ? runCallback(context.database)
-    : runRetryingTransaction(context.database, runCallback);
+    : retryDeadlocks(() => context.database.transaction().execute(runCallback));
 }
 
 /** Runs `callback` in a transaction that holds the organisation's lock. Reads and uploads never take that lock. */

@@ -9,27 +9,36 @@ const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPT_COUNT = 50;
 const RETRY_DELAY_STEP_MS = 5;
 
-function isWriteConflict(error: unknown): boolean {
-  return (
-    error instanceof DatabaseError &&
-    [UNIQUE_VIOLATION, SERIALIZATION_FAILURE, DEADLOCK_DETECTED].includes(
-      error.code ?? '',
-    )
-  );
-}
-
-/** Runs `readAndWrite` again when its one atomic write collides with a concurrent transaction, whose rows it then reads. */
-export async function retryWriteConflicts<Result>(
-  readAndWrite: () => Promise<Result>,
+async function retryOnErrorCodes<Result>(
+  errorCodes: string[],
+  attempt: () => Promise<Result>,
 ): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      return await readAndWrite();
+      return await attempt();
     } catch (error) {
-      if (!isWriteConflict(error) || attemptCount === MAX_ATTEMPT_COUNT) {
+      const canRetry =
+        error instanceof DatabaseError && errorCodes.includes(error.code ?? '');
+      if (!canRetry || attemptCount === MAX_ATTEMPT_COUNT) {
         throw error;
       }
       await setTimeout(Math.random() * attemptCount * RETRY_DELAY_STEP_MS);
     }
   }
+}
+
+export function retryDeadlocks<Result>(
+  runTransaction: () => Promise<Result>,
+): Promise<Result> {
+  return retryOnErrorCodes([DEADLOCK_DETECTED], runTransaction);
+}
+
+/** Runs `readAndWrite` again when its one atomic write collides with a concurrent transaction, whose rows it then reads. */
+export function retryWriteConflicts<Result>(
+  readAndWrite: () => Promise<Result>,
+): Promise<Result> {
+  return retryOnErrorCodes(
+    [UNIQUE_VIOLATION, SERIALIZATION_FAILURE, DEADLOCK_DETECTED],
+    readAndWrite,
+  );
 }
