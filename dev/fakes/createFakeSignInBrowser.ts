@@ -13,6 +13,7 @@ export function createFakeSignInBrowser(): FakeSignInBrowser {
 
   return {
     redirectUrl: APP_REDIRECT_URL,
+    isEphemeral: false,
     openAuthSession: startUrl => handleSession(startUrl),
     setSessionHandler(handler) {
       handleSession = handler;

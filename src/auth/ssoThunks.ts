@@ -41,6 +41,7 @@ export function signInWithSso(email: string): AppThunk {
     const { authorizationUrl, state } = await postSsoStart(apiClient, {
       email,
       codeChallenge,
+      isBrowserEphemeral: signInBrowser.isEphemeral,
     });
     const attempt: SsoAttempt = { state, codeVerifier };
     await secureStorage.setItem(ATTEMPT_KEY, JSON.stringify(attempt));

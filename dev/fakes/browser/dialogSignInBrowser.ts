@@ -6,6 +6,7 @@ const redirectUrl = `${window.location.origin}/sso-complete`;
 /** Uses a frame, because the API's Cross-Origin-Opener-Policy would detach a popup from this page. */
 export const dialogSignInBrowser: SignInBrowser = {
   redirectUrl,
+  isEphemeral: false,
   openAuthSession(startUrl) {
     const dialog = document.createElement('dialog');
     dialog.className = 'sign-in-browser';

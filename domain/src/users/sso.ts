@@ -60,6 +60,8 @@ export const ssoStartRequestSchema = z.object({
   email: emailSchema,
   /** The S256 challenge of RFC 7636. */
   codeChallenge: z.string().regex(/^[\w-]{43}$/),
+  /** True when the browser deletes the provider's cookies after the sign-in. */
+  isBrowserEphemeral: z.boolean().default(false),
 });
 export type SsoStartRequest = z.output<typeof ssoStartRequestSchema>;
 export type SsoStartResponse = { authorizationUrl: string; state: string };

@@ -44,9 +44,13 @@ export function isIssuerAllowed(
   );
 }
 
-/** A shared Android tablet's browser can hold the previous user's session with the provider. */
+/** Google ignores requests for re-authentication, so its cookie alone signs a person in. */
+export function canForceLogin(sso: SsoSettings): boolean {
+  return sso.provider !== 'google';
+}
+
+/** A shared device's browser can hold the previous user's session with the provider. */
 export function getPromptParameters(sso: SsoSettings): Record<string, string> {
-  // Google does not support re-authentication requests.
   return sso.provider === 'google'
     ? { prompt: 'select_account', hd: sso.hostedDomain }
     : { prompt: 'login' };

@@ -65,6 +65,19 @@ describe('POST /auth/sso/start', () => {
     expect(response.headers.get('Location')).toMatch(/^\/interaction\//);
   });
 
+  it('refuses Google in a browser that keeps its cookies', async () => {
+    await server.dependencies.database
+      .updateTable('ssoConnections')
+      .set({ sso: JSON.stringify({ provider: 'google' }) })
+      .where('orgId', '=', organisation.user.orgId)
+      .execute();
+
+    expect(await client.startAttempt(email)).toMatchObject({
+      status: 422,
+      body: { error: { code: 'sso_needs_ephemeral_browser' } },
+    });
+  });
+
   it('ignores a redirect URL in the request', async () => {
     const { body } = await client.startAttempt(email, {
       redirectUrl: 'other.app://sso',

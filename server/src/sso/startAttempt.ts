@@ -11,7 +11,7 @@ import { HttpError } from '../http/errors';
 import { findConnection } from './connections';
 import { findSsoUser } from './identities';
 import { buildAuthorizationUrl } from './openIdClient';
-import { getIssuer } from './providerRules';
+import { canForceLogin, getIssuer } from './providerRules';
 
 const ATTEMPT_LIFETIME_MINS = 15;
 
@@ -41,7 +41,7 @@ async function findConnectionForEmail(
 
 export async function startAttempt(
   dependencies: Dependencies,
-  { email, codeChallenge }: SsoStartRequest,
+  { email, codeChallenge, isBrowserEphemeral }: SsoStartRequest,
 ): Promise<SsoStartResponse> {
   const { database, clock, logger, settings } = dependencies;
   const connection = await findConnectionForEmail(dependencies, email);
@@ -54,6 +54,14 @@ export async function startAttempt(
   }
 
   const { orgId, sso } = connection;
+  if (!isBrowserEphemeral && !canForceLogin(sso)) {
+    throw new HttpError(
+      422,
+      'sso_needs_ephemeral_browser',
+      `Provider ${sso.provider} requires isBrowserEphemeral to be true`,
+    );
+  }
+
   const state = randomState();
   const authorizationUrl = await buildAuthorizationUrl(settings, sso, {
     email,

@@ -23,6 +23,8 @@ export const errors = {
   invitation_not_pending: 'They have already signed in, or been deactivated.',
   sso_not_configured:
     'Single sign-on isn’t set up for this address. Use an emailed code instead.',
+  sso_needs_ephemeral_browser:
+    'Google would leave you signed in for the next person on this device. Use an emailed code instead.',
   sso_provider_unavailable:
     'We can’t reach your organisation’s sign-in page. Use an emailed code instead.',
   sso_failed:

@@ -37,8 +37,8 @@ export const organisation = {
         'In the Google Cloud console, create a Web application client with this redirect URI:',
       tenant: 'Workspace domain',
       tenantPlaceholder: 'school.org.uk',
-      sharedDeviceWarning:
-        'Google keeps people signed in on Android. On a shared Android tablet, use emailed codes.',
+      platformNotice:
+        'Google sign-in works on iPhone and iPad. On Android it would stay signed in for the next person, so people there use emailed codes.',
     },
     oidc: {
       name: 'OpenID Connect',

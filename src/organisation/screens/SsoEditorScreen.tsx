@@ -3,13 +3,12 @@ import {
   SSO_TENANT_FIELDS,
   ssoInputSchema,
 } from '@trivet/domain';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useUpdateOrganisationMutation } from '../../api/organisationApi';
-import ChoiceChips from '../../components/form/ChoiceChips';
-import Field from '../../components/form/Field';
+import ChoiceField from '../../components/form/ChoiceField';
 import FormTextField from '../../components/form/FormTextField';
+import { useFormField } from '../../components/form/useFormField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
 import Notice from '../../components/Notice';
@@ -43,8 +42,8 @@ const SsoEditorScreen = ({ route }: MainScreenProps<'SsoEditor'>) => {
     sso: { ...EMPTY_FIELDS, ...sso },
   });
   const { control } = form;
-  const { field } = useController({ control, name: 'sso.provider' });
-  const provider = field.value;
+  const providerField = useFormField(control, 'sso.provider');
+  const provider = providerField.value;
 
   const submitProps = useSaveAndClose(form, async input => {
     await updateOrganisation(input).unwrap();
@@ -58,21 +57,19 @@ const SsoEditorScreen = ({ route }: MainScreenProps<'SsoEditor'>) => {
       subtitle={name}
       submitLabel={t(sso ? 'organisation.sso.save' : 'organisation.sso.turnOn')}
     >
-      <Field label={t('organisation.sso.provider')}>
-        <ChoiceChips
-          options={SSO_PROVIDERS.map(value => ({
-            value,
-            label: t(`organisation.sso.${value}.shortName`),
-          }))}
-          value={provider}
-          onChange={field.onChange}
-        />
-      </Field>
+      <ChoiceField
+        {...providerField}
+        label={t('organisation.sso.provider')}
+        options={SSO_PROVIDERS.map(value => ({
+          value,
+          label: t(`organisation.sso.${value}.shortName`),
+        }))}
+      />
       {provider === 'google' && (
         <Notice
-          tone="warning"
+          tone="info"
           icon="tablet-landscape-outline"
-          message={t('organisation.sso.google.sharedDeviceWarning')}
+          message={t('organisation.sso.google.platformNotice')}
         />
       )}
       <RedirectUriCard provider={provider} callbackUrl={ssoCallbackUrl} />
