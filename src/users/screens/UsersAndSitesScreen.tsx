@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UserFilters } from '../../api/usersApi';
-import { usePermission } from '../../auth/useCurrentUser';
 import Chip from '../../components/Chip';
 import FloatingButton from '../../components/FloatingButton';
 import SearchField from '../../components/form/SearchField';
@@ -25,14 +24,6 @@ const UsersAndSitesScreen = ({
   const [tab, setTab] = useState<Tab>('users');
   const [searchText, setSearchText] = useState('');
   const [userFilters, setUserFilters] = useState<UserFilters>({});
-  const canManageUsers = usePermission('manageUsers');
-
-  // An admin can give up their own role from this screen.
-  useEffect(() => {
-    if (!canManageUsers) {
-      navigation.popToTop();
-    }
-  }, [canManageUsers, navigation]);
 
   const selectTab = (nextTab: Tab) => {
     setTab(nextTab);
