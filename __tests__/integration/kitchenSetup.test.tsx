@@ -47,15 +47,27 @@ it('puts three fridges, a freezer and the daily checks on Today', async () => {
   ]);
 });
 
-it("names Monday's first check after a setup on Saturday", async () => {
-  await setTime('2027-01-16T07:00:00Z');
-  await openKitchenSetup();
+describe.each([
+  ['Friday evening', '2027-01-15T19:00:00Z'],
+  ['Saturday morning', '2027-01-16T07:00:00Z'],
+])('a setup on %s', (_name, time) => {
+  beforeEach(async () => {
+    await setTime(time);
+    await openKitchenSetup();
+    await acceptProposals();
+  });
 
-  await acceptProposals();
+  it("names the time of Monday's first check", async () => {
+    expect(
+      await screen.findByText(/next check is on Monday 18 January at 08:00/),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByText('The next check is on Monday 18 January at 08:00.'),
-  ).toBeOnTheScreen();
+  it("lists Monday's checks", async () => {
+    expect(
+      await screen.findByText('Cooking temperature, Hot holding'),
+    ).toBeOnTheScreen();
+  });
 });
 
 it('leaves out a proposal that the user clears', async () => {

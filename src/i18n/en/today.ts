@@ -13,7 +13,8 @@ export const today = {
     'This device needs a connection once to fetch this kitchen’s checks.',
   nothingDueTitle: 'Nothing due today',
   nothingDueMessage: 'No checks are scheduled for this kitchen today.',
-  nextCheckMessage: 'The next check is on {{date}} at {{time}}.',
+  nextCheckMessage:
+    'The next check is on {{date}} at {{time}}. To record one now, tap Add check.',
   openSchedules: 'See the schedules',
   chooseCheckTitle: 'Choose a check',
   chooseCheckMessage: 'Tap a check in the list to record it here.',

@@ -10,6 +10,7 @@ import { usePermission } from '../../auth/useCurrentUser';
 import Button from '../../components/Button';
 import EmptyState from '../../components/states/EmptyState';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
+import DayPlanCard from '../../schedules/components/DayPlanCard';
 import { buildScheduleEntries } from '../../schedules/scheduleEntries';
 import { useAppSelector } from '../../store/hooks';
 import { selectSiteClosures } from '../../sync/cache/cacheSelectors';
@@ -26,12 +27,15 @@ const NothingDue = ({ site, schedules }: Props) => {
   const closures = useAppSelector(selectSiteClosures);
   const templatesById = useAppSelector(state => state.cache.templates);
 
-  const [nextOccurrence] = buildScheduleEntries(schedules, templatesById)
+  const nextChecks = buildScheduleEntries(schedules, templatesById)
     .filter(entry => entry.stopReason === null)
-    .flatMap(({ schedule }) =>
-      listNextOccurrences(schedule, { site, closures, now }, 1),
+    .flatMap(entry =>
+      listNextOccurrences(entry.schedule, { site, closures, now }, 1).map(
+        occurrence => ({ ...entry, ...occurrence }),
+      ),
     )
     .sort((first, second) => compareInstants(first.dueAt, second.dueAt));
+  const [nextOccurrence] = nextChecks;
 
   return (
     <EmptyState
@@ -46,6 +50,15 @@ const NothingDue = ({ site, schedules }: Props) => {
           : t('today.nothingDueMessage')
       }
     >
+      {nextOccurrence && (
+        <DayPlanCard
+          site={site}
+          localDate={nextOccurrence.localDate}
+          entries={nextChecks.filter(
+            ({ localDate }) => localDate === nextOccurrence.localDate,
+          )}
+        />
+      )}
       {canSchedule && (
         <Button
           variant="link"
