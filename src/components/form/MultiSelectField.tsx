@@ -1,4 +1,4 @@
-import { toggleItem } from '@trivet/domain';
+import { removeDuplicates, toggleItem } from '@trivet/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,7 +27,35 @@ const MultiSelectField = <Value,>({
   const selectedLabels = options
     .filter(option => values.includes(option.value))
     .map(option => option.label);
-  const isAllSelected = selectedLabels.length === options.length;
+
+  const renderButtons = (listedValues: Value[]) => {
+    const isAllSelected = listedValues.every(value => values.includes(value));
+    const toggleListedValues = () =>
+      onChange(
+        isAllSelected
+          ? values.filter(value => !listedValues.includes(value))
+          : removeDuplicates([...values, ...listedValues]),
+      );
+
+    return (
+      <View style={commonStyles.row}>
+        <Button
+          variant="secondary"
+          label={t(isAllSelected ? 'common.selectNone' : 'common.selectAll', {
+            count: listedValues.length,
+          })}
+          isDisabled={listedValues.length === 0}
+          onPress={toggleListedValues}
+          style={commonStyles.fill}
+        />
+        <Button
+          label={t('common.done')}
+          onPress={() => setIsOpen(false)}
+          style={commonStyles.fill}
+        />
+      </View>
+    );
+  };
 
   return (
     <>
@@ -43,27 +71,8 @@ const MultiSelectField = <Value,>({
             options={options}
             selectedValues={values}
             onPress={value => onChange(toggleItem(values, value))}
+            renderFooter={renderButtons}
           />
-          <View style={commonStyles.row}>
-            <Button
-              variant="secondary"
-              label={t(
-                isAllSelected ? 'common.selectNone' : 'common.selectAll',
-                { count: options.length },
-              )}
-              onPress={() =>
-                onChange(
-                  isAllSelected ? [] : options.map(option => option.value),
-                )
-              }
-              style={commonStyles.fill}
-            />
-            <Button
-              label={t('common.done')}
-              onPress={() => setIsOpen(false)}
-              style={commonStyles.fill}
-            />
-          </View>
         </Sheet>
       )}
     </>

@@ -11,10 +11,13 @@ type Props = {
   title: string;
   subtitle?: string;
   submitLabel: string;
-  isSubmitting: boolean;
+  isSubmitting?: boolean;
+  isSubmitDisabled?: boolean;
   /** Each increase scrolls to the first field error. */
   submitCount?: number;
   onSubmit: () => void;
+  /** Closes the screen unless given. */
+  onBack?: () => void;
   children: ReactNode;
 };
 
@@ -24,8 +27,10 @@ const OnlineFormScreen = ({
   subtitle,
   submitLabel,
   isSubmitting,
+  isSubmitDisabled,
   submitCount = 0,
   onSubmit,
+  onBack,
   children,
 }: Props) => {
   const navigation = useNavigation();
@@ -35,7 +40,7 @@ const OnlineFormScreen = ({
       <ScreenHeader
         title={title}
         subtitle={subtitle}
-        onBack={navigation.goBack}
+        onBack={onBack ?? navigation.goBack}
       />
       <FormScrollView submitCount={submitCount}>
         <ConnectionNotice />
@@ -45,6 +50,7 @@ const OnlineFormScreen = ({
         <Button
           label={submitLabel}
           isLoading={isSubmitting}
+          isDisabled={isSubmitDisabled}
           onPress={onSubmit}
         />
       </ActionBar>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { matchesSearch } from '../form/matchesSearch';
@@ -15,6 +15,8 @@ type Props<Value> = {
   selectedValues: Value[];
   role: 'radio' | 'checkbox';
   onPress: (value: Value) => void;
+  /** Receives the values that match the search. */
+  renderFooter?: (listedValues: Value[]) => ReactNode;
 };
 
 /** A virtualised list of choices for a sheet, with a search field when it is long. */
@@ -23,9 +25,13 @@ const OptionList = <Value,>({
   selectedValues,
   role,
   onPress,
+  renderFooter,
 }: Props<Value>) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const listedOptions = options.filter(option =>
+    matchesSearch(searchText, option.label, option.description),
+  );
 
   return (
     <>
@@ -37,9 +43,7 @@ const OptionList = <Value,>({
         />
       )}
       <FlatList
-        data={options.filter(option =>
-          matchesSearch(searchText, option.label, option.description),
-        )}
+        data={listedOptions}
         keyExtractor={option => String(option.value)}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={ListSeparator}
@@ -54,6 +58,7 @@ const OptionList = <Value,>({
           />
         )}
       />
+      {renderFooter?.(listedOptions.map(option => option.value))}
     </>
   );
 };
