@@ -26,6 +26,11 @@ export function formatLimit(limitC: number): string {
   return String(limitC).replace('-', '−');
 }
 
+/** Returns a dash for null, which is the percentage when nothing was due. */
+export function formatPercent(percent: number | null): string {
+  return percent === null ? '–' : `${percent}%`;
+}
+
 export function formatDate(
   localDate: string,
   style: keyof typeof DATE_PATTERNS,

@@ -1,12 +1,9 @@
 import {
   type CoolingLimits,
   type CoolingReading,
-  countWholeMinutes,
+  findCoolingFailure,
   formatLimit,
   formatTemperature,
-  getCoolingProgress,
-  getCoolingState,
-  isAfter,
   MINUTES_PER_HOUR,
 } from '@trivet/domain';
 import { t } from 'i18next';
@@ -24,45 +21,22 @@ export function describeCoolingFailure(
   readings: CoolingReading[],
   limits: CoolingLimits,
 ): FailSummary | null {
-  const [start, ...laterReadings] = readings;
-  const state = getCoolingState(readings, limits);
-  if (!start || state === 'passed') {
+  const failure = findCoolingFailure(readings, limits);
+  if (!failure) {
     return null;
   }
-  const describeReading = (reading = laterReadings.at(-1)) =>
-    reading
+  const { limitC, durationMins, hasRewarmed, reading } = failure;
+  const limit = formatLimit(limitC);
+  const duration = describeDuration(durationMins);
+  return {
+    title: hasRewarmed
+      ? t('cooling.failure.rewarmed', { limit })
+      : t('cooling.failure.limitNotMet', { limit, duration }),
+    message: reading
       ? t('cooling.failure.reading', {
           temperature: formatTemperature(reading.valueC),
-          duration: describeDuration(countWholeMinutes(start.at, reading.at)),
+          duration: describeDuration(reading.elapsedMins),
         })
-      : t('cooling.failure.noReading');
-
-  if (state === 'rewarmed') {
-    const limitC = limits.coolingStageC;
-    const coldReading =
-      laterReadings.find(({ valueC }) => valueC <= limitC) ?? start;
-    return {
-      title: t('cooling.failure.rewarmed', { limit: formatLimit(limitC) }),
-      message: describeReading(
-        laterReadings.find(
-          ({ at, valueC }) => valueC > limitC && isAfter(at, coldReading.at),
-        ),
-      ),
-    };
-  }
-
-  const { limitC, durationMins, deadline } = getCoolingProgress(
-    [start, ...laterReadings],
-    limits,
-    start.at,
-  ).currentStage;
-  return {
-    title: t('cooling.failure.limitNotMet', {
-      limit: formatLimit(limitC),
-      duration: describeDuration(durationMins),
-    }),
-    message: describeReading(
-      laterReadings.find(({ at }) => countWholeMinutes(deadline, at) >= 0),
-    ),
+      : t('cooling.failure.noReading'),
   };
 }

@@ -1,4 +1,4 @@
-import { type AuditEntry, EDITABLE_RECORD_FIELDS } from '@trivet/domain';
+import { type AuditEntry, listFieldChanges } from '@trivet/domain';
 import { t } from 'i18next';
 
 export type AuditEvent = {
@@ -11,22 +11,17 @@ function formatValue(value: unknown): string {
   return typeof value === 'string' ? value : t('records.audit.emptyValue');
 }
 
-function describeEdit({ before, after }: AuditEntry): AuditEvent[] {
-  if (after?.photoUri) {
+function describeEdit(entry: AuditEntry): AuditEvent[] {
+  if (entry.after?.photoUri) {
     return [{ title: t('records.audit.photoAdded') }];
   }
-  if (after?.flags) {
+  if (entry.after?.flags) {
     return [{ title: t('records.audit.conflictFound') }];
   }
-  return EDITABLE_RECORD_FIELDS.filter(field => after && field in after).map(
-    field => ({
-      title: t('records.audit.edited', { field: t(`records.fields.${field}`) }),
-      change: {
-        before: formatValue(before?.[field]),
-        after: formatValue(after?.[field]),
-      },
-    }),
-  );
+  return listFieldChanges(entry).map(({ field, before, after }) => ({
+    title: t('records.audit.edited', { field: t(`records.fields.${field}`) }),
+    change: { before: formatValue(before), after: formatValue(after) },
+  }));
 }
 
 /** Returns one event for each field that an edit changed, and one for any other entry. */

@@ -2,10 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   type CheckInstance,
   type CheckRecord,
-  evaluateTemperature,
   findNewerVersion,
   findTemplateVersion,
   getLocalDate,
+  isOutsideLimits,
   type RecordLinks,
   type TemplateVersion,
 } from '@trivet/domain';
@@ -76,11 +76,7 @@ export function selectBreachedNewerVersion(
   instance: CheckInstance,
 ): TemplateVersion | undefined {
   const site = state.cache.sites[record.siteId];
-  if (
-    !site ||
-    record.valueC === null ||
-    !record.flags.includes('limits_changed')
-  ) {
+  if (!site || !record.flags.includes('limits_changed')) {
     return undefined;
   }
   const version = findNewerVersion(
@@ -89,9 +85,7 @@ export function selectBreachedNewerVersion(
     instance,
     site.timezone,
   );
-  return version && evaluateTemperature(record.valueC, version) === 'fail'
-    ? version
-    : undefined;
+  return isOutsideLimits(record.valueC, version) ? version : undefined;
 }
 
 /** The version whose limits apply to the record's re-checks and trend. */

@@ -65,7 +65,7 @@ function compareNewestFirst(first: HistoryItem, second: HistoryItem): number {
   );
 }
 
-function calculateDailyTotals(
+export function calculateDailyTotals(
   instances: CheckInstance[],
   now: Instant,
 ): DailyTotals[] {

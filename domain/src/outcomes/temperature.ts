@@ -55,6 +55,18 @@ export function evaluateTemperature(
   return getLimitBreach(valueC, limits) ? 'fail' : 'pass';
 }
 
+/** False when a record has no temperature, or there are no `limits` to compare it with. */
+export function isOutsideLimits(
+  valueC: number | null,
+  limits: TemperatureLimits | undefined,
+): boolean {
+  return (
+    valueC !== null &&
+    limits !== undefined &&
+    evaluateTemperature(valueC, limits) === 'fail'
+  );
+}
+
 /** True for a positive reading against a below-zero maximum, such as 18.0 for a freezer. */
 export function isMinusSignLikelyMissing(
   valueC: number,

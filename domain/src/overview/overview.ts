@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { Totals } from '../instances/totals';
 import { MAX_RANGE_DAYS } from '../limits';
-import { addDays, type DateRange } from '../time/dates';
 import { addFieldErrors } from '../validation/fieldErrors';
 import { dateSchema } from '../validation/fields';
 
@@ -41,7 +40,3 @@ export type SiteOverview = {
   lastDeviceContactAt: string | null;
   isDeviceSilent: boolean;
 };
-
-export function getTrailingRange(today: string, dayCount: number): DateRange {
-  return { from: addDays(today, 1 - dayCount), to: today };
-}

@@ -16,7 +16,7 @@ export const recordEditSchema = z.object({
 });
 export type RecordEdit = z.output<typeof recordEditSchema>;
 
-export const EDITABLE_RECORD_FIELDS = recordEditSchema.keyof().options;
+const EDITABLE_RECORD_FIELDS = recordEditSchema.keyof().options;
 
 /** Returns the editable fields of `values` that differ from those of `reference`. */
 export function pickChangedFields(
@@ -28,6 +28,16 @@ export function pickChangedFields(
       field => values[field] !== reference[field],
     ).map(field => [field, values[field]]),
   );
+}
+
+/** Returns the editable fields that an audit entry changed. An empty value is null. */
+export function listFieldChanges({ before, after }: AuditEntry) {
+  const toText = (value: unknown) => (typeof value === 'string' ? value : null);
+  return EDITABLE_RECORD_FIELDS.map(field => ({
+    field,
+    before: toText(before?.[field]),
+    after: toText(after?.[field]),
+  })).filter(change => change.before !== change.after);
 }
 
 export const voidRequestSchema = z.object({ reason: noteSchema });

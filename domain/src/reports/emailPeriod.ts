@@ -1,4 +1,9 @@
-import { addDays, type DateRange, getIsoWeekday } from '../time/dates';
+import {
+  addDays,
+  type DateRange,
+  getPreviousWeek,
+  getWeekStart,
+} from '../time/dates';
 import { type Instant, isAfter } from '../time/instants';
 import { getLocalDate, toInstant } from '../time/timezones';
 import type { ReportFrequency } from './reportSubscription';
@@ -14,11 +19,9 @@ export function getEmailRange(
   frequency: ReportFrequency,
   localDate: string,
 ): DateRange {
-  if (frequency === 'daily') {
-    return { from: localDate, to: localDate };
-  }
-  const sunday = addDays(localDate, -getIsoWeekday(localDate));
-  return { from: addDays(sunday, -6), to: sunday };
+  return frequency === 'daily'
+    ? { from: localDate, to: localDate }
+    : getPreviousWeek(localDate);
 }
 
 /** Returns the period of the most recent scheduled email that is due at `now`. */
@@ -34,7 +37,7 @@ export function getLatestEmailPeriod(
   });
 
   const today = getLocalDate(now, timezone);
-  const sendDate = isDaily ? today : addDays(today, 1 - getIsoWeekday(today));
+  const sendDate = isDaily ? today : getWeekStart(today);
   const period = buildPeriod(sendDate);
   return isAfter(period.dueAt, now)
     ? buildPeriod(addDays(sendDate, isDaily ? -1 : -7))

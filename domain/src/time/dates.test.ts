@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, getIsoWeekday, listDates } from './dates';
+import {
+  addDays,
+  countDaysBetween,
+  getIsoWeekday,
+  getPreviousWeek,
+  listDates,
+} from './dates';
 
 describe('addDays', () => {
   it.each([
@@ -37,4 +43,16 @@ describe('getIsoWeekday', () => {
   ])('numbers %s as %d', (date, expected) => {
     expect(getIsoWeekday(date)).toBe(expected);
   });
+});
+
+describe('getPreviousWeek', () => {
+  it.each(['2027-01-11', '2027-01-17'])(
+    'returns 4 to 10 January for %s',
+    date => {
+      expect(getPreviousWeek(date)).toEqual({
+        from: '2027-01-04',
+        to: '2027-01-10',
+      });
+    },
+  );
 });

@@ -31,3 +31,22 @@ export function listDates({ from, to }: DateRange): string[] {
 export function getIsoWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;
 }
+
+/** Returns the Monday on or before `date`. */
+export function getWeekStart(date: string): string {
+  return addDays(date, 1 - getIsoWeekday(date));
+}
+
+/** Returns the Monday to Sunday before the week of `date`. */
+export function getPreviousWeek(date: string): DateRange {
+  const weekStart = getWeekStart(date);
+  return { from: addDays(weekStart, -7), to: addDays(weekStart, -1) };
+}
+
+/** Returns the `dayCount` dates that end with `lastDate`. */
+export function getTrailingRange(
+  lastDate: string,
+  dayCount: number,
+): DateRange {
+  return { from: addDays(lastDate, 1 - dayCount), to: lastDate };
+}

@@ -7,7 +7,6 @@ import {
   groupBy,
   removeDuplicates,
   type Site,
-  type TemplateVersion,
 } from '@trivet/domain';
 import { INSTANCE_COLUMNS, SITE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
@@ -15,12 +14,8 @@ import { matchAny } from '../database/expressions';
 import { listInstanceRecords } from '../records/queries';
 import { flattenContent } from '../templates/queries';
 
-/** What a push message or an email needs to describe an alert. */
-export type NamedAlert = AlertDetail & {
-  site: Site;
-  template: TemplateVersion | undefined;
-  checkName: string;
-};
+/** What a push message needs to describe an alert. */
+type NamedAlert = AlertDetail & { site: Site; checkName: string };
 
 /** `alerts` come from a scoped query, and keep their order. */
 export async function loadAlertDetails(
@@ -74,6 +69,6 @@ export async function loadNamedAlerts(
     const site = sites.find(({ id }) => id === siteId);
     const template = findTemplateVersion(versions, record ?? instance);
     const checkName = getCheckName(instance, template);
-    return site ? { ...detail, site, template, checkName } : [];
+    return site ? { ...detail, site, checkName } : [];
   });
 }

@@ -1,12 +1,14 @@
 import {
   createTestSite,
   inviteTestUser,
+  publishTestTemplate,
 } from '../../../__tests__/support/factories';
 import {
   createRecordingKitchen,
   FAILED_READING,
 } from '../../../__tests__/support/recordingKitchen';
 import { setUpTestServer } from '../../../__tests__/support/startTestServer';
+import { listStoredInstances } from '../../../__tests__/support/storedRows';
 import { waitUntil } from '../../../__tests__/support/waitUntil';
 
 const server = setUpTestServer();
@@ -40,9 +42,33 @@ describe('emailFailAlerts', () => {
 
     const [{ subject, text }] = await listFailEmails(manager);
     expect(subject).toBe('Failed check at Oakfield: Fridge temperature');
-    expect(text).toContain('Reading: 7.2 °C');
+    expect(text).toContain('Found: 7.2 °C');
     expect(text).toContain('Limits: 0 to 5 °C');
     expect(text).toContain('Action taken: Moved food to another fridge');
+  });
+
+  it('gives the limits in force for a reading that passed outdated ones', async () => {
+    const { admin, site, template } = kitchen;
+    const [, instance] = await listStoredInstances(server, site.id);
+    await publishTestTemplate(admin, template.id, { maxC: 4 });
+
+    await kitchen.uploadRecord({ instance, valueC: 4.5 });
+    await server.runJob('emailFailAlerts');
+
+    const [{ text }] = await listFailEmails(admin.user);
+    expect(text).toContain('Limits: 0 to 4 °C (device showed 0 to 5 °C)');
+  });
+
+  it('says that a re-check failed too', async () => {
+    await uploadFail({
+      correctiveAction: {
+        ...FAILED_READING.correctiveAction,
+        recheckValueC: 6.5,
+      },
+    });
+
+    const [{ text }] = await listFailEmails(kitchen.admin.user);
+    expect(text).toMatch(/Re-check: 6.5 °C at .*, fail/);
   });
 
   it('emails neither the admins nor another site’s manager', async () => {

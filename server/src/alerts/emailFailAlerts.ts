@@ -1,12 +1,16 @@
-import { canAccessSite, groupBy, type Site } from '@trivet/domain';
+import { type Alert, canAccessSite, type Site } from '@trivet/domain';
 import { sql } from 'kysely';
 import type { Dependencies } from '../context';
-import { ALERT_COLUMNS, USER_COLUMNS } from '../database/columns';
+import { ALERT_COLUMNS, SITE_COLUMNS, USER_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { enqueueJobs } from '../jobs/enqueueJobs';
 import { enqueueEmails } from '../mail/enqueueEmails';
-import { loadNamedAlerts } from './alertDetails';
+import {
+  listRecords,
+  loadChecks,
+  selectInstances,
+} from '../reports/loadChecks';
 import { renderFailAlertEmail } from './failAlertEmail';
 
 const BATCH_SIZE = 100;
@@ -35,7 +39,32 @@ async function listRecipients(transaction: Database, site: Site) {
     : users.filter(({ role }) => role === 'admin');
 }
 
-async function emailAlertBatch(transaction: Database): Promise<number> {
+async function emailSiteAlerts(
+  transaction: Database,
+  site: Site,
+  alerts: Alert[],
+  now: string,
+): Promise<void> {
+  const checks = await loadChecks(
+    { database: transaction, timezone: site.timezone, now },
+    await selectInstances(transaction)
+      .where('id', '=', matchAny(alerts.map(({ instanceId }) => instanceId)))
+      .execute(),
+  );
+  const records = listRecords(checks).filter(({ id }) =>
+    alerts.some(({ refId }) => refId === id),
+  );
+  const recipients = await listRecipients(transaction, site);
+  await enqueueEmails(
+    transaction,
+    recipients.map(({ email }) => renderFailAlertEmail(email, site, records)),
+  );
+}
+
+async function emailAlertBatch(
+  transaction: Database,
+  now: string,
+): Promise<number> {
   const alerts = await selectAwaitingEmail(transaction)
     .select(ALERT_COLUMNS)
     .orderBy('createdAt')
@@ -43,19 +72,15 @@ async function emailAlertBatch(transaction: Database): Promise<number> {
     .forNoKeyUpdate()
     .skipLocked()
     .execute();
-  const alertsBySite = groupBy(
-    await loadNamedAlerts(transaction, alerts),
-    ({ site }) => site,
-  );
+  const sites = await transaction
+    .selectFrom('sites')
+    .select(SITE_COLUMNS)
+    .where('id', '=', matchAny(alerts.map(({ siteId }) => siteId)))
+    .execute();
 
-  for (const [site, siteAlerts] of alertsBySite) {
-    const recipients = await listRecipients(transaction, site);
-    await enqueueEmails(
-      transaction,
-      recipients.map(({ email }) =>
-        renderFailAlertEmail(email, site, siteAlerts),
-      ),
-    );
+  for (const site of sites) {
+    const siteAlerts = alerts.filter(({ siteId }) => siteId === site.id);
+    await emailSiteAlerts(transaction, site, siteAlerts, now);
   }
   await transaction
     .updateTable('alerts')
@@ -68,10 +93,14 @@ async function emailAlertBatch(transaction: Database): Promise<number> {
 /** Emails each unacknowledged fail alert once. Fails that arrive together for a site share one email. */
 export async function emailFailAlerts({
   database,
+  clock,
 }: Dependencies): Promise<void> {
+  const now = clock.getCurrentTime().toISOString();
   let alertCount: number;
   do {
-    alertCount = await database.transaction().execute(emailAlertBatch);
+    alertCount = await database
+      .transaction()
+      .execute(transaction => emailAlertBatch(transaction, now));
   } while (alertCount === BATCH_SIZE);
 }
 

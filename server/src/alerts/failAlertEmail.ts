@@ -1,20 +1,17 @@
-import {
-  type CheckRecord,
-  formatDate,
-  formatTemperature,
-  getLocalDate,
-  getLocalTime,
-  getRecorderName,
-  type Site,
-} from '@trivet/domain';
+import { getLocalDate, getRecorderName, type Site } from '@trivet/domain';
 import { compileEmail } from '../mail/compileEmail';
 import { EMAIL_COLORS, EMAIL_STYLES } from '../mail/layout';
 import type { Email } from '../mail/mailer';
-import { describeLimits } from '../reports/describeRecord';
-import type { NamedAlert } from './alertDetails';
+import {
+  describeCoolingReadings,
+  describeFindings,
+  describeRechecks,
+  describeRecordLimits,
+} from '../reports/describeRecord';
+import { formatInstant } from '../reports/formatPeriod';
+import type { ReportRecord } from '../reports/loadChecks';
 
-/** A fact whose value is empty is left out. */
-type Fact = { label: string; value: string | null | undefined | false };
+type Fact = { label: string; value: string };
 
 const NEXT_STEP =
   'Open Alerts in the Trivet app to see the full record and acknowledge it.';
@@ -59,60 +56,38 @@ ${NEXT_STEP}
 ${FOOTNOTE}`,
 });
 
-function listRecordFacts(
-  record: CheckRecord,
-  { template, site: { timezone } }: NamedAlert,
-): Fact[] {
-  const { valueC, deviceTime } = record;
-  const date = formatDate(getLocalDate(deviceTime, timezone), 'long');
-  return [
-    { label: 'Reading', value: valueC !== null && formatTemperature(valueC) },
-    { label: 'Limits', value: describeLimits(template) },
-    {
-      label: 'Old limits',
-      value:
-        record.flags.includes('limits_changed') &&
-        'Newer limits applied than the ones this device showed.',
-    },
-    ...record.coolingReadings.map(reading => ({
-      label: `At ${getLocalTime(reading.at, timezone)}`,
-      value: formatTemperature(reading.valueC),
-    })),
-    ...record.itemResults.map(({ item, result }) => ({
-      label: 'Failed',
-      value: result === 'fail' && item,
-    })),
-    { label: 'Dish or supplier', value: record.dishOrSupplier },
-    ...record.correctiveActions.flatMap(
-      ({ action, responsible, recheckValueC, recheckDueAt }) => [
-        { label: 'Action taken', value: `${action} (${responsible})` },
-        {
-          label: 'Re-check',
-          value: recheckValueC !== null && formatTemperature(recheckValueC),
-        },
-        {
-          label: 'Re-check due',
-          value: recheckDueAt && getLocalTime(recheckDueAt, timezone),
-        },
-      ],
+function listRecordFacts(record: ReportRecord, timezone: string): Fact[] {
+  const date = getLocalDate(record.deviceTime, timezone);
+  const period = { from: date, to: date, timezone };
+  const actions = record.correctiveActions.map(
+    ({ action, responsible }) => `${action} (${responsible})`,
+  );
+  const valuesByLabel = {
+    Found: describeFindings(record).join('; '),
+    Limits: describeRecordLimits(record),
+    Readings: describeCoolingReadings(record.coolingReadings, period).join(
+      '; ',
     ),
-    { label: 'Note', value: record.note },
-    { label: 'Recorded by', value: getRecorderName(record) },
-    { label: 'When', value: `${date}, ${getLocalTime(deviceTime, timezone)}` },
-  ];
+    'Dish or supplier': record.dishOrSupplier,
+    'Action taken': actions.join('; ') || 'None recorded',
+    'Re-check': describeRechecks(record, period).join('; '),
+    Note: record.note,
+    'Recorded by': getRecorderName(record),
+    When: formatInstant(record.deviceTime, period),
+  };
+  return Object.entries(valuesByLabel).flatMap(([label, value]) =>
+    value ? { label, value } : [],
+  );
 }
 
-/** `alerts` are fail alerts of `site`. */
 export function renderFailAlertEmail(
   to: string,
   site: Site,
-  alerts: NamedAlert[],
+  failedRecords: ReportRecord[],
 ): Email {
-  const checks = alerts.map(alert => ({
-    name: alert.checkName,
-    facts: alert.record
-      ? listRecordFacts(alert.record, alert).filter(({ value }) => value)
-      : [],
+  const checks = failedRecords.map(record => ({
+    name: record.checkName,
+    facts: listRecordFacts(record, site.timezone),
   }));
   const onlyCheck = checks.length === 1 ? checks[0] : undefined;
   const heading = onlyCheck

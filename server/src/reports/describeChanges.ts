@@ -1,4 +1,8 @@
-import type { AuditEntry, RecordFlag } from '@trivet/domain';
+import {
+  type AuditEntry,
+  listFieldChanges,
+  type RecordFlag,
+} from '@trivet/domain';
 import { describeCoolingReadings } from './describeRecord';
 import { formatInstant } from './formatPeriod';
 import type { ReportRecord } from './loadChecks';
@@ -12,23 +16,22 @@ const EDITABLE_FIELD_LABELS = {
   dishOrSupplier: 'dish or supplier',
 };
 
-function quoteValue(value: unknown): string {
+function quoteValue(value: string | null): string {
   return value ? `“${value}”` : 'blank';
 }
 
 function describeAuditEntry(
-  { action, userName, before, after }: AuditEntry,
+  entry: AuditEntry,
   { voidReason }: ReportRecord,
 ): string[] {
+  const { action, userName } = entry;
   if (action === 'void') {
     return [`${userName} voided the record: ${quoteValue(voidReason)}`];
   }
-  return Object.entries(EDITABLE_FIELD_LABELS)
-    .filter(([field]) => before?.[field] !== after?.[field])
-    .map(
-      ([field, label]) =>
-        `${userName} changed the ${label} from ${quoteValue(before?.[field])} to ${quoteValue(after?.[field])}`,
-    );
+  return listFieldChanges(entry).map(
+    ({ field, before, after }) =>
+      `${userName} changed the ${EDITABLE_FIELD_LABELS[field]} from ${quoteValue(before)} to ${quoteValue(after)}`,
+  );
 }
 
 function describeFlag(

@@ -1,16 +1,16 @@
 import {
-  type CoolingLimits,
   type CoolingReading,
-  type CoolingState,
+  type CoolingStage,
   countWholeMinutes,
   evaluateTemperature,
+  findCoolingFailure,
   formatLimit,
   formatTemperature,
   getCoolingLimits,
-  getCoolingState,
   getLocalDate,
   type InstanceCategory,
   isBackdated,
+  listCoolingStages,
   type TemplateContent,
 } from '@trivet/domain';
 import { formatInstant } from './formatPeriod';
@@ -45,18 +45,16 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-function describeCoolingStages(limits: CoolingLimits) {
-  return {
-    stage: `${formatLimit(limits.coolingStageC)} °C within ${limits.coolingStageMins} min`,
-    target: `${formatLimit(limits.coolingTargetC)} °C within ${limits.coolingMaxMins} min`,
-  };
+function describeCoolingStage({ limitC, durationMins }: CoolingStage): string {
+  return `${formatLimit(limitC)} °C within ${durationMins} min`;
 }
 
 /** Returns an empty string for a pass/fail check. */
 export function describeLimits(template: TemplateContent | undefined): string {
   if (template?.type === 'cooling') {
-    const { stage, target } = describeCoolingStages(getCoolingLimits(template));
-    return `${stage}, ${target}`;
+    return listCoolingStages(getCoolingLimits(template))
+      .map(describeCoolingStage)
+      .join(', ');
   }
   const { minC = null, maxC = null } = template ?? {};
   if (maxC === null) {
@@ -83,18 +81,26 @@ export function describeResult(record: ReportRecord): string {
   return isVoided(record) ? `Voided (${result.toLowerCase()})` : result;
 }
 
-function describeCoolingState({ coolingReadings, template }: ReportRecord) {
-  const limits = getCoolingLimits(template ?? {});
-  const { stage, target } = describeCoolingStages(limits);
-  const descriptions: Record<CoolingState, string> = {
-    passed: 'Cooled in time',
-    awaiting_stage: `Ended before reaching ${formatLimit(limits.coolingStageC)} °C`,
-    awaiting_target: `Ended before reaching ${formatLimit(limits.coolingTargetC)} °C`,
-    stage_not_met: `Did not reach ${stage}`,
-    target_not_met: `Did not reach ${target}`,
-    rewarmed: `Warmed up again above ${formatLimit(limits.coolingStageC)} °C`,
-  };
-  return descriptions[getCoolingState(coolingReadings, limits)];
+function describeCooling({
+  coolingReadings,
+  template,
+}: ReportRecord): string[] {
+  const failure = findCoolingFailure(
+    coolingReadings,
+    getCoolingLimits(template ?? {}),
+  );
+  if (!failure) {
+    return ['Cooled in time'];
+  }
+  const { hasRewarmed, limitC, reading } = failure;
+  return [
+    hasRewarmed
+      ? `Warmed up again above ${formatLimit(limitC)} °C`
+      : `Did not reach ${describeCoolingStage(failure)}`,
+    reading
+      ? `${formatTemperature(reading.valueC)} after ${reading.elapsedMins} min`
+      : 'No reading after the start',
+  ];
 }
 
 /** Returns what the check found: the reading, the cooling result, each failed item or the reason for a skip. */
@@ -107,7 +113,7 @@ export function describeFindings(record: ReportRecord): string[] {
     return [formatTemperature(valueC)];
   }
   if (coolingReadings.length > 0) {
-    return [describeCoolingState(record)];
+    return describeCooling(record);
   }
   const failedItems = itemResults.filter(({ result }) => result === 'fail');
   const passedItems = itemResults.filter(({ result }) => result === 'pass');

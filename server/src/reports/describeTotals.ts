@@ -1,4 +1,4 @@
-import type { Totals } from '@trivet/domain';
+import { formatPercent, type Totals } from '@trivet/domain';
 import { REPORT_COLORS } from './colors';
 import { formatCount } from './describeRecord';
 import {
@@ -8,10 +8,6 @@ import {
 } from './loadChecks';
 
 export type HeadlineFigure = { label: string; value: string; color: string };
-
-export function formatPercent(percent: number | null): string {
-  return percent === null ? '–' : `${percent}%`;
-}
 
 export function listHeadlineFigures(totals: Totals): HeadlineFigure[] {
   const { text, fail, late } = REPORT_COLORS;

@@ -2,7 +2,6 @@ import {
   type CheckInstance,
   type CheckRecord,
   type DateRange,
-  evaluateTemperature,
   findNewerVersion,
   findTemplateVersion,
   getCheckName,
@@ -10,6 +9,7 @@ import {
   getRecheckInstanceId,
   groupBy,
   type InstanceCategory,
+  isOutsideLimits,
   removeDuplicates,
   type TemplateVersion,
 } from '@trivet/domain';
@@ -151,12 +151,7 @@ export function failsOnlyNewerLimits({
   valueC,
   newerTemplate,
 }: ReportRecord): boolean {
-  return (
-    outcome === 'pass' &&
-    valueC !== null &&
-    newerTemplate !== undefined &&
-    evaluateTemperature(valueC, newerTemplate) === 'fail'
-  );
+  return outcome === 'pass' && isOutsideLimits(valueC, newerTemplate);
 }
 
 /** Includes voided fails, which stay visible. */

@@ -3,7 +3,8 @@ import {
   addMonths,
   type DateRange,
   formatDate,
-  getIsoWeekday,
+  getPreviousWeek,
+  getTrailingRange,
 } from '@trivet/domain';
 import { t } from 'i18next';
 import type { dateRange } from '../../i18n/en';
@@ -28,16 +29,14 @@ export function resolveDateRange(
     case 'today':
       return { from: today, to: today };
     case 'last7Days':
-      return { from: addDays(today, -6), to: today };
-    case 'lastWeek': {
-      const sunday = addDays(today, -getIsoWeekday(today));
-      return { from: addDays(sunday, -6), to: sunday };
-    }
+      return getTrailingRange(today, 7);
+    case 'lastWeek':
+      return getPreviousWeek(today);
     case 'last28Days':
     case 'last4Weeks':
-      return { from: addDays(today, -27), to: today };
+      return getTrailingRange(today, 28);
     case 'last90Days':
-      return { from: addDays(today, -89), to: today };
+      return getTrailingRange(today, 90);
     case 'last3Months':
       return { from: addDays(addMonths(today, -3), 1), to: today };
     case 'last12Months':

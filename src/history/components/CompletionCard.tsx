@@ -1,4 +1,10 @@
-import type { HistoryFilter, HistoryResult } from '@trivet/domain';
+import {
+  buildCompletionBars,
+  formatPercent,
+  type HistoryFilter,
+  type HistoryResult,
+  listDates,
+} from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -7,8 +13,9 @@ import { joinDetails } from '../../i18n/formatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectSiteClosures } from '../../sync/cache/cacheSelectors';
 import { colors, commonStyles, spacing } from '../../theme';
-import { buildCompletionBars } from '../completionBars';
 import CompletionChart from './CompletionChart';
+
+const MAX_DAILY_BAR_COUNT = 14;
 
 type Props = { result: HistoryResult; filter: HistoryFilter };
 
@@ -19,16 +26,18 @@ const CompletionCard = ({ result, filter }: Props) => {
   if (completionPercent === null) {
     return null;
   }
-  const { bars, isWeekly } = buildCompletionBars(
+  const isWeekly = listDates(filter).length > MAX_DAILY_BAR_COUNT;
+  const bars = buildCompletionBars(
     result.dailyTotals,
     filter,
+    isWeekly ? 'week' : 'day',
     closures,
   );
 
   return (
     <Card style={styles.card}>
       <View accessible style={[commonStyles.wrappingRow, styles.headline]}>
-        <AppText variant="display">{completionPercent}%</AppText>
+        <AppText variant="display">{formatPercent(completionPercent)}</AppText>
         <AppText
           variant="detail"
           color={colors.secondaryText}
@@ -40,7 +49,7 @@ const CompletionCard = ({ result, filter }: Props) => {
           )}
         </AppText>
       </View>
-      {bars.length > 1 && <CompletionChart bars={bars} />}
+      {bars.length > 1 && <CompletionChart bars={bars} isWeekly={isWeekly} />}
     </Card>
   );
 };

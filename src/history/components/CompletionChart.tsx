@@ -1,3 +1,4 @@
+import { type CompletionBar, formatDate, formatPercent } from '@trivet/domain';
 import { t } from 'i18next';
 import {
   BarChart,
@@ -9,7 +10,6 @@ import ChartFrame from '../../components/charts/ChartFrame';
 import { CHART_THEME } from '../../components/charts/chartTheme';
 import { joinLabels } from '../../i18n/formatters';
 import { colors, tones } from '../../theme';
-import type { CompletionBar } from '../completionBars';
 
 const CHART_HEIGHT = 124;
 /** Keeps a bar of 0%, or of a day without checks, visible. */
@@ -17,17 +17,19 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 32;
 const MAX_LABELLED_BAR_COUNT = 7;
 
-type Props = { bars: CompletionBar[] };
+type Props = { bars: CompletionBar[]; isWeekly: boolean };
 
 function describeBar({ completionPercent, isClosed }: CompletionBar): string {
   if (completionPercent !== null) {
-    return `${completionPercent}%`;
+    return formatPercent(completionPercent);
   }
   return t(isClosed ? 'history.chart.closed' : 'history.chart.none');
 }
 
-const CompletionChart = ({ bars }: Props) => {
+const CompletionChart = ({ bars, isWeekly }: Props) => {
   const hasValueLabels = bars.length <= MAX_LABELLED_BAR_COUNT;
+  const dateStyle = hasValueLabels && !isWeekly ? 'weekday' : 'short';
+  const dateLabels = bars.map(bar => formatDate(bar.firstDate, dateStyle));
 
   const renderBar = ({ bar }: BarChartRenderBarProps<CompletionBar>) => {
     const width = Math.min(bar.width, MAX_BAR_WIDTH);
@@ -66,7 +68,7 @@ const CompletionChart = ({ bars }: Props) => {
     <ChartFrame
       label={joinLabels(
         t('history.chart.label'),
-        ...bars.map(bar => `${bar.label} ${describeBar(bar)}`),
+        ...bars.map((bar, index) => `${dateLabels[index]} ${describeBar(bar)}`),
       )}
       height={CHART_HEIGHT}
       renderChart={size => (
@@ -83,7 +85,7 @@ const CompletionChart = ({ bars }: Props) => {
           theme={CHART_THEME}
           barWidthRatio={0.8}
           showHorizontalGridLines={!hasValueLabels}
-          formatXLabel={(_, index) => bars[index]?.label ?? ''}
+          formatXLabel={(_, index) => dateLabels[index] ?? ''}
           formatYLabel={value => (hasValueLabels ? '' : `${value}%`)}
           renderBar={renderBar}
         />

@@ -1,8 +1,8 @@
 import {
-  addDays,
   evaluateTemperature,
   formatDate,
   getLocalDate,
+  getTrailingRange,
   isAfter,
   isSameUnit,
   listTemperatureReadings,
@@ -33,8 +33,7 @@ const TrendCard = ({ record, limits, timezone, now }: Props) => {
     () => ({
       siteId,
       templateId: templateId ?? undefined,
-      from: addDays(localDate, 1 - TREND_DAY_COUNT),
-      to: localDate,
+      ...getTrailingRange(localDate, TREND_DAY_COUNT),
     }),
     [siteId, templateId, localDate],
   );

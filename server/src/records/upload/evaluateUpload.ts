@@ -2,11 +2,11 @@ import {
   buildRecord,
   type CheckRecord,
   evaluateRecord,
-  evaluateTemperature,
   findNewerVersion,
   hasClockMismatch,
   isBackdated,
   isEarly,
+  isOutsideLimits,
   isRecordLate,
   RECORD_FLAGS,
   type RecordFlag,
@@ -92,13 +92,9 @@ export function evaluateUpload(
     flags: listFlags(batch, upload, target, newerVersion),
   });
 
-  const failsNewerLimits =
-    newerVersion !== undefined &&
-    record.valueC !== null &&
-    evaluateTemperature(record.valueC, newerVersion) === 'fail';
-
   return {
     record: { ...record, instanceId: target.instance.id },
-    needsFailAlert: record.outcome === 'fail' || failsNewerLimits,
+    needsFailAlert:
+      record.outcome === 'fail' || isOutsideLimits(record.valueC, newerVersion),
   };
 }

@@ -1,17 +1,14 @@
 import {
-  addDays,
-  calculateTotals,
-  findClosure,
+  type BarInterval,
+  buildCompletionBars,
+  calculateDailyTotals,
   formatDate,
-  getIsoWeekday,
-  groupBy,
+  formatPercent,
   listDates,
   rateCompletion,
   type Rating,
-  SCHOOL_WEEKDAYS,
 } from '@trivet/domain';
 import { REPORT_COLORS } from '../../colors';
-import { formatPercent } from '../../describeTotals';
 import type { Report } from '../../loadReport';
 import { type Block, buildHeading } from '../blocks';
 import type { Canvas } from '../canvas';
@@ -31,63 +28,37 @@ const LABEL_GAP = 4;
 /** With more bars than this, labels are smaller and take two lines. */
 const MAX_WIDE_BAR_COUNT = 9;
 
-type Interval = {
-  name: string;
-  /** Dates that share a label share a bar. */
-  getLabel(date: string): string;
+type ChartScale = {
+  interval: BarInterval;
+  dateStyle: 'weekdayAndDay' | 'short' | 'month';
 };
-type Bar = { label: string; percent: number | null; emptyText: string };
 
-function chooseInterval(dayCount: number): Interval {
+function chooseScale(dayCount: number): ChartScale {
+  if (dayCount <= 14) {
+    return { interval: 'day', dateStyle: 'weekdayAndDay' };
+  }
   if (dayCount <= 31) {
-    return {
-      name: 'day',
-      getLabel: date =>
-        formatDate(date, dayCount <= 14 ? 'weekdayAndDay' : 'short'),
-    };
+    return { interval: 'day', dateStyle: 'short' };
   }
-  if (dayCount <= 26 * 7) {
-    return {
-      name: 'week',
-      getLabel: date =>
-        formatDate(addDays(date, 1 - getIsoWeekday(date)), 'short'),
-    };
-  }
-  return { name: 'month', getLabel: date => formatDate(date, 'month') };
-}
-
-function* buildBars(
-  { checks, closures, site, period, createdAt }: Report,
-  interval: Interval,
-): Generator<Bar> {
-  const instancesByDate = groupBy(
-    checks.map(({ instance }) => instance),
-    ({ localDate }) => localDate,
-  );
-  for (const [label, dates] of groupBy(listDates(period), interval.getLabel)) {
-    const instances = dates.flatMap(date => instancesByDate.get(date) ?? []);
-    const isClosed = dates.every(
-      date =>
-        !SCHOOL_WEEKDAYS.includes(getIsoWeekday(date)) ||
-        findClosure(closures, site.id, date),
-    );
-    const idleText = isClosed ? 'Closed' : 'No checks';
-    yield {
-      label,
-      percent: calculateTotals(instances, createdAt).completionPercent,
-      emptyText: instances.length === 0 ? idleText : '–',
-    };
-  }
+  return dayCount <= 26 * 7
+    ? { interval: 'week', dateStyle: 'short' }
+    : { interval: 'month', dateStyle: 'month' };
 }
 
 export function* buildCompletionChart(
   canvas: Canvas,
-  report: Report,
+  { checks, closures, site, period, createdAt }: Report,
 ): Generator<Block> {
-  const interval = chooseInterval(listDates(report.period).length);
-  yield buildHeading(canvas, `Completed on time, by ${interval.name}`);
+  const { interval, dateStyle } = chooseScale(listDates(period).length);
+  yield buildHeading(canvas, `Completed on time, by ${interval}`);
 
-  const bars = [...buildBars(report, interval)];
+  const instances = checks.map(({ instance }) => instance);
+  const bars = buildCompletionBars(
+    calculateDailyTotals(instances, createdAt),
+    { ...period, siteId: site.id },
+    interval,
+    closures,
+  );
   const isWide = bars.length <= MAX_WIDE_BAR_COUNT;
   const slotWidth = CONTENT_WIDTH / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.65);
@@ -102,37 +73,40 @@ export function* buildCompletionChart(
     height: baselineOffset + LABEL_GAP + labelHeight * (isWide ? 1 : 2),
     draw(top) {
       const baseline = top + baselineOffset;
-      bars.forEach(({ label, percent, emptyText }, index) => {
-        const x = PAGE_MARGIN + (index + 0.5) * slotWidth;
-        const drawLabel = (texts: string[], y: number) =>
-          drawLines(
-            canvas,
-            texts.map(text => ({ text, style })),
-            x,
-            y,
-            'center',
-          );
+      bars.forEach(
+        ({ firstDate, completionPercent: percent, isClosed }, index) => {
+          const label = formatDate(firstDate, dateStyle);
+          const x = PAGE_MARGIN + (index + 0.5) * slotWidth;
+          const drawLabel = (texts: string[], y: number) =>
+            drawLines(
+              canvas,
+              texts.map(text => ({ text, style })),
+              x,
+              y,
+              'center',
+            );
 
-        const height = Math.max(
-          MIN_BAR_HEIGHT,
-          ((percent ?? 0) / 100) * MAX_BAR_HEIGHT,
-        );
-        const radius = Math.min(barWidth / 5, height / 2);
-        canvas.pdf
-          .roundedRect(
-            x - barWidth / 2,
-            baseline - height,
-            barWidth,
-            height,
-            radius,
-          )
-          .fill(BAR_COLORS[rateCompletion(percent)]);
-        drawLabel(
-          [percent === null && isWide ? emptyText : formatPercent(percent)],
-          baseline - height - LABEL_GAP - labelHeight,
-        );
-        drawLabel(isWide ? [label] : label.split(' '), baseline + LABEL_GAP);
-      });
+          const height = Math.max(
+            MIN_BAR_HEIGHT,
+            ((percent ?? 0) / 100) * MAX_BAR_HEIGHT,
+          );
+          const radius = Math.min(barWidth / 5, height / 2);
+          canvas.pdf
+            .roundedRect(
+              x - barWidth / 2,
+              baseline - height,
+              barWidth,
+              height,
+              radius,
+            )
+            .fill(BAR_COLORS[rateCompletion(percent)]);
+          drawLabel(
+            [isClosed && isWide ? 'Closed' : formatPercent(percent)],
+            baseline - height - LABEL_GAP - labelHeight,
+          );
+          drawLabel(isWide ? [label] : label.split(' '), baseline + LABEL_GAP);
+        },
+      );
     },
   };
 }

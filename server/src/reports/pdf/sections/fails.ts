@@ -43,6 +43,8 @@ function buildFailRow(record: ReportRecord, period: ReportPeriod): Row {
   );
   const hasAction = actions.length > 0;
   const rechecks = describeRechecks(record, period);
+  // Only a failed temperature asks its recorder whether a re-check is needed.
+  const isRecheckDeclined = hasAction && record.valueC !== null;
 
   return {
     cells: [
@@ -57,7 +59,7 @@ function buildFailRow(record: ReportRecord, period: ReportPeriod): Row {
       ],
       findings.map(finding => styleText(emphasis, finding)),
       hasAction ? actions : [styleText(emphasis, 'No action recorded')],
-      rechecks.length > 0 ? rechecks : [hasAction ? 'Not needed' : 'None'],
+      rechecks.length > 0 ? rechecks : [isRecheckDeclined ? 'Not needed' : '–'],
     ],
     notes: [
       styleText('muted', note && `Note: ${note}`),

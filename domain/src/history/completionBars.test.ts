@@ -1,6 +1,6 @@
-import { sumTotals } from '@trivet/domain';
-import { buildSiteClosure } from '../../__tests__/support/builders';
+import { buildSiteClosure } from '../../../__tests__/support/builders';
 import { buildCompletionBars } from './completionBars';
+import { sumTotals } from './sumTotals';
 
 const closure = buildSiteClosure({
   startDate: '2027-01-11',
@@ -11,12 +11,13 @@ function buildDay(localDate: string, counts = {}) {
   return { ...sumTotals([]), ...counts, localDate };
 }
 
-function buildBars(dailyTotals, from: string, to = from) {
+function buildBars(dailyTotals, from: string, to = from, interval = 'day') {
   return buildCompletionBars(
     dailyTotals,
     { siteId: closure.siteId, from, to },
+    interval,
     [closure],
-  ).bars;
+  );
 }
 
 it.each([
@@ -41,15 +42,28 @@ it.each([
   ]);
 });
 
-it('sums a long range by week, starting each later week on Monday', () => {
+it('sums by week, starting each later week on Monday', () => {
   const dailyTotals = [
     buildDay('2027-01-11', { completedCount: 9 }),
     buildDay('2027-01-17', { missedCount: 1 }),
   ];
 
-  expect(buildBars(dailyTotals, '2027-01-06', '2027-01-20')).toMatchObject([
+  expect(
+    buildBars(dailyTotals, '2027-01-06', '2027-01-20', 'week'),
+  ).toMatchObject([
     { firstDate: '2027-01-06', completionPercent: null },
     { firstDate: '2027-01-11', completionPercent: 90 },
     { firstDate: '2027-01-18', completionPercent: null },
+  ]);
+});
+
+it('sums by calendar month', () => {
+  const dailyTotals = [buildDay('2027-02-26', { completedCount: 1 })];
+
+  expect(
+    buildBars(dailyTotals, '2027-01-20', '2027-02-28', 'month'),
+  ).toMatchObject([
+    { firstDate: '2027-01-20', completionPercent: null },
+    { firstDate: '2027-02-01', completionPercent: 100 },
   ]);
 });
