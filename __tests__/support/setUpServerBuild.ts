@@ -10,7 +10,7 @@ import { createTestDatabase } from './createTestDatabase';
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const HEAP_LIMIT_MEGABYTES = 256;
 
-/** Builds the production server for the test file, and gives each test its own database and inbox. */
+/** Builds the production server, and gives the test file a database and an inbox. The result is usable inside hooks and tests. */
 export function setUpServerBuild() {
   const childProcesses: ChildProcess[] = [];
   const build = {
@@ -19,12 +19,21 @@ export function setUpServerBuild() {
     environment: {} as Record<string, string>,
     inbox: {} as SmtpInbox,
     startProcess,
+    killProcesses,
   };
+
+  function killProcesses() {
+    childProcesses.splice(0).forEach(child => child.kill('SIGKILL'));
+  }
 
   async function startProcess(nodeOptions: string[] = []) {
     const child = spawn(
       process.execPath,
-      [`--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`, ...nodeOptions, build.path],
+      [
+        `--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`,
+        ...nodeOptions,
+        build.path,
+      ],
       { env: build.environment, stdio: ['ignore', 'pipe', 'inherit'] },
     );
     childProcesses.push(child);
@@ -42,15 +51,15 @@ export function setUpServerBuild() {
       child,
       exitCode,
       logLines,
-      getSignInCode: async (address: string) => build.inbox.findNewestMessage(address).code,
+      getSignInCode: async (address: string) =>
+        build.inbox.findNewestMessage(address).code,
     };
   }
 
-  beforeAll(() => {
-    execFileSync(process.execPath, ['build.js', build.path], { cwd: SERVER_DIRECTORY });
-  });
-
-  beforeEach(async () => {
+  beforeAll(async () => {
+    execFileSync(process.execPath, ['build.js', build.path], {
+      cwd: SERVER_DIRECTORY,
+    });
     build.inbox = await startSmtpInbox();
     build.environment = {
       DATABASE_URL: (await createTestDatabase()).url,
@@ -62,12 +71,12 @@ export function setUpServerBuild() {
     };
   });
 
-  afterEach(async () => {
-    childProcesses.splice(0).forEach(child => child.kill('SIGKILL'));
+  afterAll(async () => {
+    killProcesses();
     await build.inbox.stop();
     await dropDatabase(build.environment.DATABASE_URL);
+    rmSync(build.path);
   });
 
-  afterAll(() => rmSync(build.path));
   return build;
 }

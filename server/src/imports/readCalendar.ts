@@ -11,9 +11,11 @@ import {
 import ICAL from 'ical.js';
 import { HttpError } from '../http/errors';
 import { decodeText } from './decodeText';
+import { splitLines } from './splitLines';
 import { cleanText } from './text';
 
 const MIDNIGHT = '00:00';
+const LINE_FOLD = /\r?\n[ \t]/g;
 
 // Accepts a date that lacks VALUE=DATE, as some calendar programs write it.
 ICAL.design.strict = false;
@@ -81,7 +83,8 @@ function toCalendarEvent(
 
 /** Lists a calendar's distinct events by start date, with inclusive dates in `timezone`. */
 export function readCalendar(bytes: Buffer, timezone: string): CalendarImport {
-  const events = parseEvents(decodeText(bytes));
+  const lines = splitLines(decodeText(bytes).replace(LINE_FOLD, ''));
+  const events = parseEvents(lines.join('\n'));
   if (events.length > MAX_IMPORT_ROWS) {
     throw new HttpError(
       422,

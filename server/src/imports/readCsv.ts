@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { HttpError } from '../http/errors';
 import { type ColumnDefinition, findHeader } from './csvHeader';
 import { decodeText } from './decodeText';
+import { createRowError, splitLines, validateRowLength } from './splitLines';
 
 /** A column that the file lacks reads as blank. */
 export type CsvRow<Column extends string> = Record<Column, string> & {
@@ -14,20 +15,12 @@ function hasText(cells: string[]): boolean {
   return cells.some(cell => cell.trim() !== '');
 }
 
-function createRowError(
-  code: string,
-  rowNumber: number,
-  problem: string,
-): HttpError {
-  return new HttpError(422, code, `Row ${rowNumber} ${problem}`, { rowNumber });
-}
-
 /** Returns the rows below the header, without blank rows and repeats of the header. */
 export function readCsv<Column extends string>(
   bytes: Buffer,
   definitions: ColumnDefinition<Column>[],
 ): CsvRow<Column>[] {
-  const lines = decodeText(bytes).split(/\r\n?|\n/);
+  const lines = splitLines(decodeText(bytes));
   const header = findHeader(lines, definitions);
   const rows: CsvRow<Column>[] = [];
   let rowNumber = header.lineIndex;
@@ -44,6 +37,7 @@ export function readCsv<Column extends string>(
         'has a quotation mark that is not closed',
       );
     }
+    validateRowLength(cells.join(), rowNumber);
     if (!hasText(cells) || isDeepStrictEqual(cells, header.cells)) {
       return;
     }

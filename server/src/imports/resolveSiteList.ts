@@ -24,22 +24,25 @@ function splitEntries(
   return entries.map(entry => entry.trim()).filter(Boolean);
 }
 
+function* iterateEntries(cell: string, index: SiteIndex): Generator<string> {
+  for (const entry of splitEntries(cell, /[;|\n]/, index)) {
+    yield* splitEntries(entry, /,/, index);
+  }
+}
+
 /** Resolves a cell of site names or references, separated by semicolons, bars, line breaks or commas. */
 export function resolveSiteList(
   cell: string,
   index: SiteIndex,
 ): { siteIds: string[]; issues: ImportIssue[] } {
-  const entries = splitEntries(cell, /[;|\n]/, index).flatMap(entry =>
-    splitEntries(entry, /,/, index),
-  );
   const siteIds: string[] = [];
   const issues: ImportIssue[] = [];
 
-  for (const value of removeDuplicates(entries)) {
+  for (const value of iterateEntries(cell, index)) {
     const [site, otherSite] = findSites(value, index);
     if (site && !otherSite) {
       siteIds.push(site.id);
-    } else {
+    } else if (!issues.some(issue => issue.value === value)) {
       issues.push({
         column: 'sites',
         code: site ? 'ambiguous_site' : 'unknown_site',
@@ -50,5 +53,5 @@ export function resolveSiteList(
       break;
     }
   }
-  return { siteIds, issues };
+  return { siteIds: removeDuplicates(siteIds), issues };
 }

@@ -40,6 +40,8 @@ export const imports = {
     unclosed_quote: 'Row {{rowNumber}} has a quotation mark that isn’t closed.',
     extra_cells:
       'Row {{rowNumber}} has more cells than there are headings. Put quotation marks round any name with a comma.',
+    row_too_long:
+      'Row {{rowNumber}} is far too long. Shorten it, or check that this is the right file.',
     too_many_rows: 'That file has more than 5,000 rows. Filter or split it.',
     payload_too_large: 'That file is larger than 10 MB. Filter or split it.',
     invalid_calendar: 'That isn’t a complete iCalendar (.ics) file.',
