@@ -3,17 +3,18 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 export type { Logger };
 
 const EMAIL_ADDRESS = /[\w.%+'-]{1,64}@[\w.-]+/g;
+const SIGN_IN_CODE = /\b\d{6}\b/g;
 
-/** SMTP servers quote the recipient in their error messages. */
-export function redactEmailAddresses(text: string): string {
-  return text.replace(EMAIL_ADDRESS, '[email]');
+/** SMTP servers quote the recipient, and spam filters the subject, in their error messages. */
+export function redactText(text: string): string {
+  return text.replace(EMAIL_ADDRESS, '[email]').replace(SIGN_IN_CODE, '[code]');
 }
 
 /** Omits the error's other properties, because PostgreSQL's `detail` holds row values. */
 function serialiseError(error: NodeJS.ErrnoException) {
   return {
     code: error.code,
-    stack: redactEmailAddresses(error.stack ?? String(error)),
+    stack: redactText(error.stack ?? String(error)),
   };
 }
 

@@ -1,80 +1,32 @@
-import {
-  type ChildProcess,
-  execFileSync,
-  spawn,
-  spawnSync,
-} from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { createInterface } from 'node:readline';
+import http from 'node:http';
 import { createApiClient } from '../../__tests__/support/apiClient';
-import { createTestDatabase } from '../../__tests__/support/createTestDatabase';
 import {
-  createEmailAddress,
+  createTestOrganisation,
   inviteTestUser,
 } from '../../__tests__/support/factories';
+import { setUpServerBuild } from '../../__tests__/support/setUpServerBuild';
 import { waitUntil } from '../../__tests__/support/waitUntil';
-import { dropDatabase } from '../../dev/databases';
-import { type SmtpInbox, startSmtpInbox } from '../../dev/inbox/startSmtpInbox';
+import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases';
 
-const SERVER_DIRECTORY = path.join(__dirname, '..');
-const BUILD_PATH = path.join(SERVER_DIRECTORY, 'dist/main.mjs');
-
-const childProcesses: ChildProcess[] = [];
-let inbox: SmtpInbox;
-let environment: Record<string, string>;
-
-beforeAll(() => {
-  execFileSync(process.execPath, ['build.js'], { cwd: SERVER_DIRECTORY });
-});
+const build = setUpServerBuild();
 
 beforeEach(async () => {
-  inbox = await startSmtpInbox();
-  environment = {
-    DATABASE_URL: (await createTestDatabase()).url,
-    SMTP_URL: inbox.smtpUrl,
-    MAIL_FROM: 'trivet@caterer.example',
-    PUBLIC_URL: 'http://127.0.0.1',
-    TOKEN_SECRET: 'x'.repeat(32),
-    PORT: '0',
-  };
+  await dropDatabase(build.environment.DATABASE_URL);
+  await createDatabaseIfMissing(build.environment.DATABASE_URL);
 });
 
-afterEach(async () => {
-  childProcesses.splice(0).forEach(child => child.kill('SIGKILL'));
-  await inbox.stop();
-  await dropDatabase(environment.DATABASE_URL);
-});
-
-async function startBuild() {
-  const child = spawn(process.execPath, [BUILD_PATH], {
-    env: environment,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  childProcesses.push(child);
-  const [startLine] = await once(createInterface(child.stdout), 'line');
-  return { child, url: `http://127.0.0.1:${JSON.parse(startLine).port}` };
-}
-
-async function signUp(url: string) {
-  const email = createEmailAddress();
-  await createApiClient(url).post('/auth/request-code', { email });
-  const { body } = await createApiClient(url).post('/auth/verify', {
-    email,
-    code: inbox.findNewestMessage(email)?.code,
-    signUp: { organisationName: 'Wrenfield', displayName: 'Alex Morgan' },
-  });
-  return createApiClient(url, body.accessToken);
-}
+afterEach(build.killProcesses);
 
 function runBuildToExit(env: Record<string, string>) {
-  return spawnSync(process.execPath, [BUILD_PATH], { env, encoding: 'utf8' });
+  return spawnSync(process.execPath, [build.path], { env, encoding: 'utf8' });
 }
 
 describe('the production build', () => {
   it('bundles only server/src and domain/src', () => {
-    const modulePaths = readFileSync(BUILD_PATH, 'utf8').match(
+    const modulePaths = readFileSync(build.path, 'utf8').match(
       /^\/\/ \S+\.ts$/gm,
     )!;
 
@@ -86,36 +38,84 @@ describe('the production build', () => {
   });
 
   it('serves the API and runs queued jobs', async () => {
-    const { url } = await startBuild();
+    const admin = await createTestOrganisation(await build.startProcess());
 
-    const { email } = await inviteTestUser(await signUp(url));
+    const { email } = await inviteTestUser(admin);
 
-    await waitUntil(() => inbox.findNewestMessage(email));
-    expect(inbox.findNewestMessage(email)?.subject).toBe(
-      'Join Wrenfield on Trivet',
+    await waitUntil(() => build.inbox.findNewestMessage(email));
+    expect(build.inbox.findNewestMessage(email)?.subject).toBe(
+      'Join Wrenfield Catering on Trivet',
     );
   });
 
+  it('migrates an empty database from two processes at once', async () => {
+    const [first, second] = await Promise.all([
+      build.startProcess(),
+      build.startProcess(),
+    ]);
+
+    const { accessToken } = await createTestOrganisation(first);
+    expect(
+      await createApiClient(second.url, accessToken).get('/sync'),
+    ).toMatchObject({ status: 200 });
+  });
+
   it('exits with code 0 on SIGTERM', async () => {
-    const { child, url } = await startBuild();
-    await signUp(url);
+    const server = await build.startProcess();
+    await createTestOrganisation(server);
 
-    child.kill('SIGTERM');
+    server.child.kill('SIGTERM');
 
-    expect(await once(child, 'exit')).toEqual([0, null]);
+    expect(await server.exitCode).toBe(0);
+  });
+
+  it('completes a request that is in progress at SIGTERM', async () => {
+    const server = await build.startProcess();
+    const { accessToken } = await createTestOrganisation(server);
+    const request = http.request(`${server.url}/sites`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${accessToken}`,
+        Expect: '100-continue',
+      },
+    });
+    await once(request, 'continue');
+
+    server.child.kill('SIGTERM');
+    await waitUntil(() => server.logLines.join().includes('Server stopping'));
+    const [response] = await once(request.end('{"name":"Elm"}'), 'response');
+
+    expect(response.resume().statusCode).toBe(201);
+  });
+
+  it('logs an uncaught error without its email address or its properties', async () => {
+    const script = `process.on('SIGUSR2', () => Promise.reject(
+      Object.assign(new Error('No user sam@caterer.example'), { detail: 'Sam' })))`;
+    const server = await build.startProcess([
+      `--import=data:text/javascript;base64,${btoa(script)}`,
+    ]);
+
+    server.child.kill('SIGUSR2');
+
+    expect(await server.exitCode).toBe(1);
+    expect(JSON.parse(server.logLines.at(-1)).error).toEqual({
+      stack: expect.stringContaining('No user [email]'),
+    });
   });
 
   it('exits naming a missing setting', () => {
-    expect(runBuildToExit({ ...environment, TOKEN_SECRET: '' })).toMatchObject({
+    expect(
+      runBuildToExit({ ...build.environment, TOKEN_SECRET: '' }),
+    ).toMatchObject({
       status: 1,
       stderr: 'Invalid settings:\n  TOKEN_SECRET is required\n',
     });
   });
 
   it('exits naming DATABASE_URL when the database cannot be opened', async () => {
-    await dropDatabase(environment.DATABASE_URL);
+    await dropDatabase(build.environment.DATABASE_URL);
 
-    expect(runBuildToExit(environment)).toMatchObject({
+    expect(runBuildToExit(build.environment)).toMatchObject({
       status: 1,
       stderr: expect.stringContaining('DATABASE_URL'),
     });

@@ -10,6 +10,11 @@ import { readSettings } from './settings';
 async function runServer(): Promise<void> {
   const settings = readSettings(process.env);
   const logger = createLogger('info');
+  // Node's own report would print every property of the error, unredacted.
+  process.on('uncaughtException', error => {
+    logger.fatal({ error }, 'Server crashed');
+    process.exit(1);
+  });
   const dependencies = createDependencies(settings, systemClock, logger);
   try {
     await migrateSchemas(dependencies);
@@ -27,6 +32,7 @@ async function runServer(): Promise<void> {
   logger.info({ host: settings.host, port }, 'Server started');
 
   await Promise.race(stopSignals);
+  logger.info('Server stopping');
   await Promise.all([api.stop(), worker.stop()]);
   await dependencies.database.destroy();
   logger.info('Server stopped');

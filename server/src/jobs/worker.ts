@@ -9,7 +9,7 @@ import {
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import type { Dependencies } from '../context';
-import { type Logger, redactEmailAddresses } from '../logger';
+import { type Logger, redactText } from '../logger';
 import { enqueueJobs } from './enqueueJobs';
 import { CRON_ITEMS, TASKS } from './tasks';
 
@@ -20,7 +20,7 @@ const RESTART_DELAY_MS = 1000;
 function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level, message) => {
     if (level === 'error' || level === 'warning') {
-      logger.error(redactEmailAddresses(message));
+      logger.error(redactText(message));
     }
   });
 }
