@@ -4,9 +4,9 @@ import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import {
   fillField,
-  openConfirmation,
   openTab,
   pickDateTime,
+  pressAndConfirm,
   pressButton,
   pressRow,
 } from '../support/userActions';
@@ -58,8 +58,7 @@ it('returns the check to Today when its closure is removed', async () => {
   await openClosedDays();
 
   await pressRow('Training day');
-  await openConfirmation('Remove these closed days');
-  await pressButton('Remove');
+  await pressAndConfirm('Remove these closed days', 'Remove');
   await screen.findByText('No closed days');
   await pressButton('Back');
   await openTab('Today');

@@ -8,10 +8,9 @@ import {
   startScheduledBatch,
 } from '../support/coolingActions';
 import type { TestKitchen } from '../support/factories';
-import { pressAndConfirm } from '../support/pressAndConfirm';
 import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
-import { pressButton } from '../support/userActions';
+import { pressAndConfirm, pressButton } from '../support/userActions';
 
 const { server, setTime, createSignedInDevice } = setUpAppTest();
 let kitchen: TestKitchen;

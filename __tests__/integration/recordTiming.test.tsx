@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Schedule } from '@trivet/domain';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { selectRecords } from '../../src/sync/localDataSelectors';
@@ -7,7 +7,7 @@ import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import {
   enterTemperature,
-  pressButton,
+  pressAndConfirm,
   pressRow,
   recordTemperature,
 } from '../support/userActions';
@@ -26,17 +26,15 @@ async function openAppOfflineAt(time: string, schedule?: Partial<Schedule>) {
   await renderApp(device);
 }
 
-async function openEarlyConfirmation() {
+async function enterEarlyReading() {
   await openAppOfflineAt('2027-01-11T10:59:00Z');
   await enterTemperature('Fridge temperature', '3.0');
-  // pressButton would wait for the handler, which waits for the confirmation.
-  fireEvent.press(screen.getByRole('button', { name: 'Save check' }));
 }
 
 it('flags a confirmed early reading before it is uploaded', async () => {
-  await openEarlyConfirmation();
+  await enterEarlyReading();
 
-  await pressButton('Record it now');
+  await pressAndConfirm('Save check', 'Record it now');
 
   expect(
     await screen.findByLabelText(/Pass, Early, Unsynced/),
@@ -44,9 +42,9 @@ it('flags a confirmed early reading before it is uploaded', async () => {
 });
 
 it('keeps the form unsaved when the early confirmation is cancelled', async () => {
-  await openEarlyConfirmation();
+  await enterEarlyReading();
 
-  await pressButton('Cancel');
+  await pressAndConfirm('Save check', 'Cancel');
 
   expect(screen.getByRole('button', { name: 'Save check' })).toBeEnabled();
 });

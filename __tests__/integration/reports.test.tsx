@@ -11,8 +11,8 @@ import { createTestSubscription } from '../support/reportingKitchen';
 import { setUpAppTest } from '../support/setUpAppTest';
 import {
   fillField,
-  openConfirmation,
   openTab,
+  pressAndConfirm,
   pressButton,
   pressControl,
   pressRow,
@@ -164,8 +164,7 @@ describe('email recipients', () => {
   it('removes a recipient after confirmation', async () => {
     await openRecipient();
 
-    await openConfirmation('Remove recipient');
-    await pressButton('Remove');
+    await pressAndConfirm('Remove recipient', 'Remove');
 
     expect(await screen.findByText('No recipients yet')).toBeOnTheScreen();
   });

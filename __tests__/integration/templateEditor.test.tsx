@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import type { Template } from '@trivet/domain';
 import { createTestKitchen } from '../support/factories';
-import { pressAndConfirm } from '../support/pressAndConfirm';
 import { renderApp, setOnline } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import {
   fillField,
   openTab,
+  pressAndConfirm,
   pressButton,
   pressControl,
   pressRow,

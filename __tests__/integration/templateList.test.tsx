@@ -7,12 +7,12 @@ import {
   createTestUser,
   publishTestTemplate,
 } from '../support/factories';
-import { pressAndConfirm } from '../support/pressAndConfirm';
 import { renderApp, setOnline } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import { listDueTimes } from '../support/storedRows';
 import {
   openTab,
+  pressAndConfirm,
   pressButton,
   pressControl,
   pressRow,

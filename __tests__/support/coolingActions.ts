@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pressAndConfirm } from './pressAndConfirm';
 import {
   fillField,
+  pressAndConfirm,
   pressButton,
   pressControl,
   pressRow,

@@ -1,4 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 
 const KEY_LABELS: Record<string, string> = {
   '.': 'Decimal point',
@@ -7,19 +12,43 @@ const KEY_LABELS: Record<string, string> = {
 
 type Label = string | RegExp;
 
+/**
+ * fireEvent silently ignores a disabled or unmounted element. A background sync
+ * can replace the element while waitFor returns, so it is queried again.
+ */
+async function findEnabledElement<Element>(getElement: () => Element) {
+  await waitFor(() => expect(getElement()).toBeEnabled());
+  return getElement();
+}
+
 /** Takes the last match, which is the topmost when a sheet is open. */
+function findControl(role: string, name: Label) {
+  return findEnabledElement(() => screen.getAllByRole(role, { name }).at(-1)!);
+}
+
 export async function pressControl(role: string, name: Label): Promise<void> {
-  const controls = await screen.findAllByRole(role, { name });
-  await fireEventAsync.press(controls.at(-1)!);
+  await fireEventAsync.press(await findControl(role, name));
 }
 
 export function pressButton(name: Label): Promise<void> {
   return pressControl('button', name);
 }
 
+/** Presses a button that opens a confirmation, then `resultLabel` in it. */
+export async function pressAndConfirm(
+  buttonLabel: Label,
+  resultLabel: Label,
+): Promise<void> {
+  // Not awaited, because the handler resolves only after the confirmation.
+  fireEvent.press(await findControl('button', buttonLabel));
+  await pressButton(resultLabel);
+}
+
 /** Presses the first list row whose label starts with `title`. */
 export async function pressRow(title: string): Promise<void> {
-  const [row] = await screen.findAllByLabelText(new RegExp(`^${title}[, ]`));
+  const row = await findEnabledElement(
+    () => screen.getAllByLabelText(new RegExp(`^${title}[, ]`))[0],
+  );
   await fireEventAsync.press(row);
 }
 
@@ -28,7 +57,8 @@ export function openTab(name: string): Promise<void> {
 }
 
 export async function fillField(label: Label, text: string): Promise<void> {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  const field = await findEnabledElement(() => screen.getByLabelText(label));
+  await fireEventAsync.changeText(field, text);
 }
 
 /** `value` is YYYY-MM-DD or HH:mm. */
@@ -55,7 +85,7 @@ export async function enterTemperature(
   await typeOnKeypad(valueText);
 }
 
-/** Records a reading from Today. A failing one needs `presetAction`. */
+/** Records a reading from Today. A failing one needs `presetAction`, and gets a re-check. */
 export async function recordTemperature(
   checkName: string,
   valueText: string,
@@ -65,6 +95,7 @@ export async function recordTemperature(
   if (presetAction) {
     await pressButton('Record corrective action');
     await pressControl('radio', presetAction);
+    await pressControl('radio', 'In 30 minutes');
   }
   await pressButton('Save check');
   await screen.findByText(`${checkName} saved`);
