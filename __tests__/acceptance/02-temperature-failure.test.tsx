@@ -44,6 +44,7 @@ it('blocks saving until an action is chosen', async () => {
 it('creates one fail alert when the record is saved', async () => {
   await pressButton('Record corrective action');
   await pressControl('radio', 'Moved food to another fridge');
+  await pressControl('radio', 'In 30 minutes');
   await pressButton('Save check');
 
   await waitFor(async () =>

@@ -53,6 +53,7 @@ async function recordPassAndFail(device: Device) {
   await device.typeOnKeypad('7.2');
   await device.pressButton('Record corrective action');
   await device.pressControl('radio', ACTION);
+  await device.pressControl('radio', 'In 30 minutes');
   await device.pressButton('Save check');
   await device.waitForText('Meat fridge saved');
 }

@@ -60,6 +60,14 @@ it('schedules no re-check when none is needed', async () => {
   expect(await saveAndReadAction()).toMatchObject({ recheckDueAt: null });
 });
 
+it('requires the user to choose a re-check', async () => {
+  await pressButton('Save check');
+
+  expect(
+    await screen.findByText('Choose when to check it again.'),
+  ).toBeOnTheScreen();
+});
+
 it('requires the value of a re-check taken now', async () => {
   await pressControl('radio', 'Now');
 
@@ -71,6 +79,7 @@ it('requires the value of a re-check taken now', async () => {
 });
 
 it('lists both the fail and its passing 30-minute re-check', async () => {
+  await pressControl('radio', 'In 30 minutes');
   await saveAndReadAction();
   await setTime('2027-01-11T10:25:00Z');
   await enterTemperature('Fridge temperature, Re-check', '4.0');

@@ -20,7 +20,7 @@ const correctiveActionFormSchema = z
     presetAction: z.string().nullable(),
     isOtherAction: z.boolean(),
     otherAction: optionalNoteSchema,
-    recheck: z.enum(['now', 'later', 'none']),
+    recheck: z.enum(['now', 'later', 'none']).nullable(),
     recheckValueText: z.string(),
     /** Applies when the re-check taken now also fails. */
     shouldRecheckAgain: z.boolean(),
@@ -30,6 +30,9 @@ const correctiveActionFormSchema = z
     const actionField = values.isOtherAction ? 'otherAction' : 'presetAction';
     if (values[actionField] === null) {
       addFieldErrors(context, { [actionField]: 'corrective_action_required' });
+    }
+    if (values.recheck === null) {
+      addFieldErrors(context, { recheck: 'required' });
     }
     const recheckValue = validateInput(
       temperatureTextSchema,
@@ -57,8 +60,7 @@ export function useCorrectiveActionForm(
     presetAction: null,
     isOtherAction: presetActions.length === 0,
     otherAction: '',
-    // A re-check is the safe default: the user must say that none is needed.
-    recheck: limits ? 'later' : 'none',
+    recheck: limits ? null : 'none',
     recheckValueText: '',
     shouldRecheckAgain: true,
     responsible: recorderName,

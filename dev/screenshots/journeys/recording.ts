@@ -30,6 +30,7 @@ const captureRecording: Journey = async (device, captureScreen) => {
   await device.pressButton('Save check');
   await captureScreen('action-required');
   await device.page.getByRole('radio').first().click();
+  await device.pressControl('radio', 'In 30 minutes');
   await captureScreen('corrective-action');
   await device.pressControl('radio', 'Now');
   await device.page.getByText('7.2 °C is too warm').scrollIntoViewIfNeeded();

@@ -12,6 +12,7 @@ export const correctiveAction = {
   otherActionLabel: 'Describe what you did',
   recheckLabel: 'Re-check',
   recheck: { now: 'Now', later: 'In 30 minutes', none: 'Not needed' },
+  recheckRequired: 'Choose when to check it again.',
   recheckValue: 'Re-check temperature',
   stillFailing: 'It’s still outside the limits.',
   recheckAgain: 'Check again in 30 minutes',

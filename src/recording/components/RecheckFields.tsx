@@ -19,7 +19,10 @@ type Props = {
 
 const RecheckFields = ({ control, limits }: Props) => {
   const { t } = useTranslation();
-  const { field: recheck } = useController({ control, name: 'recheck' });
+  const { field: recheck, fieldState } = useController({
+    control,
+    name: 'recheck',
+  });
   const { field: shouldRecheckAgain } = useController({
     control,
     name: 'shouldRecheckAgain',
@@ -30,7 +33,10 @@ const RecheckFields = ({ control, limits }: Props) => {
 
   return (
     <>
-      <Field label={t('correctiveAction.recheckLabel')}>
+      <Field
+        label={t('correctiveAction.recheckLabel')}
+        error={fieldState.error && t('correctiveAction.recheckRequired')}
+      >
         <ChoiceChips
           options={[
             { value: 'now', label: t('correctiveAction.recheck.now') },
