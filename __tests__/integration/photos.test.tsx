@@ -110,6 +110,15 @@ it('keeps the photo of an unsaved form across a restart', async () => {
   expect(await device.photos.listPhotoNames()).toEqual([photoName]);
 });
 
+it('deletes a photo that no draft refers to when the app opens', async () => {
+  await device.camera.takePhoto();
+
+  await renderApp(device);
+
+  await screen.findByText('Dairy fridge');
+  expect(await device.photos.listPhotoNames()).toEqual([]);
+});
+
 it('hides the photo option when permission is denied', async () => {
   device.camera.setResultStatus('denied');
   await renderApp(device);

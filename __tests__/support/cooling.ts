@@ -71,5 +71,6 @@ export function buildCoolingDraft(
     dish: 'Beef chilli',
     details: EMPTY_DETAILS,
     readings: [start, ...laterReadings],
+    shiftMs: 0,
   };
 }

@@ -54,6 +54,7 @@ export function createFakeServices({
     httpAdapter: network.httpAdapter,
     connectivity: network.connectivity,
     clock,
+    getUptimeMs: (): number => 0,
     storage: createFakeStorage(stores?.storage),
     secureStorage: createFakeSecureStorage(stores?.secureStorage),
     notifications: createFakeNotifications(),

@@ -6,6 +6,7 @@ import {
   getCoolingProgress,
   type Instant,
   type TemplateVersion,
+  toEpochMs,
 } from '@trivet/domain';
 import type { RecordDetails } from '../recording/details/recordDetails';
 import type { RecordOrigin } from '../recording/recordOrigin';
@@ -26,7 +27,29 @@ export type CoolingDraft = {
   details: RecordDetails;
   /** Append-only. The first is the start. */
   readings: [CoolingReading, ...CoolingReading[]];
+  /** The correction for clock changes that the times of `readings` include. */
+  shiftMs: number;
 };
+
+/** Returns `draft` with the times of its readings corrected by `shiftMs` in total. */
+export function shiftDraft(
+  draft: CoolingDraft,
+  shiftMs = draft.shiftMs,
+): CoolingDraft {
+  const shiftTime = (time: string) =>
+    new Date(toEpochMs(time) + shiftMs - draft.shiftMs).toISOString();
+  const shiftReading = ({ at, valueC, enteredAt }: CoolingReading) => ({
+    at: shiftTime(at),
+    valueC,
+    enteredAt: enteredAt && shiftTime(enteredAt),
+  });
+  const [start, ...laterReadings] = draft.readings;
+  return {
+    ...draft,
+    shiftMs,
+    readings: [shiftReading(start), ...laterReadings.map(shiftReading)],
+  };
+}
 
 export function getDraftProgress(
   { readings, template }: CoolingDraft,

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareInstants } from '@trivet/domain';
 import type { RootState } from '../store/types';
-import type { CoolingDraft } from './coolingDraft';
+import { type CoolingDraft, shiftDraft } from './coolingDraft';
 
 /**
  * A draft is closed as soon as its record exists. Queueing the record is thus
@@ -25,13 +25,15 @@ export const selectOpenDrafts = createSelector(
     (state: RootState) => state.coolingDrafts,
     selectClosedDrafts,
     (state: RootState) => state.cache.sites,
+    (state: RootState) => state.batchClock.shifts,
   ],
-  (drafts, closedDrafts, sites) =>
+  (drafts, closedDrafts, sites, shifts) =>
     Object.values(drafts)
       .filter(
         draft =>
           draft.instance.siteId in sites && !closedDrafts.includes(draft),
       )
+      .map(draft => shiftDraft(draft, shifts[draft.recordId]?.shiftMs))
       .sort((first, second) =>
         compareInstants(first.readings[0].at, second.readings[0].at),
       ),

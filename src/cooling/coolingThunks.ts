@@ -8,6 +8,8 @@ import { EMPTY_DETAILS } from '../recording/details/recordDetails';
 import { captureRecordOrigin } from '../recording/recordOrigin';
 import type { AppThunk, StartListening } from '../store/types';
 import { syncStarted } from '../sync/syncSlice';
+import { clockSampled } from './clock/batchClockSlice';
+import { readClockSample } from './clock/batchClockThunks';
 import type { CoolingDraft } from './coolingDraft';
 import { selectClosedDrafts } from './coolingSelectors';
 import { coolingDraftsRemoved, coolingDraftsStored } from './coolingSlice';
@@ -28,7 +30,8 @@ export function storeCoolingDraft(draft: CoolingDraft): AppThunk {
 
 /** `startedAt` is the time of saving, not `reading.at`: a backdated start cannot undo a missed check. */
 export function startBatch(batch: NewBatch, reading: CoolingReading): AppThunk {
-  return async (dispatch, _getState, { syncScheduler }) => {
+  return async (dispatch, _getState, { services, syncScheduler }) => {
+    dispatch(clockSampled(readClockSample(services)));
     const origin = dispatch(captureRecordOrigin(batch.instance.siteId));
     const { coolingMaxMins } = getCoolingLimits(batch.template);
     await dispatch(
@@ -43,6 +46,7 @@ export function startBatch(batch: NewBatch, reading: CoolingReading): AppThunk {
         origin,
         details: EMPTY_DETAILS,
         readings: [reading],
+        shiftMs: 0,
       }),
     );
     syncScheduler.requestSync();

@@ -24,6 +24,8 @@ export interface Services {
   httpAdapter: AxiosAdapter;
   connectivity: Connectivity;
   clock: Clock;
+  /** Milliseconds awake since the device started. Setting the clock does not affect it. */
+  getUptimeMs(): number;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   notifications: Notifications;

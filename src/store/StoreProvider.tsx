@@ -4,6 +4,7 @@ import { baseApi } from '../api/baseApi';
 import LaunchScreen from '../auth/screens/LaunchScreen';
 import { showErrorMessage } from '../components/feedback/flashMessages';
 import { useServices } from '../context/ServicesContext';
+import { watchDeviceClock } from '../cooling/clock/batchClockThunks';
 import { describeFailure } from '../i18n/errorMessages';
 import { watchSyncTriggers } from '../sync/syncTriggers';
 import { createAppStore } from './createAppStore';
@@ -36,9 +37,11 @@ const StoreProvider = ({ children }: Props) => {
 
   useEffect(() => {
     restoreStore();
-    const stopWatching = store.dispatch(watchSyncTriggers());
+    const stopSyncing = store.dispatch(watchSyncTriggers());
+    const stopSampling = store.dispatch(watchDeviceClock());
     return () => {
-      stopWatching();
+      stopSyncing();
+      stopSampling();
       // Cancels the timers that expire cached responses.
       store.dispatch(baseApi.util.resetApiState());
     };

@@ -6,6 +6,7 @@ import {
 import { createApiClient } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import { endSession } from '../auth/sessionThunks';
+import { addBatchClockListener } from '../cooling/clock/batchClockThunks';
 import { addClosedDraftListener } from '../cooling/coolingThunks';
 import { addReminderListeners } from '../notification/reminderListeners';
 import type { Services } from '../services/Services';
@@ -42,6 +43,7 @@ export function createAppStore(
     extra: dependencies,
     onError: error => services.crashReporter.recordError(error),
   });
+  addBatchClockListener(listeners.startListening);
   addClosedDraftListener(listeners.startListening);
   addPreferencesListener(listeners.startListening);
   addReminderListeners(listeners.startListening);

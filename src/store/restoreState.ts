@@ -1,8 +1,13 @@
 import { sessionStarted } from '../auth/sessionSlice';
 import { readSessionUser } from '../auth/sessionStorage';
-import { restoreFormDrafts } from '../recording/drafts/formDraftThunks';
+import {
+  restoreBatchClock,
+  sampleDeviceClock,
+} from '../cooling/clock/batchClockThunks';
 import { coolingDraftsStored } from '../cooling/coolingSlice';
 import { readCoolingDrafts } from '../cooling/coolingStorage';
+import { deleteOrphanedPhotos } from '../recording/details/deleteOrphanedPhotos';
+import { restoreFormDrafts } from '../recording/drafts/formDraftThunks';
 import { preferencesChanged } from '../settings/preferencesSlice';
 import { readPreferences } from '../settings/preferencesStorage';
 import { cacheRestored } from '../sync/cache/cacheSlice';
@@ -23,7 +28,10 @@ export function restoreState(): AppThunk {
     dispatch(preferencesChanged(preferences));
     await dispatch(restoreQueue());
     await dispatch(restoreFormDrafts());
+    await dispatch(restoreBatchClock());
     dispatch(coolingDraftsStored(await readCoolingDrafts(storage)));
+    dispatch(sampleDeviceClock());
+    dispatch(deleteOrphanedPhotos());
 
     if (user) {
       dispatch(

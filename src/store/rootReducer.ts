@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { sessionSlice } from '../auth/sessionSlice';
+import { batchClockSlice } from '../cooling/clock/batchClockSlice';
 import { coolingSlice } from '../cooling/coolingSlice';
 import { permissionSlice } from '../notification/permissionSlice';
 import { formDraftsSlice } from '../recording/drafts/formDraftsSlice';
@@ -12,6 +13,7 @@ import { recorderSlice } from '../team/recorderSlice';
 
 export const rootReducer = combineSlices(
   baseApi,
+  batchClockSlice,
   cacheSlice,
   coolingSlice,
   permissionSlice,

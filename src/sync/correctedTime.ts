@@ -7,24 +7,20 @@ import {
 import type { AppThunk } from '../store/types';
 
 /**
- * Returns how far `serverTime` lies outside the request's interval on the
- * device's clock, or 0 within the tolerance. A response that is handled late,
- * because the app was suspended, therefore measures no offset.
+ * Returns the offset nearest to `previousOffsetMs` that puts `serverTime` between
+ * the request and its response, or 0 within the tolerance. A response that is
+ * handled late, because the app was suspended, therefore changes nothing.
  */
-export function measureClockOffsetMs(times: {
-  requestTime: Instant;
-  serverTime: Instant;
-  responseTime: Instant;
-}): number {
-  const deviceBehindMs = Math.max(
-    compareInstants(times.serverTime, times.responseTime),
-    0,
+export function measureClockOffsetMs(
+  previousOffsetMs: number,
+  times: { requestTime: Instant; serverTime: Instant; responseTime: Instant },
+): number {
+  const minOffsetMs = compareInstants(times.serverTime, times.responseTime);
+  const maxOffsetMs = compareInstants(times.serverTime, times.requestTime);
+  const offsetMs = Math.max(
+    minOffsetMs,
+    Math.min(previousOffsetMs, maxOffsetMs),
   );
-  const deviceAheadMs = Math.max(
-    compareInstants(times.requestTime, times.serverTime),
-    0,
-  );
-  const offsetMs = deviceBehindMs - deviceAheadMs;
   return exceedsClockTolerance(offsetMs) ? offsetMs : 0;
 }
 

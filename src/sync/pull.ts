@@ -3,6 +3,8 @@ import { baseApi } from '../api/baseApi';
 import { getSyncPage } from '../api/syncApi';
 import { userChanged } from '../auth/sessionSlice';
 import { writeSessionUser } from '../auth/sessionStorage';
+import { clockConfirmed } from '../cooling/clock/batchClockSlice';
+import { sampleDeviceClock } from '../cooling/clock/batchClockThunks';
 import { preferencesChanged } from '../settings/preferencesSlice';
 import { selectCurrentSite, selectSyncSiteIds } from '../sites/siteSelectors';
 import type { AppThunk } from '../store/types';
@@ -40,7 +42,8 @@ export function pullChanges(signal: AbortSignal): AppThunk {
       pages = page.isFullSnapshot ? [page] : [...pages, page];
     }
     const { cursor, organisation, user, serverTime } = page;
-    const clockOffsetMs = measureClockOffsetMs({
+    const previousOffsetMs = getState().preferences.clockOffsetMs;
+    const clockOffsetMs = measureClockOffsetMs(previousOffsetMs, {
       requestTime,
       serverTime,
       responseTime: services.clock.getCurrentTime(),
@@ -54,6 +57,8 @@ export function pullChanges(signal: AbortSignal): AppThunk {
     await writePull(services.storage, pull);
     dispatch(pullCompleted(pull));
     dispatch(preferencesChanged({ lastSyncAt: serverTime, clockOffsetMs }));
+    dispatch(sampleDeviceClock());
+    dispatch(clockConfirmed(clockOffsetMs - previousOffsetMs));
 
     if (JSON.stringify(user) !== JSON.stringify(getState().session.user)) {
       await writeSessionUser(services.storage, user);

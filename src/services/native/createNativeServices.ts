@@ -23,6 +23,9 @@ import { nativeStorage } from './nativeStorage';
 import { openNativeSocket } from './openNativeSocket';
 import { resolveApiUrl } from './resolveApiUrl';
 
+/** React Native provides this global, counted from boot, but does not declare it. */
+declare const performance: { now(): number };
+
 export function createNativeServices(): Services {
   const crashReporter = createNativeCrashReporter();
   const apiUrl = resolveApiUrl(API_URL);
@@ -33,6 +36,7 @@ export function createNativeServices(): Services {
     httpAdapter: axios.getAdapter('xhr'),
     connectivity,
     clock: systemClock,
+    getUptimeMs: () => Math.round(performance.now()),
     storage: nativeStorage,
     secureStorage: nativeSecureStorage,
     notifications: createNativeNotifications(crashReporter.recordError),
