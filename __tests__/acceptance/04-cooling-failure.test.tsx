@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createCoolingKitchen, listServerRecords } from '../support/cooling';
+import { screen } from '@testing-library/react-native';
+import { createCoolingKitchen } from '../support/cooling';
 import {
   saveCorrectiveAction,
   saveDecidingReading,
@@ -10,6 +10,7 @@ import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import { listStoredAlerts } from '../support/storedRows';
 import { pressButton } from '../support/userActions';
+import { waitForStoredRecord } from '../support/waitForStoredRecord';
 
 const { server, setTime, createSignedInDevice } = setUpAppTest();
 let kitchen: TestKitchen;
@@ -43,16 +44,12 @@ it('blocks saving until an action is chosen', async () => {
 it('stores an on-time fail and its alert', async () => {
   await saveCorrectiveAction();
 
-  await waitFor(async () =>
-    expect(await listServerRecords(server, kitchen)).toMatchObject([
-      {
-        outcome: 'fail',
-        dishOrSupplier: 'Beef chilli',
-        coolingReadings: [{ valueC: 75 }, { valueC: 24 }],
-        flags: [],
-      },
-    ]),
-  );
+  expect(await waitForStoredRecord(server, kitchen.site.id)).toMatchObject({
+    outcome: 'fail',
+    dishOrSupplier: 'Beef chilli',
+    coolingReadings: [{ valueC: 75 }, { valueC: 24 }],
+    flags: [],
+  });
   expect(await listStoredAlerts(server, kitchen.site.id)).toMatchObject([
     { kind: 'fail' },
   ]);

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { addMinutes } from '@trivet/domain';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import {
+  saveDecidingReading,
+  submitBatchStart,
+} from '../support/coolingActions';
 import {
   createTestKitchen,
   createTestTemplate,
@@ -7,6 +12,7 @@ import {
   type TestKitchen,
 } from '../support/factories';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
+import { START_TIME } from '../support/serverControls';
 import { setUpAppTest } from '../support/setUpAppTest';
 import { listStoredInstances } from '../support/storedRows';
 import {
@@ -18,7 +24,7 @@ import {
 } from '../support/userActions';
 import { waitForStoredRecord } from '../support/waitForStoredRecord';
 
-const { server, createSignedInDevice } = setUpAppTest();
+const { server, setTime, createSignedInDevice } = setUpAppTest();
 let kitchen: TestKitchen;
 let device: FakeServices;
 
@@ -132,18 +138,58 @@ it('restores the items of a half-filled custom check after a restart', async () 
   ).toBeChecked();
 });
 
-it('returns to Today from an ad-hoc cooling check', async () => {
-  await createTestTemplate(kitchen.admin, { name: 'Cooling', type: 'cooling' });
-  await restartApp(device);
-  await pressButton('Add check');
-  await pressRow('Cooling');
-  await pressControl('radio', 'Extra batch');
+it('offers the same items when a voided custom check is recorded again', async () => {
+  await describeMilkDelivery();
+  await fillField('Item 1', 'Cartons are sealed');
   await pressButton('Start check');
-  await screen.findByText('Ad-hoc');
+  await pressControl('radio', 'Cartons are sealed, Pass');
+  await pressButton('Save check');
+  await waitForStoredRecord(server, kitchen.site.id);
+  await restartApp(await createSignedInDevice(kitchen.admin));
+  await pressRow('Milk delivery');
+  await pressButton('Record options');
+  await pressRow('Void this record');
+  await fillField('Why is it wrong?', 'Wrong delivery');
+  await pressButton('Void record');
 
-  await pressButton('Back');
+  await pressButton('Record this check again');
 
   expect(
-    await screen.findByRole('button', { name: 'Add check' }),
-  ).toBeOnTheScreen();
+    await screen.findByRole('radio', { name: 'Cartons are sealed, Pass' }),
+  ).not.toBeChecked();
+});
+
+describe('cooling', () => {
+  beforeEach(async () => {
+    await createTestTemplate(kitchen.admin, {
+      name: 'Cooling',
+      type: 'cooling',
+    });
+    await restartApp(device);
+    await pressButton('Add check');
+    await pressRow('Cooling');
+    await pressControl('radio', 'Extra batch');
+    await pressButton('Start check');
+    await screen.findByText('Ad-hoc');
+  });
+
+  it('stores the finished batch', async () => {
+    await submitBatchStart('Rice');
+    await setTime(addMinutes(START_TIME, 60));
+
+    await saveDecidingReading('4');
+
+    expect(await waitForStoredRecord(server, kitchen.site.id)).toMatchObject({
+      outcome: 'pass',
+      dishOrSupplier: 'Rice',
+    });
+  });
+
+  it('goes back to Today', async () => {
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', { name: 'Add check' }),
+    ).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { createCoolingKitchen, listServerRecords } from '../support/cooling';
+import { createCoolingKitchen } from '../support/cooling';
 import {
   enterReading,
   saveCorrectiveAction,
@@ -11,16 +11,15 @@ import type { TestKitchen } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import { pressAndConfirm, pressButton } from '../support/userActions';
+import { waitForStoredRecord } from '../support/waitForStoredRecord';
 
 const { server, setTime, createSignedInDevice } = setUpAppTest();
 let kitchen: TestKitchen;
 let device: FakeServices;
 
-function expectOnlyRecord(expectedFields: object) {
-  return waitFor(async () =>
-    expect(await listServerRecords(server, kitchen)).toMatchObject([
-      expectedFields,
-    ]),
+async function expectOnlyRecord(expectedFields: object) {
+  expect(await waitForStoredRecord(server, kitchen.site.id)).toMatchObject(
+    expectedFields,
   );
 }
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { signOutUser } from '../../src/auth/sessionThunks';
 import {
@@ -6,7 +6,7 @@ import {
   writeCoolingDraft,
 } from '../../src/cooling/coolingStorage';
 import type { SessionClient } from '../support/apiClient';
-import { createCoolingKitchen, listServerRecords } from '../support/cooling';
+import { createCoolingKitchen } from '../support/cooling';
 import {
   saveDecidingReading,
   startScheduledBatch,
@@ -20,7 +20,8 @@ import {
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import { listStoredInstances } from '../support/storedRows';
-import { pressButton, pressRow } from '../support/userActions';
+import { openTab, pressButton, pressRow } from '../support/userActions';
+import { waitForStoredRecord } from '../support/waitForStoredRecord';
 
 const { server, setTime, createSignedInDevice, startStore } = setUpAppTest();
 let kitchen: TestKitchen;
@@ -103,17 +104,45 @@ it('opens the batch from its reminder', async () => {
   expect(await screen.findByText('Cooling: Beef chilli')).toBeOnTheScreen();
 });
 
+it('warns about the batch before signing out', async () => {
+  await pressButton('Back');
+  await openTab('More');
+  await pressRow('Settings');
+
+  fireEvent.press(await screen.findByLabelText(/^Sign out/));
+
+  expect(
+    await screen.findByText(/^1 batch is still cooling/),
+  ).toBeOnTheScreen();
+});
+
+it('uploads a photo that was added before a restart', async () => {
+  await pressButton('Photo');
+  await setTime('2027-01-11T11:20:00Z');
+  await restartApp(device);
+  await pressRow('Beef chilli');
+  await saveDecidingReading('4');
+
+  await setOnline(device, true);
+
+  const { id } = await waitForStoredRecord(server, kitchen.site.id);
+  await waitFor(async () =>
+    expect(
+      await server.queryRows('select 1 from photos where record_id = $1', [id]),
+    ).toHaveLength(1),
+  );
+});
+
 it('keeps the author when a colleague finishes the batch', async () => {
   await setTime('2027-01-11T11:20:00Z');
   await changeUser(colleague);
   await pressRow('Beef chilli');
   await saveDecidingReading('4');
 
-  await waitFor(async () =>
-    expect(await listServerRecords(server, kitchen)).toMatchObject([
-      { userId: kitchen.admin.user.id, uploadedBy: colleague.user.id },
-    ]),
-  );
+  expect(await waitForStoredRecord(server, kitchen.site.id)).toMatchObject({
+    userId: kitchen.admin.user.id,
+    uploadedBy: colleague.user.id,
+  });
 });
 
 it('hides the batch from a user without access to its site', async () => {
@@ -135,9 +164,7 @@ it('stores one record when the app stops between queueing it and deleting the dr
   device.network.setOnline(true);
   await renderApp(device);
 
-  await waitFor(async () =>
-    expect(await listServerRecords(server, kitchen)).toHaveLength(1),
-  );
+  await waitForStoredRecord(server, kitchen.site.id);
   expect(screen.queryByText('Cooling now')).toBeNull();
   expect(await readCoolingDrafts(device.storage)).toEqual([]);
 });

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { TemplateContent } from '@trivet/domain';
 import { readCoolingDrafts } from '../../src/cooling/coolingStorage';
-import { createCoolingKitchen, listServerRecords } from '../support/cooling';
+import { createCoolingKitchen } from '../support/cooling';
 import { submitBatchStart } from '../support/coolingActions';
 import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
@@ -11,6 +11,7 @@ import {
   pressRow,
   typeOnKeypad,
 } from '../support/userActions';
+import { waitForStoredRecord } from '../support/waitForStoredRecord';
 
 const { server, setTime, createSignedInDevice } = setUpAppTest();
 
@@ -65,9 +66,7 @@ it('records a cooling check that is not needed as skipped', async () => {
   await pressButton('Not needed today');
   await pressButton('Not on today’s menu');
 
-  await waitFor(async () =>
-    expect(await listServerRecords(server, kitchen)).toMatchObject([
-      { outcome: 'skipped' },
-    ]),
-  );
+  expect(await waitForStoredRecord(server, kitchen.site.id)).toMatchObject({
+    outcome: 'skipped',
+  });
 });

@@ -11,9 +11,12 @@ import {
   pressControl,
   pressRow,
   recordTemperature,
+  typeOnKeypad,
 } from '../support/userActions';
 
 const { server, setTime, createSignedInDevice } = setUpAppTest();
+const EXPIRY_MESSAGE =
+  'The reading from today 09:55 wasn’t saved. Take it again.';
 let kitchen: TestKitchen;
 let device: FakeServices;
 
@@ -54,6 +57,53 @@ it('restores a typed corrective action after the session ends', async () => {
   expect(
     await screen.findByDisplayValue('Called the engineer'),
   ).toBeOnTheScreen();
+});
+
+it('clears a passing reading that is left unsaved for over 15 minutes', async () => {
+  await enterTemperature('Fridge temperature', '3.1');
+
+  await setTime('2027-01-11T10:11:00Z');
+
+  expect(await screen.findByText(EXPIRY_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByLabelText('No reading yet')).toBeOnTheScreen();
+});
+
+it.each([
+  ['3.1', 'No reading yet'],
+  ['7.2', 'Reading, 7.2 °C'],
+])(
+  'restores a reading of %s hours later as "%s"',
+  async (valueText, expectedLabel) => {
+    await enterTemperature('Fridge temperature', valueText);
+    await screen.unmountAsync();
+    await setTime('2027-01-11T13:00:00Z');
+
+    await renderApp(device);
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+it('saves the reading that replaces an expired one', async () => {
+  await enterTemperature('Fridge temperature', '3.1');
+  await setTime('2027-01-11T10:11:00Z');
+  await screen.findByText(EXPIRY_MESSAGE);
+
+  await typeOnKeypad('4.2');
+  await pressButton('Save check');
+
+  expect(await screen.findByLabelText(/4.2 °C.*Pass/)).toBeOnTheScreen();
+});
+
+it('does not reopen the check of an earlier date', async () => {
+  await enterTemperature('Fridge temperature', '3.1');
+  await screen.unmountAsync();
+  await setTime('2027-01-12T08:00:00Z');
+
+  await renderApp(device);
+
+  expect(await screen.findByText('Fridge temperature')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Decimal point')).toBeNull();
 });
 
 it('leaves no draft after a save', async () => {

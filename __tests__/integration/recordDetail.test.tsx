@@ -118,6 +118,7 @@ it('lists a further corrective action', async () => {
   await pressRow('Add a corrective action');
   await pressControl('radio', 'Something else…');
   await fillField('Describe what you did', 'Replaced the door seal');
+  await pressControl('radio', 'Not needed');
   await fillField('Person responsible', 'Dee Campbell');
   await pressButton('Save action');
 

@@ -16,6 +16,7 @@ import {
   pressControl,
   pressRow,
   recordTemperature,
+  typeOnKeypad,
 } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
@@ -29,9 +30,9 @@ function listFireTimes(): string[] {
     .map(({ fireAt }) => fireAt.toISOString());
 }
 
-/** Returns a function that presses what is now the earliest reminder. */
-function captureReminderPress() {
-  const [{ data }] = device.notifications.getReminders();
+/** Returns a function that presses the reminder that is now at `index`. */
+function captureReminderPress(index = 0) {
+  const { data } = device.notifications.getReminders()[index];
   return () => act(async () => device.notifications.pressNotification(data));
 }
 
@@ -132,6 +133,41 @@ describe('a press', () => {
     await captureReminderPress()();
 
     expect(screen.getByLabelText('Reading, 3 °C')).toBeOnTheScreen();
+  });
+
+  it("continues the form that is open in a tablet's pane", async () => {
+    await renderApp(device, 'tablet');
+    await enterTemperature('Dairy fridge', '3');
+
+    await captureReminderPress()();
+
+    expect(
+      screen.getAllByLabelText('Reading, 3 °C', {
+        includeHiddenElements: true,
+      }),
+    ).toHaveLength(1);
+  });
+
+  it("keeps another check's form when it reopens the form beneath it", async () => {
+    await createTestSchedule(kitchen.admin, {
+      ...kitchen.schedule,
+      unitLabel: 'Meat fridge',
+      times: ['10:15'],
+    });
+    await setTime('2027-01-11T09:50:00Z');
+    device = await createSignedInDevice(kitchen.admin);
+    await renderApp(device);
+    await enterTemperature('Dairy fridge', '3');
+    await captureReminderPress(1)();
+    await typeOnKeypad('4');
+
+    await captureReminderPress()();
+    await pressButton('Save check');
+
+    expect(await screen.findByLabelText('Reading, 4 °C')).toBeOnTheScreen();
+    expect(
+      screen.queryByLabelText('Reading, 3 °C', { includeHiddenElements: true }),
+    ).toBeNull();
   });
 
   it('opens the next check of its round when the first is recorded', async () => {

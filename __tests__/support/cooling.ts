@@ -1,5 +1,4 @@
 import {
-  type CheckRecord,
   getCoolingLimits,
   startInstance,
   type TemplateContent,
@@ -33,16 +32,6 @@ export function createCoolingKitchen(
   return createTestKitchen(server, {
     template: { ...COOLING_CONTENT, ...overrides },
   });
-}
-
-export function listServerRecords(
-  server: ServerControls,
-  { site }: TestKitchen,
-) {
-  return server.queryRows<CheckRecord>(
-    'select * from records where site_id = $1',
-    [site.id],
-  );
 }
 
 /** A batch started at 10:00 from 75 °C. `valuesByMinute` gives its later readings. */

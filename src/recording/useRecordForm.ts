@@ -2,14 +2,16 @@ import type { CorrectiveActionInput, Readings } from '@trivet/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Check } from '../checks/Check';
-import { useAppSelector } from '../store/hooks';
 import { EMPTY_DETAILS, type RecordDetails } from './details/recordDetails';
 import type { FormStep } from './drafts/formDraftsSlice';
-import { selectIsRecordSaved } from './drafts/formDraftThunks';
 import { useFormDraft, useInitialDraft } from './drafts/useFormDraft';
+import { useReadingExpiry } from './drafts/useReadingExpiry';
 import { hasReading, type ReadingValues } from './readingValues';
 import { useCorrectiveActionForm } from './useCorrectiveActionForm';
 import { useSaveRecord } from './useSaveRecord';
+
+/** What became of the values that were entered at `enteredAt`. */
+export type DraftEvent = { kind: 'restored' | 'expired'; enteredAt: string };
 
 /** The state of a temperature or pass/fail form, kept as a draft until its record is stored. */
 export function useRecordForm(
@@ -21,7 +23,9 @@ export function useRecordForm(
   const { recordId, saveOnce, isSaving } = useSaveRecord(
     initialDraft?.recordId,
   );
-  const isSaved = useAppSelector(state => selectIsRecordSaved(state, recordId));
+  const [draftEvent, setDraftEvent] = useState<DraftEvent | undefined>(
+    initialDraft && { kind: 'restored', enteredAt: initialDraft.startedAt },
+  );
   const [step, setStep] = useState<FormStep>(initialDraft?.step ?? 'reading');
   const readingForm = useForm<ReadingValues>({
     defaultValues: initialDraft?.readingValues ?? {
@@ -47,6 +51,14 @@ export function useRecordForm(
     { recordId, instance, items, step, readingValues, actionValues },
     isDirty,
   );
+
+  useReadingExpiry(instance.id, actionForm.limits, enteredAt => {
+    readingForm.setValue('valueText', '');
+    setDraftEvent({ kind: 'expired', enteredAt });
+  });
+
+  const isReadingRetaken =
+    draftEvent?.kind === 'expired' && hasReading(readingValues);
 
   const changeDetails = (changes: Partial<RecordDetails>) =>
     readingForm.setValue('details', {
@@ -74,7 +86,7 @@ export function useRecordForm(
   };
 
   return {
-    initialDraft,
+    draftEvent: isReadingRetaken ? undefined : draftEvent,
     step,
     setStep,
     control: readingForm.control,
@@ -82,7 +94,6 @@ export function useRecordForm(
     actionForm,
     isDirty,
     isSaving,
-    isSavedElsewhere: isSaved && !isSaving,
     storeRecord,
     detailProps: {
       details,

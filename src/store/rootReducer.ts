@@ -5,6 +5,7 @@ import { batchClockSlice } from '../cooling/clock/batchClockSlice';
 import { coolingSlice } from '../cooling/coolingSlice';
 import { permissionSlice } from '../notification/permissionSlice';
 import { formDraftsSlice } from '../recording/drafts/formDraftsSlice';
+import { openFormsSlice } from '../recording/drafts/openFormsSlice';
 import { preferencesSlice } from '../settings/preferencesSlice';
 import { cacheSlice } from '../sync/cache/cacheSlice';
 import { queueSlice } from '../sync/queue/queueSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   coolingSlice,
   permissionSlice,
   formDraftsSlice,
+  openFormsSlice,
   preferencesSlice,
   queueSlice,
   recorderSlice,

@@ -21,7 +21,10 @@ export const recording = {
   saved: '{{name}} saved',
   saveFailed:
     'This check is not saved yet. Free up some space on this device, then try again.',
-  restored: 'Entered {{time}}. Is it still right?',
+  draft: {
+    restored: 'Entered {{time}}. Is it still right?',
+    expired: 'The reading from {{time}} wasn’t saved. Take it again.',
+  },
   late: 'Missed, so it will be marked late',
   early: {
     badge: 'Not due until {{time}}',

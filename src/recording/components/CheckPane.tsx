@@ -44,8 +44,6 @@ const CheckPane = ({
   const check = coolingDraft
     ? buildBatchCheck(coolingDraft)
     : buildCheck(instance, versions);
-  // A custom check that is recorded again after a void has only its name.
-  const defaultItems = instance.name === null ? [] : [instance.name];
   const todayChecks = useAppSelector(state =>
     selectTodayChecks(state, site.id, getLocalDate(now, site.timezone)),
   );
@@ -82,7 +80,7 @@ const CheckPane = ({
         <RecordForm
           key={instance.id}
           check={check}
-          items={check.template?.items ?? customItems ?? defaultItems}
+          items={check.template?.items ?? customItems ?? []}
           timezone={site.timezone}
           nextCheck={findNextCheck(todayChecks, check, now)}
           savedMessage={
@@ -91,6 +89,7 @@ const CheckPane = ({
               : undefined
           }
           onSaved={finishCheck}
+          onSuperseded={() => onFinish(null)}
           onDirtyChange={onDirtyChange}
           onBack={onBack}
         />

@@ -23,8 +23,8 @@ type Props = {
   evaluation: Evaluation;
   /** Confirms the previous check of a round. */
   savedMessage: string | undefined;
-  /** The notice of a restored draft takes the status line's space. */
-  isRestored: boolean;
+  /** A draft's notice takes the status line's space. */
+  hasDraftNotice: boolean;
   notices: ReactNode;
   chips: ReactNode;
   saveBar: ReactNode;
@@ -39,7 +39,7 @@ const ReadingStep = ({
   control,
   evaluation,
   savedMessage,
-  isRestored,
+  hasDraftNotice,
   notices,
   chips,
   saveBar,
@@ -90,7 +90,7 @@ const ReadingStep = ({
       >
         {notices}
         {/* The previous reading appears only after typing, so that it cannot be copied. */}
-        {!isRestored && (
+        {!hasDraftNotice && (
           <View style={styles.statusLine}>
             {evaluation.isValid ? (
               <PreviousReading instance={instance} timezone={timezone} />

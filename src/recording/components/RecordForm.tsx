@@ -3,7 +3,7 @@ import {
   evaluateReadings,
   isScheduled,
 } from '@trivet/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { Check } from '../../checks/Check';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
@@ -11,14 +11,15 @@ import { getAppTime } from '../../sync/correctedTime';
 import { describeFailedReadings } from '../describeFailedReadings';
 import DetailChips from '../details/DetailChips';
 import { listTextKinds } from '../details/recordDetails';
+import { useExclusiveForm } from '../drafts/useExclusiveForm';
 import { hasReading, toReadings } from '../readingValues';
 import { toCorrectiveAction } from '../useCorrectiveActionForm';
 import { useEarlyConfirmation } from '../useEarlyConfirmation';
 import { useRecordForm } from '../useRecordForm';
 import AlreadyRecordedNotice from './AlreadyRecordedNotice';
 import CorrectiveActionStep from './CorrectiveActionStep';
+import DraftNotice from './DraftNotice';
 import ReadingStep from './ReadingStep';
-import RestoredDraftNotice from './RestoredDraftNotice';
 import SaveBar from './SaveBar';
 import SkipChip from './SkipChip';
 
@@ -29,6 +30,7 @@ type Props = {
   nextCheck: Check | undefined;
   savedMessage: string | undefined;
   onSaved: (nextCheck?: Check) => void;
+  onSuperseded: () => void;
   onDirtyChange: (isDirty: boolean) => void;
   onBack?: () => void;
 };
@@ -41,6 +43,7 @@ const RecordForm = ({
   nextCheck,
   savedMessage,
   onSaved,
+  onSuperseded,
   onDirtyChange,
   onBack,
 }: Props) => {
@@ -49,20 +52,13 @@ const RecordForm = ({
   const { haptics } = useServices();
   const confirmIfEarly = useEarlyConfirmation(instance);
   const form = useRecordForm(check, items, timezone);
-  const { actionForm, initialDraft, isDirty, isSaving } = form;
+  const { actionForm, draftEvent, isDirty, isSaving } = form;
   const readings = toReadings(form.readingValues, items);
   // A skip is not offered beside a reading, which it could otherwise hide.
   const canSkip = isScheduled(instance) && !hasReading(form.readingValues);
 
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
-
-  // A reminder can open this draft in a second form, which shares its record id.
-  const closeForm = useEffectEvent(() => onSaved());
-  useEffect(() => {
-    if (form.isSavedElsewhere) {
-      closeForm();
-    }
-  }, [form.isSavedElsewhere]);
+  useExclusiveForm(instance.id, onSuperseded);
 
   const saveCheck = async (
     correctiveAction: CorrectiveActionInput | null,
@@ -99,9 +95,7 @@ const RecordForm = ({
 
   const notices = (
     <>
-      {initialDraft && (
-        <RestoredDraftNotice draft={initialDraft} timezone={timezone} />
-      )}
+      {draftEvent && <DraftNotice {...draftEvent} timezone={timezone} />}
       <AlreadyRecordedNotice instanceId={instance.id} timezone={timezone} />
     </>
   );
@@ -114,7 +108,7 @@ const RecordForm = ({
       control={form.control}
       evaluation={evaluateReadings(readings, template)}
       savedMessage={savedMessage}
-      isRestored={initialDraft !== undefined}
+      hasDraftNotice={draftEvent !== undefined}
       notices={notices}
       chips={
         <DetailChips

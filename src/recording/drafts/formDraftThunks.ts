@@ -1,10 +1,16 @@
-import { compareInstants } from '@trivet/domain';
+import {
+  compareInstants,
+  getLocalDate,
+  isScheduled,
+  type Site,
+} from '@trivet/domain';
 import {
   listKeys,
   readJsonValues,
   writeJsonValues,
 } from '../../store/jsonStorage';
 import type { AppThunk, RootState } from '../../store/types';
+import { getAppTime } from '../../sync/correctedTime';
 import {
   type FormDraft,
   formDraftRemoved,
@@ -13,7 +19,7 @@ import {
 
 const DRAFT_PREFIX = 'formDraft/';
 
-export function selectIsRecordSaved(
+function selectIsRecordSaved(
   { queue, cache }: RootState,
   recordId: string,
 ): boolean {
@@ -60,18 +66,28 @@ export function removeFormDraft(instanceId: string): AppThunk {
   };
 }
 
+/** An earlier date's check is reopened only for its fail, so that it does not receive today's reading. */
+function isResumable({ instance, step }: FormDraft, today: string): boolean {
+  return (
+    !isScheduled(instance) ||
+    instance.localDate >= today ||
+    step === 'correctiveAction'
+  );
+}
+
 /** Returns the site's latest unsaved draft, and removes those left by a crash just after their save. */
-export function findDraftToResume(
-  siteId: string,
-): AppThunk<FormDraft | undefined> {
+export function findDraftToResume(site: Site): AppThunk<FormDraft | undefined> {
   return (dispatch, getState) => {
     for (const draft of Object.values(getState().formDrafts)) {
       if (selectIsRecordSaved(getState(), draft.recordId)) {
         dispatch(removeFormDraft(draft.instance.id));
       }
     }
+    const today = getLocalDate(dispatch(getAppTime()), site.timezone);
     return Object.values(getState().formDrafts)
-      .filter(draft => draft.instance.siteId === siteId)
+      .filter(
+        draft => draft.instance.siteId === site.id && isResumable(draft, today),
+      )
       .sort((first, second) =>
         compareInstants(first.startedAt, second.startedAt),
       )

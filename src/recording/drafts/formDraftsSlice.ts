@@ -16,7 +16,10 @@ export type FormContent = {
 };
 
 /** An unsaved form. It outlives the process and the session, until it is saved or discarded. */
-export type FormDraft = FormContent & { startedAt: string };
+export type FormDraft = FormContent & {
+  /** When the temperature was last changed, or else when the draft was created. */
+  startedAt: string;
+};
 
 /** Indexed by instance id. */
 const initialState: Record<string, FormDraft> = {};

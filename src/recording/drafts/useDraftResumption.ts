@@ -14,7 +14,7 @@ export function useDraftResumption(site: Site): void {
   );
 
   const resumeDraft = useEffectEvent(() => {
-    const draft = dispatch(findDraftToResume(site.id));
+    const draft = dispatch(findDraftToResume(site));
     if (draft && navigation.isFocused()) {
       const { instance, items: customItems } = draft;
       navigation.navigate('RecordCheck', { instance, site, customItems });

@@ -22,13 +22,15 @@ export function useFormDraft(content: FormContent, isDirty: boolean) {
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => state.formDrafts[instanceId]);
   const serialisedContent = JSON.stringify(content);
+  const isValueUnchanged =
+    draft?.readingValues.valueText === content.readingValues.valueText;
 
   const storeDraft = () =>
     dispatch(
       storeFormDraft({
         // A copy, because Redux freezes its state and react-hook-form mutates its values.
         ...JSON.parse(serialisedContent),
-        startedAt: draft?.startedAt ?? dispatch(getAppTime()),
+        startedAt: isValueUnchanged ? draft.startedAt : dispatch(getAppTime()),
       }),
     );
   const removeDraft = () => dispatch(removeFormDraft(instanceId));

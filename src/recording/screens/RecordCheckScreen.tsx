@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { type CheckInstance, isScheduled } from '@trivet/domain';
 import { useState } from 'react';
 import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
@@ -24,7 +25,11 @@ const RecordCheckScreen = ({
     }
     skipPrompt();
     if (isScheduled(instance)) {
-      navigation.goBack();
+      // `target` removes this screen even when a reminder has opened another above it.
+      navigation.dispatch(({ key }) => ({
+        ...StackActions.pop(),
+        target: key,
+      }));
     } else {
       // Also closes the screens that set up the ad-hoc check.
       navigation.popToTop();

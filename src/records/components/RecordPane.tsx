@@ -114,7 +114,11 @@ const RecordPane = ({ recordId, onBack }: Props) => {
           <Button
             label={t('records.recordAgain')}
             onPress={() =>
-              navigation.navigate('RecordCheck', { instance, site })
+              navigation.navigate('RecordCheck', {
+                instance,
+                site,
+                customItems: record.itemResults.map(({ item }) => item),
+              })
             }
           />
         </ActionBar>

@@ -2,14 +2,11 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { formatRecentTime } from '../../i18n/formatters';
 import { useNow } from '../../sync/useNow';
-import type { FormDraft } from '../drafts/formDraftsSlice';
+import type { DraftEvent } from '../useRecordForm';
 
-type Props = {
-  draft: FormDraft;
-  timezone: string;
-};
+type Props = DraftEvent & { timezone: string };
 
-const RestoredDraftNotice = ({ draft, timezone }: Props) => {
+const DraftNotice = ({ kind, enteredAt, timezone }: Props) => {
   const { t } = useTranslation();
   const now = useNow();
 
@@ -17,11 +14,11 @@ const RestoredDraftNotice = ({ draft, timezone }: Props) => {
     <Notice
       tone="info"
       icon="refresh-outline"
-      message={t('recording.restored', {
-        time: formatRecentTime(draft.startedAt, now, timezone),
+      message={t(`recording.draft.${kind}`, {
+        time: formatRecentTime(enteredAt, now, timezone),
       })}
     />
   );
 };
 
-export default RestoredDraftNotice;
+export default DraftNotice;

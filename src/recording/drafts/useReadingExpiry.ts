@@ -1,0 +1,51 @@
+import {
+  addMinutes,
+  evaluateTemperature,
+  isAfter,
+  type TemperatureLimits,
+} from '@trivet/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { useAppSelector } from '../../store/hooks';
+import { useNow } from '../../sync/useNow';
+import { parseTemperature } from '../readingValues';
+import type { FormDraft } from './formDraftsSlice';
+
+const READING_EXPIRY_MINS = 15;
+
+/** A failing temperature never expires, because clearing it would hide a fail. */
+function hasExpiredReading(
+  draft: FormDraft,
+  limits: TemperatureLimits,
+  now: string,
+): boolean {
+  const { valueC } = parseTemperature(draft.readingValues.valueText);
+  return (
+    valueC !== null &&
+    evaluateTemperature(valueC, limits) === 'pass' &&
+    isAfter(now, addMinutes(draft.startedAt, READING_EXPIRY_MINS))
+  );
+}
+
+/**
+ * Calls `onExpiry` when the draft's passing temperature is too old to save,
+ * since a record takes the time of saving. `limits` is null for a checklist.
+ */
+export function useReadingExpiry(
+  instanceId: string,
+  limits: TemperatureLimits | null,
+  onExpiry: (enteredAt: string) => void,
+): void {
+  const now = useNow();
+  const draft = useAppSelector(state => state.formDrafts[instanceId]);
+  const enteredAt =
+    draft && limits && hasExpiredReading(draft, limits, now)
+      ? draft.startedAt
+      : null;
+  const handleExpiry = useEffectEvent(onExpiry);
+
+  useEffect(() => {
+    if (enteredAt !== null) {
+      handleExpiry(enteredAt);
+    }
+  }, [enteredAt]);
+}
