@@ -15,8 +15,7 @@ import {
 } from '../support/userActions';
 
 const { server, setTime, createSignedInDevice } = setUpAppTest();
-const EXPIRY_MESSAGE =
-  'The reading from today 09:55 wasn’t saved. Take it again.';
+const EXPIRY_MESSAGE = 'Old reading cleared. Take it again.';
 let kitchen: TestKitchen;
 let device: FakeServices;
 

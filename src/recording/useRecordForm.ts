@@ -10,9 +10,6 @@ import { hasReading, type ReadingValues } from './readingValues';
 import { useCorrectiveActionForm } from './useCorrectiveActionForm';
 import { useSaveRecord } from './useSaveRecord';
 
-/** What became of the values that were entered at `enteredAt`. */
-export type DraftEvent = { kind: 'restored' | 'expired'; enteredAt: string };
-
 /** The state of a temperature or pass/fail form, kept as a draft until its record is stored. */
 export function useRecordForm(
   { instance, template }: Check,
@@ -22,9 +19,6 @@ export function useRecordForm(
   const initialDraft = useInitialDraft(instance);
   const { recordId, saveOnce, isSaving } = useSaveRecord(
     initialDraft?.recordId,
-  );
-  const [draftEvent, setDraftEvent] = useState<DraftEvent | undefined>(
-    initialDraft && { kind: 'restored', enteredAt: initialDraft.startedAt },
   );
   const [step, setStep] = useState<FormStep>(initialDraft?.step ?? 'reading');
   const readingForm = useForm<ReadingValues>({
@@ -52,13 +46,9 @@ export function useRecordForm(
     isDirty,
   );
 
-  useReadingExpiry(instance.id, actionForm.limits, enteredAt => {
-    readingForm.setValue('valueText', '');
-    setDraftEvent({ kind: 'expired', enteredAt });
-  });
-
-  const isReadingRetaken =
-    draftEvent?.kind === 'expired' && hasReading(readingValues);
+  const hasExpired = useReadingExpiry(instance.id, actionForm.limits, () =>
+    readingForm.setValue('valueText', ''),
+  );
 
   const changeDetails = (changes: Partial<RecordDetails>) =>
     readingForm.setValue('details', {
@@ -86,7 +76,8 @@ export function useRecordForm(
   };
 
   return {
-    draftEvent: isReadingRetaken ? undefined : draftEvent,
+    initialDraft,
+    hasExpired,
     step,
     setStep,
     control: readingForm.control,

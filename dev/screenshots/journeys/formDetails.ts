@@ -28,6 +28,9 @@ const captureFormDetails: Journey = async (device, captureScreen) => {
   await device.openApp();
   await device.pressButton('Priya Shah');
   await captureScreen('restored');
+  await device.setTime('2027-01-12T10:40:00Z');
+  await device.pressButton('Priya Shah');
+  await captureScreen('expired');
 
   await device.pressButton('Back');
   await device.pressButton('Discard');

@@ -6,7 +6,7 @@ export const adhoc = {
     title: 'Custom pass/fail',
     subtitle: 'Write your own items',
     name: 'What are you checking?',
-    namePlaceholder: 'Such as Milk delivery',
+    namePlaceholder: 'Such as milk delivery',
     item: 'Item {{number}}',
     itemPlaceholder: 'Something to pass or fail',
     addItem: 'Add another item',

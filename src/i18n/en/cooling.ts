@@ -13,7 +13,7 @@ export const cooling = {
     dishPlaceholder: 'Such as beef chilli',
     planTitle: 'How this check works',
     planStart: 'Take the start temperature',
-    planStartHint: 'The timer starts, and you can get on',
+    planStartHint: 'This starts the timer',
     planStage: '{{limit}} °C or below within {{duration}}',
     planStageHint: 'We’ll remind you {{minutes}} minutes before',
     next: 'Take the temperature',

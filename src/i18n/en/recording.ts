@@ -21,10 +21,8 @@ export const recording = {
   saved: '{{name}} saved',
   saveFailed:
     'This check is not saved yet. Free up some space on this device, then try again.',
-  draft: {
-    restored: 'Entered {{time}}. Is it still right?',
-    expired: 'The reading from {{time}} wasn’t saved. Take it again.',
-  },
+  restored: 'Entered {{time}}. Is it still right?',
+  expired: 'Old reading cleared. Take it again.',
   late: 'Missed, so it will be marked late',
   early: {
     badge: 'Not due until {{time}}',

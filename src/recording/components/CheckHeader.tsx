@@ -46,7 +46,7 @@ const CheckHeader = ({
     instance.recheckOfRecordId && t('checks.recheck'),
     !isToday && formatDate(instance.localDate, 'shortWithWeekday'),
     instance.localTime,
-    progressText ?? (!isBadgeBelowTitle && description),
+    !isBadgeBelowTitle && (progressText ?? description),
   );
   const badge = isScheduled(instance)
     ? getStatusBadge(instance, now, reminderLeadMins)

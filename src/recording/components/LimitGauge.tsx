@@ -73,7 +73,7 @@ const LimitGauge = ({ limits: { minC, maxC }, valueC, markerColor }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  gauge: { height: 46, marginHorizontal: MARKER_SIZE / 4 },
+  gauge: { height: 46, marginHorizontal: MARKER_SIZE / 2 },
   track: {
     height: 10,
     marginTop: 7,

@@ -23,8 +23,7 @@ type Props = {
   evaluation: Evaluation;
   /** Confirms the previous check of a round. */
   savedMessage: string | undefined;
-  /** A draft's notice takes the status line's space. */
-  hasDraftNotice: boolean;
+  draftMessage: string | undefined;
   notices: ReactNode;
   chips: ReactNode;
   saveBar: ReactNode;
@@ -39,7 +38,7 @@ const ReadingStep = ({
   control,
   evaluation,
   savedMessage,
-  hasDraftNotice,
+  draftMessage,
   notices,
   chips,
   saveBar,
@@ -60,7 +59,10 @@ const ReadingStep = ({
   const timingBadge = timingWarning ? (
     <Badge tone="warning" icon="time-outline" label={timingWarning} isLarge />
   ) : null;
-  const statusBadge = savedBadge ?? timingBadge;
+  const draftBadge = draftMessage ? (
+    <Badge tone="info" icon="refresh-outline" label={draftMessage} isLarge />
+  ) : null;
+  const statusBadge = draftBadge ?? savedBadge ?? timingBadge;
 
   const renderActions = (incompleteLabel: string) =>
     evaluation.isValid && evaluation.outcome !== 'fail' ? (
@@ -90,15 +92,13 @@ const ReadingStep = ({
       >
         {notices}
         {/* The previous reading appears only after typing, so that it cannot be copied. */}
-        {!hasDraftNotice && (
-          <View style={styles.statusLine}>
-            {evaluation.isValid ? (
-              <PreviousReading instance={instance} timezone={timezone} />
-            ) : (
-              valueText.value === '' && statusBadge
-            )}
-          </View>
-        )}
+        <View style={styles.statusLine}>
+          {valueText.value === '' || draftBadge
+            ? statusBadge
+            : evaluation.isValid && (
+                <PreviousReading instance={instance} timezone={timezone} />
+              )}
+        </View>
         {chips}
       </TemperatureEntry>
       {renderActions(t('recording.enterTemperature'))}

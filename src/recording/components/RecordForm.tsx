@@ -5,12 +5,14 @@ import {
 } from '@trivet/domain';
 import { useEffect } from 'react';
 import type { Check } from '../../checks/Check';
+import Notice from '../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { getAppTime } from '../../sync/correctedTime';
 import { describeFailedReadings } from '../describeFailedReadings';
 import DetailChips from '../details/DetailChips';
 import { listTextKinds } from '../details/recordDetails';
+import { useDraftMessage } from '../drafts/useDraftMessage';
 import { useExclusiveForm } from '../drafts/useExclusiveForm';
 import { hasReading, toReadings } from '../readingValues';
 import { toCorrectiveAction } from '../useCorrectiveActionForm';
@@ -18,7 +20,6 @@ import { useEarlyConfirmation } from '../useEarlyConfirmation';
 import { useRecordForm } from '../useRecordForm';
 import AlreadyRecordedNotice from './AlreadyRecordedNotice';
 import CorrectiveActionStep from './CorrectiveActionStep';
-import DraftNotice from './DraftNotice';
 import ReadingStep from './ReadingStep';
 import SaveBar from './SaveBar';
 import SkipChip from './SkipChip';
@@ -52,7 +53,8 @@ const RecordForm = ({
   const { haptics } = useServices();
   const confirmIfEarly = useEarlyConfirmation(instance);
   const form = useRecordForm(check, items, timezone);
-  const { actionForm, draftEvent, isDirty, isSaving } = form;
+  const { actionForm, isDirty, isSaving } = form;
+  const draftMessage = useDraftMessage(form, timezone);
   const readings = toReadings(form.readingValues, items);
   // A skip is not offered beside a reading, which it could otherwise hide.
   const canSkip = isScheduled(instance) && !hasReading(form.readingValues);
@@ -93,11 +95,8 @@ const RecordForm = ({
     form.setStep('correctiveAction');
   };
 
-  const notices = (
-    <>
-      {draftEvent && <DraftNotice {...draftEvent} timezone={timezone} />}
-      <AlreadyRecordedNotice instanceId={instance.id} timezone={timezone} />
-    </>
+  const conflictNotice = (
+    <AlreadyRecordedNotice instanceId={instance.id} timezone={timezone} />
   );
 
   return form.step === 'reading' ? (
@@ -108,8 +107,8 @@ const RecordForm = ({
       control={form.control}
       evaluation={evaluateReadings(readings, template)}
       savedMessage={savedMessage}
-      hasDraftNotice={draftEvent !== undefined}
-      notices={notices}
+      draftMessage={draftMessage}
+      notices={conflictNotice}
       chips={
         <DetailChips
           {...form.detailProps}
@@ -135,7 +134,14 @@ const RecordForm = ({
       checkName={check.name}
       failSummary={describeFailedReadings(readings, actionForm.limits)}
       actionForm={actionForm}
-      notices={notices}
+      notices={
+        <>
+          {draftMessage ? (
+            <Notice tone="info" icon="refresh-outline" message={draftMessage} />
+          ) : null}
+          {conflictNotice}
+        </>
+      }
       saveBar={
         <SaveBar
           nextCheck={nextCheck}

@@ -4,7 +4,7 @@ import {
   isAfter,
   type TemperatureLimits,
 } from '@trivet/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../../sync/useNow';
 import { parseTemperature } from '../readingValues';
@@ -27,25 +27,26 @@ function hasExpiredReading(
 }
 
 /**
- * Calls `onExpiry` when the draft's passing temperature is too old to save,
- * since a record takes the time of saving. `limits` is null for a checklist.
+ * Clears a passing temperature that is too old to save, since a record takes the
+ * time of saving, and returns true from then on. `limits` is null for a checklist.
  */
 export function useReadingExpiry(
   instanceId: string,
   limits: TemperatureLimits | null,
-  onExpiry: (enteredAt: string) => void,
-): void {
+  clearReading: () => void,
+): boolean {
   const now = useNow();
   const draft = useAppSelector(state => state.formDrafts[instanceId]);
-  const enteredAt =
-    draft && limits && hasExpiredReading(draft, limits, now)
-      ? draft.startedAt
-      : null;
-  const handleExpiry = useEffectEvent(onExpiry);
+  const isExpired = draft && limits && hasExpiredReading(draft, limits, now);
+  const [hasExpired, setHasExpired] = useState(false);
+  const handleExpiry = useEffectEvent(clearReading);
 
   useEffect(() => {
-    if (enteredAt !== null) {
-      handleExpiry(enteredAt);
+    if (isExpired) {
+      handleExpiry();
+      setHasExpired(true);
     }
-  }, [enteredAt]);
+  }, [isExpired]);
+
+  return hasExpired;
 }
