@@ -27,6 +27,11 @@ textarea:focus,
   outline: none;
 }
 
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 .sign-in-browser {
   width: 420px;
   padding: 0;

@@ -1,5 +1,10 @@
 import path from 'node:path';
-import type { CommonServerOptions, InlineConfig } from 'vite';
+import {
+  type CommonServerOptions,
+  createLogger,
+  type InlineConfig,
+  type Logger,
+} from 'vite';
 import { pdfViewerPlugin } from '../fakes/browser/pdfViewerPlugin';
 import type { DevServer } from '../server';
 import { LOOPBACK_HOST } from '../startLocalApi';
@@ -9,11 +14,24 @@ const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
 
+/** A page that reloads resets its push connection, which Vite would log as a proxy error. */
+function createPreviewLogger(): Logger {
+  const logger = createLogger('warn');
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 export const VITE_CONFIG: InlineConfig = {
   configFile: false,
   root: __dirname,
   publicDir: path.join(__dirname, '../../assets'),
   logLevel: 'warn',
+  customLogger: createPreviewLogger(),
   plugins: [pdfViewerPlugin],
   define: GLOBALS,
   resolve: {
