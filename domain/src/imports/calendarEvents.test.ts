@@ -17,3 +17,21 @@ it.each([
     ).toBe(expectedWarning);
   },
 );
+
+it.each([
+  ['Spring term 1', 'term_time'],
+  ['Term starts', 'term_time'],
+  ['School reopens', 'term_time'],
+  ['February half-term', null],
+  ['Mid-term break', null],
+  ['Term 3 INSET day', null],
+])('for a short event named "%s" returns %s', (name, expectedWarning) => {
+  expect(
+    getEventWarning({
+      name,
+      startDate: '2027-01-04',
+      endDate: '2027-01-08',
+      isAllDay: true,
+    }),
+  ).toBe(expectedWarning);
+});

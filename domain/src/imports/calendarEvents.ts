@@ -1,7 +1,8 @@
-import { type ClosurePeriod, countClosureDays } from '../sites/siteClosure';
+import { exceedsHolidayLength } from '../sites/closureWarnings';
+import type { ClosurePeriod } from '../sites/siteClosure';
 
-/** Eight weeks. An event that is longer is more likely a term, or a mistake, than a holiday. */
-const MAX_HOLIDAY_DAYS = 56;
+const TERM_PATTERN = /\b(term|reopens?|back to school)\b/i;
+const HOLIDAY_PATTERN = /half.?term|holiday|break|clos(ed|ure)|inset|training/i;
 
 export type CalendarEvent = ClosurePeriod & { isAllDay: boolean };
 
@@ -13,9 +14,12 @@ export type CalendarImport = {
 /** Returns why `event` should not become a closure unless the user selects it. */
 export function getEventWarning(
   event: CalendarEvent,
-): 'too_long' | 'part_day' | null {
-  if (countClosureDays(event) > MAX_HOLIDAY_DAYS) {
+): 'too_long' | 'term_time' | 'part_day' | null {
+  if (exceedsHolidayLength(event)) {
     return 'too_long';
+  }
+  if (TERM_PATTERN.test(event.name) && !HOLIDAY_PATTERN.test(event.name)) {
+    return 'term_time';
   }
   return event.isAllDay ? null : 'part_day';
 }
