@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createTestClosure, createTestKitchen } from '../support/factories';
+import {
+  createTestClosure,
+  createTestKitchen,
+  createTestSite,
+} from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import {
@@ -78,6 +82,23 @@ it('lists a runsWhenClosed check beneath the closure notice', async () => {
     await screen.findByText(/Training day, until Tuesday 12 January/),
   ).toBeOnTheScreen();
   expect(screen.getByText('Fridge temperature')).toBeOnTheScreen();
+});
+
+it('limits Select all to the kitchens that match the search', async () => {
+  const { admin } = await createTestKitchen(server);
+  for (let index = 1; index <= 9; index += 1) {
+    await createTestSite(admin, { name: `North ${index}` });
+  }
+  await renderApp(await createSignedInDevice(admin));
+  await openClosedDays();
+  await pressButton('Add closed days');
+  await pressRow('Kitchens');
+  await fillField('Search', 'north');
+
+  await pressButton('Select all 9');
+
+  await pressButton('Done');
+  expect(screen.getByText('North 1, North 2 and 7 more')).toBeOnTheScreen();
 });
 
 it('lists the cached closures offline', async () => {

@@ -139,7 +139,7 @@ it("copies the site's schedules to the chosen site", async () => {
   await pressControl('checkbox', 'Riverside');
   await pressButton('Done');
 
-  await pressButton('Copy schedules');
+  await pressButton('Copy to 1 kitchen');
 
   await screen.findByText('1 schedule added');
   expect(await listDueTimes(server, target.id)).toEqual([

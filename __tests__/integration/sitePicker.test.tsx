@@ -71,3 +71,11 @@ it('says that an uncached site needs a connection while offline', async () => {
     await screen.findByLabelText(/^Oakfield, .*Needs a connection$/),
   ).toBeOnTheScreen();
 });
+
+it('does not show a site without checks as on track', async () => {
+  await renderApp(await createSignedInDevice(kitchen.admin));
+
+  expect(
+    await screen.findByLabelText(/^Riverside, .*No checks today$/),
+  ).toBeOnTheScreen();
+});

@@ -86,6 +86,15 @@ it('says what changes, and when, before publishing', async () => {
   expect(screen.getByText(/^Takes effect tomorrow/)).toBeOnTheScreen();
 });
 
+it('warns before publishing a freezer limit that lacks its minus sign', async () => {
+  await openEditor({ category: 'freezer', minC: null, maxC: -20 });
+  await fillField('Highest', '18');
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText(/has its minus sign/)).toBeOnTheScreen();
+});
+
 it('keeps the form when a save fails offline', async () => {
   const { device } = await openEditor();
   await fillField('Highest', '4');

@@ -32,7 +32,7 @@ const captureSchedules: Journey = async (device, captureScreen) => {
   await device.pressButton(/^Select all/);
   await device.pressButton('Done');
   await captureScreen('copy');
-  await device.pressButton('Copy schedules');
+  await device.pressButton(/^Copy to \d/);
   await device.waitForText('Already there');
   await captureScreen('copied');
   await device.pressButton('Done');

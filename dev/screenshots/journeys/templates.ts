@@ -82,7 +82,8 @@ const captureTemplates: Journey = async (device, captureScreen) => {
   await captureScreen('starter-preview');
 
   await device.pressButton('Close');
-  await device.pressButton('Back');
+  await device.pressButton('Add and publish 1 template');
+  await device.pressControl('alert', '1 template added');
   await device.pressRow('Status');
   await device.pressControl('radio', 'Retired');
   await captureScreen('no-matches');

@@ -1,3 +1,5 @@
+import { groupBy } from '@trivet/domain';
+
 /** Removes the differences that a reader cannot see: composed accents, and kinds and runs of white space. */
 export function cleanText(text: string): string {
   return text.normalize().replace(/\s+/g, ' ').trim();
@@ -13,13 +15,7 @@ export function createTextIndex<Item>(
   items: Item[],
   getText: (item: Item) => string | null,
 ): (text: string) => Item[] {
-  const itemsByKey = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getMatchKey(getText(item) ?? '');
-    const matches = itemsByKey.get(key) ?? [];
-    matches.push(item);
-    itemsByKey.set(key, matches);
-  }
+  const itemsByKey = groupBy(items, item => getMatchKey(getText(item) ?? ''));
   itemsByKey.delete('');
   return text => itemsByKey.get(getMatchKey(text)) ?? [];
 }

@@ -1,19 +1,16 @@
 import type { ClosureGroup } from '@trivet/domain';
-import { type Control, useController } from 'react-hook-form';
+import { type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import DateTimeField from '../../components/form/DateTimeField';
 import FormTextField from '../../components/form/FormTextField';
-import { describeFieldError } from '../../i18n/errorMessages';
+import { useFormField } from '../../components/form/useFormField';
 
 type Props = { control: Control<ClosureGroup> };
 
 const PeriodFields = ({ control }: Props) => {
   const { t } = useTranslation();
-  const { field: startDate } = useController({ control, name: 'startDate' });
-  const { field: endDate, fieldState } = useController({
-    control,
-    name: 'endDate',
-  });
+  const startDate = useFormField(control, 'startDate');
+  const endDate = useFormField(control, 'endDate');
 
   const changeStartDate = (date: string) => {
     startDate.onChange(date);
@@ -35,13 +32,7 @@ const PeriodFields = ({ control }: Props) => {
         value={startDate.value}
         onChange={changeStartDate}
       />
-      <DateTimeField
-        mode="date"
-        label={t('closures.endDate')}
-        error={describeFieldError(fieldState.error?.message)}
-        value={endDate.value}
-        onChange={endDate.onChange}
-      />
+      <DateTimeField {...endDate} mode="date" label={t('closures.endDate')} />
     </>
   );
 };

@@ -1,10 +1,9 @@
-import { groupClosures } from '@trivet/domain';
+import { getPeriodKey, groupClosures } from '@trivet/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListClosureGroupsQuery } from '../../api/siteClosuresApi';
 import Chip from '../../components/Chip';
 import ChipScroller from '../../components/ChipScroller';
-import FilterChip from '../../components/FilterChip';
 import FloatingButton from '../../components/FloatingButton';
 import ChoiceChips from '../../components/form/ChoiceChips';
 import Screen from '../../components/layout/Screen';
@@ -12,9 +11,8 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenList from '../../components/layout/ScreenList';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import EmptyState from '../../components/states/EmptyState';
-import ErrorState from '../../components/states/ErrorState';
-import SkeletonList from '../../components/states/SkeletonList';
-import { toSiteOption } from '../../sites/siteOptions';
+import PendingState from '../../components/states/PendingState';
+import SiteFilterChip from '../../sites/components/SiteFilterChip';
 import { selectActiveSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectSiteClosures } from '../../sync/cache/cacheSelectors';
@@ -28,7 +26,7 @@ import ClosureRow from '../components/ClosureRow';
 const ClosedDaysScreen = ({ navigation }: MainScreenProps<'ClosedDays'>) => {
   const { t } = useTranslation();
   const today = useToday();
-  const sites = useAppSelector(selectActiveSites);
+  const hasSites = useAppSelector(selectActiveSites).length > 0;
   const isOffline = useAppSelector(selectIsOffline);
   const cachedClosures = useAppSelector(selectSiteClosures);
   const [siteId, setSiteId] = useState<string | null>(null);
@@ -42,25 +40,19 @@ const ClosedDaysScreen = ({ navigation }: MainScreenProps<'ClosedDays'>) => {
   const groups = (allGroups ?? [])
     .filter(group => siteId === null || group.siteIds.includes(siteId))
     .filter(group => (isPast ? group.endDate < today : group.endDate >= today));
-  const hasSites = sites.length > 0;
 
   const renderEmptyList = () => {
     if (!hasSites) {
       return <NoSites />;
     }
-    if (allGroups) {
-      return (
-        <EmptyState
-          icon="moon-outline"
-          title={t('closures.emptyTitle')}
-          message={t('closures.emptyMessage')}
-        />
-      );
-    }
-    return query.error ? (
-      <ErrorState error={query.error} onRetry={query.refetch} />
+    return allGroups ? (
+      <EmptyState
+        icon="moon-outline"
+        title={t('closures.emptyTitle')}
+        message={t('closures.emptyMessage')}
+      />
     ) : (
-      <SkeletonList />
+      <PendingState error={query.error} onRetry={query.refetch} />
     );
   };
 
@@ -89,23 +81,13 @@ const ClosedDaysScreen = ({ navigation }: MainScreenProps<'ClosedDays'>) => {
             value={isPast}
             onChange={setIsPast}
           />
-          {sites.length > 1 && (
-            <FilterChip<string | null>
-              title={t('closures.kitchen')}
-              icon="school-outline"
-              options={[
-                { value: null, label: t('closures.allKitchens') },
-                ...sites.map(toSiteOption),
-              ]}
-              value={siteId}
-              onChange={setSiteId}
-            />
-          )}
+          <SiteFilterChip siteId={siteId} onChange={setSiteId} />
         </ChipScroller>
         <ConnectionNotice message={t('closures.cachedOnly')} />
       </ScreenHeader>
       <ScreenList
         data={isPast ? groups.reverse() : groups}
+        keyExtractor={getPeriodKey}
         hasFloatingButton
         refreshControl={refreshControl}
         ListEmptyComponent={renderEmptyList()}

@@ -1,20 +1,22 @@
-import { type ClosureGroup, closureGroupSchema } from '@trivet/domain';
-import { useController } from 'react-hook-form';
+import {
+  type ClosureGroup,
+  closureGroupSchema,
+  listClosureWarnings,
+} from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import {
   useCreateClosuresMutation,
   useDeleteClosureGroupMutation,
   useUpdateClosureGroupMutation,
 } from '../../api/siteClosuresApi';
-import MultiSelectField from '../../components/form/MultiSelectField';
+import { useFormField } from '../../components/form/useFormField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
 import Notice from '../../components/Notice';
 import RequestRow from '../../components/RequestRow';
-import { describeFieldError } from '../../i18n/errorMessages';
 import { summariseNames } from '../../i18n/formatters';
 import { useSaveAndClose } from '../../navigation/useSaveAndClose';
-import { toSiteOption } from '../../sites/siteOptions';
+import SitesField from '../../sites/components/SitesField';
 import { selectSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useToday } from '../../sync/useToday';
@@ -37,10 +39,7 @@ const ClosureEditorScreen = ({ route }: MainScreenProps<'ClosureEditor'>) => {
     ...(group ?? { name: '', startDate: today, endDate: today }),
     siteIds: siteId ? [siteId] : defaultSites.map(site => site.id),
   });
-  const { field: siteIds, fieldState } = useController({
-    control: form.control,
-    name: 'siteIds',
-  });
+  const siteIds = useFormField(form.control, 'siteIds');
   const siteNames = sites
     .filter(site => siteIds.value.includes(site.id))
     .map(site => site.name);
@@ -68,24 +67,20 @@ const ClosureEditorScreen = ({ route }: MainScreenProps<'ClosureEditor'>) => {
       submitLabel={t('closures.save')}
     >
       <PeriodFields control={form.control} />
-      {!group && form.watch('startDate') < today && (
+      {listClosureWarnings(form.watch(), group, today).map(warning => (
         <Notice
+          key={warning}
           tone="warning"
-          icon="time-outline"
-          message={t('closures.pastWarning')}
+          icon="warning-outline"
+          message={t(`closures.warnings.${warning}`)}
         />
-      )}
-      <MultiSelectField
-        label={t('closures.sites')}
-        placeholder={t('closures.sitesPlaceholder')}
+      ))}
+      <SitesField
+        {...siteIds}
+        sites={sites}
         hint={
           group && sites.length > 1 ? t('closures.editedSitesHint') : undefined
         }
-        error={describeFieldError(fieldState.error?.message)}
-        icon="school-outline"
-        options={sites.map(toSiteOption)}
-        values={siteIds.value}
-        onChange={siteIds.onChange}
       />
       {group && siteNames.length > 0 && (
         <RequestRow

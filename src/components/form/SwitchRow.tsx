@@ -7,12 +7,12 @@ import Touchable from '../Touchable';
 type Props = {
   label: string;
   description?: string;
-  value: boolean;
+  value: boolean | undefined;
   onChange: (value: boolean) => void;
 };
 
 /** The whole row is the control, so the switch only displays the value. */
-const SwitchRow = ({ label, description, value, onChange }: Props) => (
+const SwitchRow = ({ label, description, value = false, onChange }: Props) => (
   <Touchable
     role="switch"
     aria-label={joinLabels(label, description)}

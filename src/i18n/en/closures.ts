@@ -1,6 +1,4 @@
 export const closures = {
-  kitchen: 'Kitchen',
-  allKitchens: 'All kitchens',
   upcoming: 'Upcoming',
   past: 'Past',
   closedNow: 'Now',
@@ -14,14 +12,20 @@ export const closures = {
     'Add holidays and training days, so that nothing counts as missed while a kitchen is shut.',
   add: 'Add closed days',
   name: 'Reason',
-  namePlaceholder: 'Half term',
+  namePlaceholder: 'e.g. Half term',
   startDate: 'First day closed',
   endDate: 'Last day closed',
-  sites: 'Kitchens',
-  sitesPlaceholder: 'Choose kitchens',
   editedSitesHint: 'Saving or removing applies to these kitchens only.',
-  pastWarning:
-    'Unrecorded checks on these days will stop counting as missed. Reports show who added this, and when.',
+  warnings: {
+    too_long:
+      'Longer than eight weeks. Check the dates, because no checks would be due for all that time.',
+    part_day: 'Only part of a day. Ticking it closes the kitchen all day.',
+    term_time: 'This looks like term time. Ticking it closes the kitchen.',
+    closes_past_days:
+      'Unrecorded checks on past days will stop counting as missed. Reports show who added this, and when.',
+    reopens_past_days:
+      'Unrecorded checks on the past days that you have taken out will count as missed.',
+  },
   save: 'Save closed days',
   saved: '{{name}} saved',
   remove: 'Remove these closed days',

@@ -85,7 +85,7 @@ export const fieldErrors = {
   service_times_in_use:
     'Keep at least one service. Some checks here are due at each service.',
   closing_before_opening: 'Closing must be later than opening.',
-  sites_required: 'Choose at least one site.',
+  sites_required: 'Choose at least one kitchen.',
   end_before_start: 'The last day can’t be before the first.',
   range_too_long: 'Choose 400 days or fewer.',
   unanswered: 'Answer every item.',

@@ -7,6 +7,8 @@ export const imports = {
       'Choose a CSV file, or a filtered download from Get Information About Schools. You’ll see a preview before anything changes.',
     format:
       'One row for each site, under the heading “name”. Add a “reference” column, such as the URN, to tell apart schools that share a name, and “timezone” for sites outside the UK.',
+    doneMessage:
+      'To give new sites their checks, set up one kitchen and copy its schedules to the rest.',
   },
   users: {
     title: 'Import people',
@@ -15,6 +17,7 @@ export const imports = {
       'Choose a CSV file. You’ll see a preview before anyone is emailed.',
     format:
       'One row for each person, under the headings “name”, “email”, “role” and “sites”. The role is staff, manager or admin. List sites by name or reference, separated by semicolons.',
+    doneMessage: 'Anyone new is being emailed an invitation.',
   },
   closures: {
     title: 'Import term dates',
@@ -23,6 +26,7 @@ export const imports = {
       'Choose a calendar file from your council or school. You’ll pick which events close which kitchens.',
     format:
       'An iCalendar (.ics) file with one event for each holiday or training day.',
+    doneMessage: 'Nothing will count as missed on those days.',
   },
   formatTitle: 'What the file needs',
   limits: 'Up to 5,000 rows and 10 MB.',
@@ -79,15 +83,8 @@ export const imports = {
   invitations_other: '{{count}} people will be emailed an invitation.',
   upToDate: 'Everything in this file is already in Trivet.',
   doneTitle: 'Import finished',
-  doneMessage:
-    '{{createdCount}} added, {{updatedCount}} changed and {{unchangedCount}} already up to date.',
   calendar: {
     events: 'Closed on',
-    warnings: {
-      too_long:
-        'Longer than eight weeks. Check the dates, because no checks would be due for all that time.',
-      part_day: 'Only part of a day. Ticking it closes the kitchen all day.',
-    },
     omitted:
       'These events repeat, or have no usable name or dates, so add them by hand: {{names}}.',
     noEventsTitle: 'No dates to come',
@@ -97,7 +94,7 @@ export const imports = {
     confirm_other: 'Import {{count}} events',
     tooMany:
       'That’s too many at once. Import up to 200 events, and 20,000 across all kitchens.',
-    doneMessage:
-      '{{createdCount}} added across your kitchens, and {{unchangedCount}} already there.',
+    created: 'Added across all kitchens',
+    unchanged: 'Already there',
   },
 } as const;

@@ -1,6 +1,5 @@
 export const schedules = {
   title: 'Schedules',
-  kitchen: 'Kitchen',
   create: 'Schedule a check',
   everyDay: 'Every day',
   weekdayRange: '{{first}} to {{last}}',
@@ -21,7 +20,7 @@ export const schedules = {
     noTemplatesTitle: 'Publish a template first',
     retiredNotice: 'This template is retired, so nothing is due.',
     unitLabel: 'Unit name (optional)',
-    unitLabelPlaceholder: 'Dairy fridge',
+    unitLabelPlaceholder: 'e.g. Dairy fridge',
     unitLabelHint: 'Shown on Today in place of the template’s name.',
     frequency: 'How often',
     frequencies: {
@@ -67,10 +66,12 @@ export const schedules = {
     shortTitle: 'Copy',
     from: 'From {{name}}',
     targets: 'Copy to',
-    targetsPlaceholder: 'Choose kitchens',
     targetsHint:
       'Checks that a kitchen already has are left as they are. A kitchen with no service times gets this one’s.',
     included: 'What is copied',
+    confirm_zero: 'Copy schedules',
+    confirm_one: 'Copy to 1 kitchen',
+    confirm_other: 'Copy to {{count}} kitchens',
     doneTitle_zero: 'Nothing new to copy',
     doneTitle_one: '1 schedule added',
     doneTitle_other: '{{count}} schedules added',
@@ -98,6 +99,8 @@ export const schedules = {
       draft: 'Publish your draft of this first',
       retired: 'You have retired this template',
     },
+    closedToday:
+      'The kitchen isn’t open today, so these start on the next open day.',
     passedTimes:
       'Checks whose time has already passed today start on the next open day.',
     create_zero: 'Nothing to add',

@@ -6,7 +6,9 @@ export const sites = {
     search: 'Find a kitchen',
     overdue: '{{count}} overdue',
     missed: '{{count}} missed',
+    failed: '{{count}} failed',
     onTrack: 'On track',
+    nothingDue: 'No checks today',
     needsConnection: 'Needs a connection',
   },
   chooser: {
@@ -19,7 +21,7 @@ export const sites = {
   editor: {
     addTitle: 'Add a site',
     name: 'Site name',
-    namePlaceholder: 'Oakfield Primary',
+    namePlaceholder: 'e.g. Oakfield Primary',
     timezone: 'Time zone',
     timezoneHint: 'Checks are due, and reports are sent, in this time zone.',
     add: 'Add site',
@@ -46,7 +48,7 @@ export const sites = {
       'Checks scheduled for every service, such as hot holding, are due at these times.',
     none: 'No service times',
     name: 'Service',
-    namePlaceholder: 'Second sitting',
+    namePlaceholder: 'e.g. Second sitting',
     time: 'Starts at',
     add: 'Add {{name}}',
     remove: 'Remove {{name}}',

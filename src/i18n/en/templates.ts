@@ -79,6 +79,12 @@ export const templates = {
       'Every kitchen can use it straight away. Schedule it to put it on Today.',
     laterEffect:
       'Takes effect tomorrow at every kitchen. Checks already on Today keep their version, and any added from now use this one.',
+    limitWarnings: {
+      warm_fridge: 'A fridge above 8 °C would pass. Check the highest limit.',
+      thawed_freezer:
+        'A freezer above 0 °C would pass. Check that the highest limit has its minus sign.',
+      cool_food: 'Food below 63 °C would pass. Check the lowest limit.',
+    },
     reinstateEffect: 'Its schedules start again at every kitchen.',
     confirm: 'Publish to all kitchens',
     done: '{{name}} published',
@@ -99,7 +105,7 @@ export const templates = {
   editor: {
     editTitle: 'Edit template',
     name: 'Template name',
-    namePlaceholder: 'Fridge temperature',
+    namePlaceholder: 'e.g. Fridge temperature',
     limitsHint: 'Set one limit or both. A reading on the limit passes.',
     twoStages: 'Two stages',
     twoStagesHint: 'Adds an earlier target on the way down',

@@ -6,13 +6,12 @@ import {
   getEventWarning,
   getPeriodKey,
 } from '@trivet/domain';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateClosuresMutation } from '../../api/siteClosuresApi';
 import Button from '../../components/Button';
 import { showErrorMessage } from '../../components/feedback/flashMessages';
-import MultiSelectField from '../../components/form/MultiSelectField';
 import { showSubmitFailure } from '../../components/form/showSubmitFailure';
+import { useFormField } from '../../components/form/useFormField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import ActionBar from '../../components/layout/ActionBar';
 import ListSectionHeader from '../../components/layout/ListSectionHeader';
@@ -22,9 +21,8 @@ import ScreenList from '../../components/layout/ScreenList';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import EmptyState from '../../components/states/EmptyState';
-import { describeFieldError } from '../../i18n/errorMessages';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
-import { toSiteOption } from '../../sites/siteOptions';
+import SitesField from '../../sites/components/SitesField';
 import { selectActiveSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useToday } from '../../sync/useToday';
@@ -57,14 +55,8 @@ const CalendarPreviewStep = ({
     siteIds: sites.length === 1 ? sites.map(site => site.id) : [],
     siteClosures: events.filter(event => getEventWarning(event) === null),
   });
-  const { field: siteIds, fieldState } = useController({
-    control: form.control,
-    name: 'siteIds',
-  });
-  const { field: periods } = useController({
-    control: form.control,
-    name: 'siteClosures',
-  });
+  const siteIds = useFormField(form.control, 'siteIds');
+  const periods = useFormField(form.control, 'siteClosures');
   const selectedKeys = new Set(periods.value.map(getPeriodKey));
   const isSelected = (event: CalendarEvent) =>
     selectedKeys.has(getPeriodKey(event));
@@ -104,15 +96,7 @@ const CalendarPreviewStep = ({
       )}
       {events.length > 0 && (
         <>
-          <MultiSelectField
-            label={t('closures.sites')}
-            placeholder={t('closures.sitesPlaceholder')}
-            error={describeFieldError(fieldState.error?.message)}
-            icon="school-outline"
-            options={sites.map(toSiteOption)}
-            values={siteIds.value}
-            onChange={siteIds.onChange}
-          />
+          <SitesField {...siteIds} sites={sites} />
           <ListSectionHeader title={t('imports.calendar.events')} />
         </>
       )}

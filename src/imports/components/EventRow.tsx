@@ -29,7 +29,7 @@ const EventRow = ({ event, today, isSelected, onPress }: Props) => {
         <Notice
           tone="warning"
           icon="warning-outline"
-          message={t(`imports.calendar.warnings.${warning}`)}
+          message={t(`closures.warnings.${warning}`)}
         />
       )}
     </Stack>

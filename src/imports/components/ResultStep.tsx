@@ -1,29 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
-import EmptyState from '../../components/states/EmptyState';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import CompletedState, {
+  type LabelledCount,
+} from '../../components/states/CompletedState';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import type { FileKind } from '../exampleFiles';
 
-type Props = { kind: FileKind; message: string };
+type Props = { kind: FileKind; counts: LabelledCount[] };
 
-const ResultStep = ({ kind, message }: Props) => {
+const ResultStep = ({ kind, counts }: Props) => {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  useAnnouncement(message);
 
   return (
     <OnlineFormScreen
       title={t(`imports.${kind}.title`)}
       submitLabel={t('common.done')}
-      isSubmitting={false}
       onSubmit={navigation.goBack}
     >
-      <EmptyState
-        icon="checkmark-done-outline"
-        tone="pass"
+      <CompletedState
         title={t('imports.doneTitle')}
-        message={message}
+        message={t(`imports.${kind}.doneMessage`)}
+        counts={counts}
       />
     </OnlineFormScreen>
   );

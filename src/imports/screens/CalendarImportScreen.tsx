@@ -22,7 +22,13 @@ const CalendarImportScreen = () => {
     return (
       <ResultStep
         kind="closures"
-        message={t('imports.calendar.doneMessage', result)}
+        counts={[
+          { label: t('imports.calendar.created'), count: result.createdCount },
+          {
+            label: t('imports.calendar.unchanged'),
+            count: result.unchangedCount,
+          },
+        ]}
       />
     );
   }

@@ -1,4 +1,4 @@
-import type { ImportResult } from '@trivet/domain';
+import { IMPORT_ROW_STATUSES, type ImportResult } from '@trivet/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toApiFailure } from '../../api/apiFailure';
@@ -48,7 +48,13 @@ const CsvImportScreen = ({ route }: MainScreenProps<'CsvImport'>) => {
 
   if (result) {
     return (
-      <ResultStep kind={kind} message={t('imports.doneMessage', result)} />
+      <ResultStep
+        kind={kind}
+        counts={IMPORT_ROW_STATUSES.map(status => ({
+          label: t(`imports.statuses.${status}`),
+          count: result[`${status}Count`],
+        }))}
+      />
     );
   }
   return file ? (

@@ -3,8 +3,7 @@ import { useGetOrganisationQuery } from '../../api/organisationApi';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
-import ErrorState from '../../components/states/ErrorState';
-import SkeletonList from '../../components/states/SkeletonList';
+import PendingState from '../../components/states/PendingState';
 import type { MainScreenProps } from '../../types/navigation';
 import OrganisationRows from '../components/OrganisationRows';
 
@@ -13,16 +12,6 @@ const OrganisationScreen = ({
 }: MainScreenProps<'Organisation'>) => {
   const { t } = useTranslation();
   const { data: organisation, error, refetch } = useGetOrganisationQuery();
-
-  const placeholder = error ? (
-    <ErrorState
-      error={error}
-      offlineMessage={t('organisation.needsConnection')}
-      onRetry={refetch}
-    />
-  ) : (
-    <SkeletonList rowCount={2} />
-  );
 
   return (
     <Screen>
@@ -34,7 +23,12 @@ const OrganisationScreen = ({
         {organisation ? (
           <OrganisationRows organisation={organisation} />
         ) : (
-          placeholder
+          <PendingState
+            rowCount={2}
+            error={error}
+            offlineMessage={t('organisation.needsConnection')}
+            onRetry={refetch}
+          />
         )}
       </ScreenScrollView>
     </Screen>

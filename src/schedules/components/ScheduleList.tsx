@@ -2,19 +2,15 @@ import type { Schedule, Site } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import Chip from '../../components/Chip';
-import ChipScroller from '../../components/ChipScroller';
-import FilterChip from '../../components/FilterChip';
 import FloatingButton from '../../components/FloatingButton';
 import ListSectionHeader from '../../components/layout/ListSectionHeader';
 import ListSeparator from '../../components/layout/ListSeparator';
 import Screen from '../../components/layout/Screen';
-import ScreenHeader from '../../components/layout/ScreenHeader';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import { useScrollProps } from '../../components/layout/useScrollProps';
-import ErrorState from '../../components/states/ErrorState';
-import SkeletonList from '../../components/states/SkeletonList';
+import PendingState from '../../components/states/PendingState';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
-import { toSiteOption } from '../../sites/siteOptions';
+import SiteHeader from '../../sites/components/SiteHeader';
 import { selectActiveSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import ConnectionNotice from '../../sync/components/ConnectionNotice';
@@ -49,27 +45,16 @@ const ScheduleList = ({
   const { entries, error, refetch } = query;
   const sections = groupEntriesByTime(entries ?? [], site);
   const hasSchedules = sections.length > 0;
-  const hasOtherSites = sites.length > 1;
-  const canCopy = hasOtherSites && entries?.some(entry => !entry.stopReason);
+  const canCopy = sites.length > 1 && entries?.some(entry => !entry.stopReason);
   const scrollProps = useScrollProps({ hasFloatingButton: hasSchedules });
   const refreshControl = useRefreshControl(async () => refetch());
 
-  const pendingState = error ? (
-    <ErrorState
-      error={error}
-      offlineMessage={t('schedules.needsConnection')}
-      onRetry={refetch}
-    />
-  ) : (
-    <SkeletonList />
-  );
-
   return (
     <Screen>
-      <ScreenHeader
+      <SiteHeader
         title={t('schedules.title')}
-        subtitle={hasOtherSites ? undefined : site.name}
-        onBack={navigation.goBack}
+        site={site}
+        onSiteChange={onSiteChange}
         trailing={
           canCopy && (
             <Chip
@@ -80,19 +65,7 @@ const ScheduleList = ({
             />
           )
         }
-      >
-        {hasOtherSites && (
-          <ChipScroller>
-            <FilterChip
-              title={t('schedules.kitchen')}
-              icon="school-outline"
-              options={sites.map(toSiteOption)}
-              value={site.id}
-              onChange={onSiteChange}
-            />
-          </ChipScroller>
-        )}
-      </ScreenHeader>
+      />
       <SectionList
         {...scrollProps}
         sections={sections}
@@ -102,7 +75,15 @@ const ScheduleList = ({
         refreshControl={refreshControl}
         ListHeaderComponent={entries && <ConnectionNotice />}
         ListEmptyComponent={
-          entries ? <NoSchedules site={site} onCreate={onOpen} /> : pendingState
+          entries ? (
+            <NoSchedules site={site} onCreate={onOpen} />
+          ) : (
+            <PendingState
+              error={error}
+              offlineMessage={t('schedules.needsConnection')}
+              onRetry={refetch}
+            />
+          )
         }
         ListFooterComponent={
           hasSchedules ? <KitchenSetupRow site={site} /> : undefined

@@ -4,13 +4,11 @@ import {
   SCHOOL_WEEKDAYS,
   type Site,
 } from '@trivet/domain';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import ChoiceChips from '../../components/form/ChoiceChips';
-import Field from '../../components/form/Field';
+import ChoiceField from '../../components/form/ChoiceField';
 import Stepper from '../../components/form/Stepper';
+import { useFormField } from '../../components/form/useFormField';
 import MenuRow from '../../components/MenuRow';
-import { describeFieldError } from '../../i18n/errorMessages';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { describeMealServices } from '../../sites/siteOptions';
 import TimeListField from '../components/TimeListField';
@@ -29,40 +27,37 @@ type Props = { control: ScheduleFormControl; site: Site };
 const FrequencyFields = ({ control, site }: Props) => {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const frequency = useController({ control, name: 'frequency' });
-  const weekdays = useController({ control, name: 'weekdays' });
-  const times = useController({ control, name: 'times' });
-  const interval = useController({ control, name: 'intervalWeeks' });
-  const selectedWeekdays = weekdays.field.value ?? [];
-  const intervalWeeks = interval.field.value ?? 1;
-  const isWeekly = frequency.field.value === 'weekly';
-  const isDaily = frequency.field.value === 'daily';
+  const frequency = useFormField(control, 'frequency');
+  const weekdays = useFormField(control, 'weekdays');
+  const times = useFormField(control, 'times');
+  const interval = useFormField(control, 'intervalWeeks');
+  const selectedWeekdays = weekdays.value ?? [];
+  const intervalWeeks = interval.value ?? 1;
+  const isWeekly = frequency.value === 'weekly';
+  const isDaily = frequency.value === 'daily';
 
   const changeFrequency = (value: Frequency) => {
     if (value === 'weekly') {
-      weekdays.field.onChange(selectedWeekdays.slice(0, 1));
+      weekdays.onChange(selectedWeekdays.slice(0, 1));
     } else if (isWeekly || selectedWeekdays.length === 0) {
-      weekdays.field.onChange(SCHOOL_WEEKDAYS);
+      weekdays.onChange(SCHOOL_WEEKDAYS);
     }
-    frequency.field.onChange(value);
+    frequency.onChange(value);
   };
 
   return (
     <>
-      <Field
+      <ChoiceField
+        {...frequency}
         label={t('schedules.editor.frequency')}
         hint={isDaily ? t('schedules.editor.dailyHint') : undefined}
-        error={describeFieldError(frequency.fieldState.error?.message)}
-      >
-        <ChoiceChips
-          options={FREQUENCY_ORDER.map(value => ({
-            value,
-            label: t(`schedules.editor.frequencies.${value}`),
-          }))}
-          value={frequency.field.value}
-          onChange={changeFrequency}
-        />
-      </Field>
+
+        options={FREQUENCY_ORDER.map(value => ({
+          value,
+          label: t(`schedules.editor.frequencies.${value}`),
+        }))}
+        onChange={changeFrequency}
+      />
       {isWeekly && (
         <Stepper
           icon="repeat-outline"
@@ -70,7 +65,7 @@ const FrequencyFields = ({ control, site }: Props) => {
           value={intervalWeeks}
           minimum={1}
           maximum={MAX_INTERVAL_WEEKS}
-          onChange={interval.field.onChange}
+          onChange={interval.onChange}
         />
       )}
       {!isDaily && (
@@ -79,12 +74,12 @@ const FrequencyFields = ({ control, site }: Props) => {
           label={t(
             isWeekly ? 'schedules.editor.weekday' : 'schedules.editor.weekdays',
           )}
-          error={describeFieldError(weekdays.fieldState.error?.message)}
+          error={weekdays.error}
           weekdays={selectedWeekdays}
-          onChange={weekdays.field.onChange}
+          onChange={weekdays.onChange}
         />
       )}
-      {frequency.field.value === 'per_service' ? (
+      {frequency.value === 'per_service' ? (
         <MenuRow
           icon="restaurant-outline"
           title={t('sites.services.title')}
@@ -94,9 +89,9 @@ const FrequencyFields = ({ control, site }: Props) => {
       ) : (
         <TimeListField
           label={t('schedules.editor.times')}
-          error={describeFieldError(times.fieldState.error?.message)}
-          times={times.field.value ?? []}
-          onChange={times.field.onChange}
+          error={times.error}
+          times={times.value ?? []}
+          onChange={times.onChange}
         />
       )}
     </>

@@ -1,9 +1,9 @@
 import { removeDuplicates } from '@trivet/domain';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import DateTimeField from '../../components/form/DateTimeField';
 import SelectField from '../../components/form/SelectField';
 import SwitchRow from '../../components/form/SwitchRow';
+import { useFormField } from '../../components/form/useFormField';
 import { describeGracePeriod } from '../describeSchedule';
 import type { ScheduleFormControl } from './useScheduleForm';
 
@@ -13,13 +13,10 @@ type Props = { control: ScheduleFormControl };
 
 const OptionFields = ({ control }: Props) => {
   const { t } = useTranslation();
-  const { field: grace } = useController({ control, name: 'graceMins' });
-  const { field: startDate } = useController({ control, name: 'startDate' });
-  const { field: runsWhenClosed } = useController({
-    control,
-    name: 'runsWhenClosed',
-  });
-  const { field: active } = useController({ control, name: 'active' });
+  const grace = useFormField(control, 'graceMins');
+  const startDate = useFormField(control, 'startDate');
+  const runsWhenClosed = useFormField(control, 'runsWhenClosed');
+  const active = useFormField(control, 'active');
   const graceOptions = removeDuplicates([...GRACE_CHOICES_MINS, grace.value])
     .sort((first, second) => first - second)
     .map(value => ({ value, label: describeGracePeriod(value) }));
@@ -27,12 +24,11 @@ const OptionFields = ({ control }: Props) => {
   return (
     <>
       <SelectField
+        {...grace}
         label={t('schedules.editor.grace')}
         hint={t('schedules.editor.graceHint')}
         icon="hourglass-outline"
         options={graceOptions}
-        value={grace.value}
-        onChange={grace.onChange}
       />
       {startDate.value ? (
         <DateTimeField
@@ -43,16 +39,14 @@ const OptionFields = ({ control }: Props) => {
         />
       ) : null}
       <SwitchRow
+        {...runsWhenClosed}
         label={t('schedules.alsoWhenClosed')}
         description={t('schedules.editor.runsWhenClosedHint')}
-        value={runsWhenClosed.value === true}
-        onChange={runsWhenClosed.onChange}
       />
       <SwitchRow
+        {...active}
         label={t('schedules.editor.active')}
         description={t('schedules.editor.activeHint')}
-        value={active.value === true}
-        onChange={active.onChange}
       />
     </>
   );

@@ -1,8 +1,7 @@
 import type { Template } from '@trivet/domain';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import SelectField from '../../components/form/SelectField';
-import { describeFieldError } from '../../i18n/errorMessages';
+import { useFormField } from '../../components/form/useFormField';
 import { compareNames } from '../../i18n/formatters';
 import { summariseContent } from '../../templates/describeTemplate';
 import type { ScheduleFormControl } from './useScheduleForm';
@@ -11,7 +10,7 @@ type Props = { control: ScheduleFormControl; templates: Template[] };
 
 const TemplateField = ({ control, templates }: Props) => {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'templateId' });
+  const field = useFormField(control, 'templateId');
   const options = templates
     .map(template => ({
       value: template.id,
@@ -22,13 +21,11 @@ const TemplateField = ({ control, templates }: Props) => {
 
   return (
     <SelectField
+      {...field}
       label={t('schedules.editor.template')}
       placeholder={t('schedules.editor.templatePlaceholder')}
-      error={describeFieldError(fieldState.error?.message)}
       icon="clipboard-outline"
       options={options}
-      value={field.value}
-      onChange={field.onChange}
     />
   );
 };

@@ -1,25 +1,25 @@
 import { scheduleCopySchema } from '@trivet/domain';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCopySchedulesMutation } from '../../api/schedulesApi';
 import { getCheckIcon } from '../../checks/checkIcons';
 import Card from '../../components/Card';
-import MultiSelectField from '../../components/form/MultiSelectField';
 import { showSubmitFailure } from '../../components/form/showSubmitFailure';
+import { useFormField } from '../../components/form/useFormField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import IconTile from '../../components/IconTile';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
+import CompletedState from '../../components/states/CompletedState';
 import TitleBlock from '../../components/TitleBlock';
-import { describeFieldError } from '../../i18n/errorMessages';
-import { toSiteOption } from '../../sites/siteOptions';
+import SitesField from '../../sites/components/SitesField';
 import { selectActiveSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { commonStyles } from '../../theme';
 import type { MainScreenProps } from '../../types/navigation';
-import CopyResult from '../components/CopyResult';
 import { describeTiming } from '../describeSchedule';
 import { useSiteSchedules } from '../useSiteSchedules';
+
+const RESULT_COUNT_NAMES = ['unchangedCount', 'updatedSiteCount'] as const;
 
 const CopySchedulesScreen = ({
   navigation,
@@ -37,10 +37,8 @@ const CopySchedulesScreen = ({
     sourceSiteId: site.id,
     targetSiteIds: [],
   });
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: 'targetSiteIds',
-  });
+  const targets = useFormField(form.control, 'targetSiteIds');
+  const count = targets.value.length;
 
   const submitForm = form.handleSubmit(input =>
     copySchedules(input)
@@ -52,24 +50,29 @@ const CopySchedulesScreen = ({
     <OnlineFormScreen
       title={t('schedules.copy.title')}
       subtitle={t('schedules.copy.from', { name: site.name })}
-      submitLabel={t(result ? 'common.done' : 'schedules.copy.title')}
+      submitLabel={
+        result ? t('common.done') : t('schedules.copy.confirm', { count })
+      }
       isSubmitting={form.formState.isSubmitting}
       submitCount={form.formState.submitCount}
       onSubmit={result ? navigation.goBack : submitForm}
     >
       {result ? (
-        <CopyResult result={result} siteCount={field.value.length} />
+        <CompletedState
+          title={t('schedules.copy.doneTitle', { count: result.createdCount })}
+          message={t('schedules.copy.doneMessage', { count })}
+          counts={RESULT_COUNT_NAMES.map(name => ({
+            label: t(`schedules.copy.${name}`),
+            count: result[name],
+          }))}
+        />
       ) : (
         <>
-          <MultiSelectField
+          <SitesField
+            {...targets}
             label={t('schedules.copy.targets')}
-            placeholder={t('schedules.copy.targetsPlaceholder')}
             hint={t('schedules.copy.targetsHint')}
-            error={describeFieldError(fieldState.error?.message)}
-            icon="school-outline"
-            options={otherSites.map(toSiteOption)}
-            values={field.value}
-            onChange={field.onChange}
+            sites={otherSites}
           />
           <Card title={t('schedules.copy.included')}>
             {runningEntries.map(({ schedule, template, name }) => (

@@ -1,4 +1,6 @@
 import {
+  getIsoWeekday,
+  getLocalDate,
   getLocalTime,
   type KitchenProfile,
   type Site,
@@ -31,6 +33,17 @@ type Props = {
   onCreated: () => void;
 };
 
+/** Returns why some of today's checks will not be created, if so. */
+function getDelayReason(profile: KitchenProfile, site: Site, now: string) {
+  const weekday = getIsoWeekday(getLocalDate(now, site.timezone));
+  if (!profile.weekdays.includes(weekday)) {
+    return 'closedToday';
+  }
+  return getLocalTime(now, site.timezone) > profile.openingTime
+    ? 'passedTimes'
+    : null;
+}
+
 const ProposalStep = ({
   site,
   profile,
@@ -39,7 +52,7 @@ const ProposalStep = ({
   onCreated,
 }: Props) => {
   const { t } = useTranslation();
-  const now = useNow();
+  const delayReason = getDelayReason(profile, site, useNow());
   const { entries = [] } = useSiteSchedules(site.id);
   const publishedTemplatesById = useAppSelector(state => state.cache.templates);
   // A schedule uses its template's published limits, not the draft's.
@@ -81,11 +94,11 @@ const ProposalStep = ({
           icon="information-circle-outline"
           message={t('templates.library.disclaimer')}
         />
-        {getLocalTime(now, site.timezone) > profile.openingTime && (
+        {delayReason && (
           <Notice
             tone="neutral"
             icon="time-outline"
-            message={t('schedules.setup.passedTimes')}
+            message={t(`schedules.setup.${delayReason}`)}
           />
         )}
         <ProposalGroup

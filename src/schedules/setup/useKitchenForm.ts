@@ -13,11 +13,16 @@ const EARLIEST_AFTER_SCHOOL_TIME = '15:00';
 
 export type KitchenFormControl = ReturnType<typeof useKitchenForm>['control'];
 
+function getServiceKey(time: string) {
+  if (time < EARLIEST_LUNCH_TIME) {
+    return 'breakfast';
+  }
+  return time < EARLIEST_AFTER_SCHOOL_TIME ? 'lunch' : 'afterSchool';
+}
+
 /** Names a service by its time of day. */
 export function buildMealService(time: string): MealService {
-  const laterName = time < EARLIEST_AFTER_SCHOOL_TIME ? 'lunch' : 'afterSchool';
-  const name = time < EARLIEST_LUNCH_TIME ? 'breakfast' : laterName;
-  return { name: t(`sites.services.suggestions.${name}`), time };
+  return { name: t(`sites.services.suggestions.${getServiceKey(time)}`), time };
 }
 
 export function useKitchenForm({ mealServices }: Site) {

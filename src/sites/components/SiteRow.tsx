@@ -4,11 +4,10 @@ import {
   type Site,
   type Totals,
 } from '@trivet/domain';
-import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import AppText from '../../components/AppText';
-import Badge, { type BadgeProps } from '../../components/Badge';
+import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import Stack from '../../components/layout/Stack';
@@ -19,6 +18,7 @@ import type { RootState } from '../../store/types';
 import { selectIsSiteCached } from '../../sync/cache/cacheSelectors';
 import { selectSiteInstances } from '../../sync/localDataSelectors';
 import { colors, commonStyles, spacing } from '../../theme';
+import { listSiteBadges } from '../siteBadges';
 import { describeSiteReference } from '../siteOptions';
 
 type Props = {
@@ -48,47 +48,6 @@ function selectCachedTotals(
   );
 }
 
-function listBadges(
-  totals: Totals | undefined,
-  isLoading: boolean,
-): BadgeProps[] {
-  if (!totals) {
-    return isLoading
-      ? [{ tone: 'neutral', label: t('common.loading') }]
-      : [
-          {
-            tone: 'neutral',
-            icon: 'cloud-offline-outline',
-            label: t('sites.picker.needsConnection'),
-          },
-        ];
-  }
-  const badges: BadgeProps[] = [];
-  if (totals.overdueCount > 0) {
-    badges.push({
-      tone: 'warning',
-      icon: 'alert-circle',
-      label: t('sites.picker.overdue', { count: totals.overdueCount }),
-    });
-  }
-  if (totals.missedCount > 0) {
-    badges.push({
-      tone: 'fail',
-      icon: 'close-circle',
-      label: t('sites.picker.missed', { count: totals.missedCount }),
-    });
-  }
-  return badges.length > 0
-    ? badges
-    : [
-        {
-          tone: 'pass',
-          icon: 'checkmark-circle',
-          label: t('sites.picker.onTrack'),
-        },
-      ];
-}
-
 const SiteRow = ({
   site,
   now,
@@ -101,7 +60,7 @@ const SiteRow = ({
     state => serverTotals ?? selectCachedTotals(state, site, now),
     shallowEqual,
   );
-  const badges = listBadges(totals, isLoading);
+  const badges = listSiteBadges(totals, isLoading);
   const reference = describeSiteReference(site);
 
   return (

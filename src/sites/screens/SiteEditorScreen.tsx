@@ -1,14 +1,13 @@
 import { listTimezones } from '@trivet/domain';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../components/form/FormTextField';
 import SelectField from '../../components/form/SelectField';
+import { useFormField } from '../../components/form/useFormField';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
 import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import SectionTitle from '../../components/SectionTitle';
-import { describeFieldError } from '../../i18n/errorMessages';
 import type { MainScreenProps } from '../../types/navigation';
 import MealServiceFields from '../components/MealServiceFields';
 import SiteActivationRow from '../components/SiteActivationRow';
@@ -23,6 +22,7 @@ const SiteEditorScreen = ({ route }: MainScreenProps<'SiteEditor'>) => {
   const [site, setSite] = useState(route.params?.site);
   const { t } = useTranslation();
   const { control, submitProps } = useSiteForm(site);
+  const timezone = useFormField(control, 'timezone');
 
   return (
     <OnlineFormScreen
@@ -56,20 +56,12 @@ const SiteEditorScreen = ({ route }: MainScreenProps<'SiteEditor'>) => {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Controller
-        control={control}
-        name="timezone"
-        render={({ field, fieldState }) => (
-          <SelectField
-            label={t('sites.editor.timezone')}
-            hint={t('sites.editor.timezoneHint')}
-            error={describeFieldError(fieldState.error?.message)}
-            icon="globe-outline"
-            options={TIMEZONE_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <SelectField
+        {...timezone}
+        label={t('sites.editor.timezone')}
+        hint={t('sites.editor.timezoneHint')}
+        icon="globe-outline"
+        options={TIMEZONE_OPTIONS}
       />
       <Stack gap="xs">
         <SectionTitle title={t('sites.services.title')} />

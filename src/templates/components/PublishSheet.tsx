@@ -1,4 +1,5 @@
 import {
+  getLimitWarning,
   isSameContent,
   type Template,
   type TemplateContent,
@@ -36,6 +37,7 @@ const PublishSheet = ({ template, content, onConfirm, onClose }: Props) => {
   );
   const isNewVersion = !published || !isSameContent(published, content);
   const isRetired = template?.status === 'retired';
+  const limitWarning = getLimitWarning(content);
 
   const confirmPublication = () => {
     onClose();
@@ -57,6 +59,13 @@ const PublishSheet = ({ template, content, onConfirm, onClose }: Props) => {
             subtitle={summariseContent(content)}
           />
         </View>
+        {limitWarning && (
+          <Notice
+            tone="warning"
+            icon="warning-outline"
+            message={t(`templates.publish.limitWarnings.${limitWarning}`)}
+          />
+        )}
         {published && isNewVersion && (
           <Card title={t('templates.publish.changes')}>
             <ChangeList changes={listContentChanges(published, content)} />

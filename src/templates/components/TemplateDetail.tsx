@@ -72,7 +72,7 @@ const TemplateDetail = ({ template, isFromCache, onEdit, onBack }: Props) => {
           version > 0 && t('templates.version', { version }),
         )}
         icon={getCheckIcon(template)}
-        trailing={<Badge {...getTemplateBadge(status)} />}
+        subtitleBadge={<Badge {...getTemplateBadge(status)} />}
         onBack={onBack}
       />
       <ScreenScrollView>

@@ -10,8 +10,7 @@ import ScreenList from '../../components/layout/ScreenList';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import Notice from '../../components/Notice';
 import EmptyState from '../../components/states/EmptyState';
-import ErrorState from '../../components/states/ErrorState';
-import SkeletonList from '../../components/states/SkeletonList';
+import PendingState from '../../components/states/PendingState';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { filterTemplates, NO_FILTERS } from '../templateFilters';
 import type { useTemplates } from '../useTemplates';
@@ -38,9 +37,6 @@ const TemplateList = ({ query, selectedId, onOpen, onCreate }: Props) => {
   const canAdd = canManage && hasTemplates && !error;
 
   const renderEmptyList = () => {
-    if (isLoading) {
-      return <SkeletonList />;
-    }
     if (hasTemplates) {
       return (
         <EmptyState
@@ -55,8 +51,8 @@ const TemplateList = ({ query, selectedId, onOpen, onCreate }: Props) => {
         />
       );
     }
-    return error ? (
-      <ErrorState
+    return isLoading || error ? (
+      <PendingState
         error={error}
         offlineMessage={t('templates.needsConnection')}
         onRetry={refetch}
@@ -97,7 +93,6 @@ const TemplateList = ({ query, selectedId, onOpen, onCreate }: Props) => {
       </ScreenHeader>
       <ScreenList
         data={filterTemplates(templates, filters)}
-        keyExtractor={template => template.id}
         hasFloatingButton={canAdd}
         refreshControl={refreshControl}
         ListEmptyComponent={renderEmptyList()}

@@ -1,10 +1,10 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import FieldRow from '../../components/form/FieldRow';
 import FormTemperatureField from '../../components/form/FormTemperatureField';
 import FormTextField from '../../components/form/FormTextField';
 import SwitchRow from '../../components/form/SwitchRow';
+import { useFormField } from '../../components/form/useFormField';
 import { colors } from '../../theme';
 import type { TemplateFormControl } from './templateForm';
 
@@ -12,7 +12,7 @@ type Props = { control: TemplateFormControl };
 
 const CoolingFields = ({ control }: Props) => {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'hasTwoStages' });
+  const twoStages = useFormField(control, 'hasTwoStages');
 
   const renderStage = (
     temperatureName: 'coolingStageC' | 'coolingTargetC',
@@ -42,12 +42,11 @@ const CoolingFields = ({ control }: Props) => {
   return (
     <>
       <SwitchRow
+        {...twoStages}
         label={t('templates.editor.twoStages')}
         description={t('templates.editor.twoStagesHint')}
-        value={field.value}
-        onChange={field.onChange}
       />
-      {field.value && renderStage('coolingStageC', 'coolingStageMins')}
+      {twoStages.value && renderStage('coolingStageC', 'coolingStageMins')}
       {renderStage(
         'coolingTargetC',
         'coolingMaxMins',

@@ -1,11 +1,10 @@
 import { TEMPLATE_TYPES } from '@trivet/domain';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getCheckIcon } from '../../checks/checkIcons';
-import ChoiceChips from '../../components/form/ChoiceChips';
-import Field from '../../components/form/Field';
+import ChoiceField from '../../components/form/ChoiceField';
 import FormTextField from '../../components/form/FormTextField';
 import SelectField from '../../components/form/SelectField';
+import { useFormField } from '../../components/form/useFormField';
 import { listCategoryOptions } from '../describeTemplate';
 import CoolingFields from './CoolingFields';
 import EntryListField from './EntryListField';
@@ -16,8 +15,8 @@ type Props = { control: TemplateFormControl };
 
 const TemplateFields = ({ control }: Props) => {
   const { t } = useTranslation();
-  const { field: typeField } = useController({ control, name: 'type' });
-  const { field: categoryField } = useController({ control, name: 'category' });
+  const typeField = useFormField(control, 'type');
+  const categoryField = useFormField(control, 'category');
   const type = typeField.value;
 
   return (
@@ -29,22 +28,19 @@ const TemplateFields = ({ control }: Props) => {
         placeholder={t('templates.editor.namePlaceholder')}
       />
       <SelectField
+        {...categoryField}
         label={t('templates.fields.category')}
         icon={getCheckIcon({ type, category: categoryField.value })}
         options={listCategoryOptions()}
-        value={categoryField.value}
-        onChange={categoryField.onChange}
       />
-      <Field label={t('templates.fields.type')}>
-        <ChoiceChips
-          options={TEMPLATE_TYPES.map(value => ({
-            value,
-            label: t(`checks.types.${value}`),
-          }))}
-          value={type}
-          onChange={typeField.onChange}
-        />
-      </Field>
+      <ChoiceField
+        {...typeField}
+        label={t('templates.fields.type')}
+        options={TEMPLATE_TYPES.map(value => ({
+          value,
+          label: t(`checks.types.${value}`),
+        }))}
+      />
       {type === 'temperature' && <LimitFields control={control} />}
       {type === 'passfail' && <EntryListField control={control} name="items" />}
       {type === 'cooling' && <CoolingFields control={control} />}

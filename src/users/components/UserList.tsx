@@ -9,8 +9,8 @@ import ListSeparator from '../../components/layout/ListSeparator';
 import ScreenList from '../../components/layout/ScreenList';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import EmptyState from '../../components/states/EmptyState';
-import ErrorState from '../../components/states/ErrorState';
 import NoSearchResults from '../../components/states/NoSearchResults';
+import PendingState from '../../components/states/PendingState';
 import SkeletonList from '../../components/states/SkeletonList';
 import UserRow from './UserRow';
 
@@ -37,17 +37,14 @@ const UserList = ({ searchText, filters, onPress }: Props) => {
   };
 
   const renderEmptyList = () => {
-    if (query.isError) {
+    if (!users) {
       return (
-        <ErrorState
+        <PendingState
           error={query.error}
           offlineMessage={t('users.list.needsConnection')}
           onRetry={query.refetch}
         />
       );
-    }
-    if (!users) {
-      return <SkeletonList />;
     }
     return search ? (
       <NoSearchResults searchText={search} />
