@@ -12,7 +12,7 @@ export const closures = {
     'Add holidays and training days, so that nothing counts as missed while a kitchen is shut.',
   add: 'Add closed days',
   name: 'Reason',
-  namePlaceholder: 'e.g. Half term',
+  namePlaceholder: 'Such as Half term',
   startDate: 'First day closed',
   endDate: 'Last day closed',
   editedSitesHint: 'Saving or removing applies to these kitchens only.',

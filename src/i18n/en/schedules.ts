@@ -20,7 +20,7 @@ export const schedules = {
     noTemplatesTitle: 'Publish a template first',
     retiredNotice: 'This template is retired, so nothing is due.',
     unitLabel: 'Unit name (optional)',
-    unitLabelPlaceholder: 'e.g. Dairy fridge',
+    unitLabelPlaceholder: 'Such as Dairy fridge',
     unitLabelHint: 'Shown on Today in place of the template’s name.',
     frequency: 'How often',
     frequencies: {

@@ -21,7 +21,7 @@ export const sites = {
   editor: {
     addTitle: 'Add a site',
     name: 'Site name',
-    namePlaceholder: 'e.g. Oakfield Primary',
+    namePlaceholder: 'Such as Oakfield Primary',
     timezone: 'Time zone',
     timezoneHint: 'Checks are due, and reports are sent, in this time zone.',
     add: 'Add site',
@@ -48,7 +48,7 @@ export const sites = {
       'Checks scheduled for every service, such as hot holding, are due at these times.',
     none: 'No service times',
     name: 'Service',
-    namePlaceholder: 'e.g. Second sitting',
+    namePlaceholder: 'Such as Second sitting',
     time: 'Starts at',
     add: 'Add {{name}}',
     remove: 'Remove {{name}}',

@@ -105,7 +105,7 @@ export const templates = {
   editor: {
     editTitle: 'Edit template',
     name: 'Template name',
-    namePlaceholder: 'e.g. Fridge temperature',
+    namePlaceholder: 'Such as Fridge temperature',
     limitsHint: 'Set one limit or both. A reading on the limit passes.',
     twoStages: 'Two stages',
     twoStagesHint: 'Adds an earlier target on the way down',
