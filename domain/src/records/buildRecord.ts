@@ -35,7 +35,6 @@ export function buildRecord(
   const createdAt = finalReading?.enteredAt ?? finalReading?.at ?? deviceTime;
 
   return {
-    ...context,
     id,
     instanceId: instance.id,
     siteId: instance.siteId,
@@ -66,5 +65,6 @@ export function buildRecord(
     voidedAt: null,
     voidedBy: null,
     voidReason: null,
+    ...context,
   };
 }

@@ -1,61 +1,50 @@
-import { addMinutes } from '@trivet/domain';
-import { errors, jwtVerify, SignJWT } from 'jose';
-import { subtle, type webcrypto } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { createSecretKey, type KeyObject } from 'node:crypto';
 import type { Dependencies } from '../context';
 
-const LIFETIME_MINS = 15;
+const LIFETIME_SECONDS = 15 * 60;
 const ALGORITHM = 'HS256';
 /** Keeps any other token signed with TOKEN_SECRET from passing as an access token. */
 const AUDIENCE = 'trivet-api';
 
-const keysBySecret = new Map<string, webcrypto.CryptoKey>();
+const keysBySecret = new Map<string, KeyObject>();
 
-/** Cached, because jose would import a raw secret again for each request. */
-async function getSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
-  const key =
-    keysBySecret.get(secret) ??
-    (await subtle.importKey(
-      'raw',
-      Buffer.from(secret),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify'],
-    ));
+/** Cached, because jsonwebtoken would convert a raw secret again for each request. */
+function getSigningKey({ settings }: Dependencies): KeyObject {
+  const secret = settings.tokenSecret;
+  const key = keysBySecret.get(secret) ?? createSecretKey(secret, 'utf8');
   keysBySecret.set(secret, key);
   return key;
 }
 
-export async function signAccessToken(
-  { clock, settings }: Dependencies,
+function getEpochSeconds({ clock }: Dependencies): number {
+  return Math.floor(clock.getCurrentTime().getTime() / 1000);
+}
+
+export function signAccessToken(
+  dependencies: Dependencies,
   userId: string,
-): Promise<string> {
-  const now = clock.getCurrentTime();
-  return new SignJWT()
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(userId)
-    .setAudience(AUDIENCE)
-    .setIssuedAt(now)
-    .setExpirationTime(new Date(addMinutes(now, LIFETIME_MINS)))
-    .sign(await getSigningKey(settings.tokenSecret));
+): string {
+  return jwt.sign(
+    { sub: userId, aud: AUDIENCE, iat: getEpochSeconds(dependencies) },
+    getSigningKey(dependencies),
+    { algorithm: ALGORITHM, expiresIn: LIFETIME_SECONDS },
+  );
 }
 
 /** Returns the user's id, or undefined for an invalid or expired token. */
-export async function verifyAccessToken(
-  { clock, settings }: Dependencies,
+export function verifyAccessToken(
+  dependencies: Dependencies,
   accessToken: string,
-): Promise<string | undefined> {
-  const key = await getSigningKey(settings.tokenSecret);
+): string | undefined {
   try {
-    const { payload } = await jwtVerify(accessToken, key, {
+    const payload = jwt.verify(accessToken, getSigningKey(dependencies), {
       algorithms: [ALGORITHM],
       audience: AUDIENCE,
-      currentDate: clock.getCurrentTime(),
+      clockTimestamp: getEpochSeconds(dependencies),
     });
-    return payload.sub;
-  } catch (error) {
-    if (error instanceof errors.JOSEError) {
-      return undefined;
-    }
-    throw error;
+    return typeof payload === 'object' ? payload.sub : undefined;
+  } catch {
+    return undefined;
   }
 }

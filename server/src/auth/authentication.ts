@@ -1,11 +1,20 @@
 import { hasPermission, type Permission, type User } from '@trivet/domain';
+import { sql } from 'kysely';
 import type { IncomingMessage } from 'node:http';
 import type { Dependencies, UserContext } from '../context';
 import { USER_COLUMNS } from '../database/columns';
+import { defineStatement } from '../database/defineStatement';
 import { HttpError } from '../http/errors';
 import { verifyAccessToken } from './accessTokens';
 
 const BEARER_TOKEN = /^Bearer (\S+)$/i;
+
+const selectUser = defineStatement<{ userId: string }, User>(
+  bindValue => sql`
+    select ${sql.join(USER_COLUMNS.map(column => sql.ref(column)))}
+    from users where id = ${bindValue('userId')}
+  `,
+);
 
 function createAccessTokenError(): HttpError {
   return new HttpError(
@@ -20,11 +29,7 @@ export async function loadUserContext(
   dependencies: Dependencies,
   userId: string,
 ): Promise<UserContext> {
-  const user = await dependencies.database
-    .selectFrom('users')
-    .select(USER_COLUMNS)
-    .where('id', '=', userId)
-    .executeTakeFirst();
+  const [user] = await selectUser(dependencies.database, { userId });
   if (!user) {
     throw createAccessTokenError();
   }
@@ -39,10 +44,10 @@ export async function loadUserContext(
 }
 
 /** Returns the user's id, or undefined when the request has no valid access token. */
-export async function verifyBearerToken(
+export function verifyBearerToken(
   dependencies: Dependencies,
   { headers }: IncomingMessage,
-): Promise<string | undefined> {
+): string | undefined {
   const accessToken = headers.authorization?.match(BEARER_TOKEN)?.[1];
   return accessToken && verifyAccessToken(dependencies, accessToken);
 }
@@ -51,7 +56,7 @@ export async function authenticateRequest(
   dependencies: Dependencies,
   request: IncomingMessage,
 ): Promise<UserContext> {
-  const userId = await verifyBearerToken(dependencies, request);
+  const userId = verifyBearerToken(dependencies, request);
   if (!userId) {
     throw createAccessTokenError();
   }

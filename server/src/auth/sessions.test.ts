@@ -46,7 +46,7 @@ describe('an access token', () => {
       ...server.dependencies.settings,
       tokenSecret: 'x'.repeat(32),
     };
-    const accessToken = await signAccessToken(
+    const accessToken = signAccessToken(
       { ...server.dependencies, settings },
       admin.user.id,
     );

@@ -31,7 +31,7 @@ export async function createSession(
       ...buildTokenColumns(dependencies, refreshToken),
     })
     .execute();
-  const accessToken = await signAccessToken(dependencies, user.id);
+  const accessToken = signAccessToken(dependencies, user.id);
   return { accessToken, refreshToken, user };
 }
 
@@ -65,7 +65,7 @@ export async function refreshSession(
     );
   }
   const { user } = await loadUserContext(dependencies, session.userId);
-  const accessToken = await signAccessToken(dependencies, user.id);
+  const accessToken = signAccessToken(dependencies, user.id);
   return { accessToken, refreshToken, user };
 }
 

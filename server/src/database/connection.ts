@@ -33,6 +33,8 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeOverrides(),
+    // Every query here runs for less time than PostgreSQL would take to compile it.
+    options: '-c jit=off',
   });
   // An unhandled 'error' event ends the process. The pool emits it for an idle
   // client, and a checked-out client emits its own.

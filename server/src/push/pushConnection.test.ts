@@ -11,7 +11,7 @@ function startSocket({ isTokenValid = true, isResponsive = true } = {}) {
     close: jest.fn(),
     terminate: jest.fn(),
   });
-  startHeartbeat(socket, async () => isTokenValid);
+  startHeartbeat(socket, () => isTokenValid);
   return socket;
 }
 

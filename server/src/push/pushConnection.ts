@@ -23,13 +23,13 @@ export function sendMessage(socket: WebSocket, message: PushMessage): void {
 /** Drops a client that answers no ping within an interval, or whose access token has expired. */
 export function startHeartbeat(
   socket: WebSocket,
-  isTokenValid: () => Promise<boolean>,
+  isTokenValid: () => boolean,
 ): void {
   let isPongPending = false;
-  const interval = setInterval(async () => {
+  const interval = setInterval(() => {
     if (isPongPending) {
       socket.terminate();
-    } else if (await isTokenValid()) {
+    } else if (isTokenValid()) {
       isPongPending = true;
       socket.ping();
       // React Native does not report ping frames to JavaScript.

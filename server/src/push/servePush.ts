@@ -57,8 +57,8 @@ export function servePush(httpServer: Server, dependencies: Dependencies) {
         dependencies.logger.debug({ error }, 'Push socket failed'),
       );
       dispatcher.addConnection({ socket, user }, snapshot);
-      startHeartbeat(socket, async () =>
-        Boolean(await verifyBearerToken(dependencies, request)),
+      startHeartbeat(socket, () =>
+        Boolean(verifyBearerToken(dependencies, request)),
       );
       sendMessage(socket, { type: 'ready' });
     });
