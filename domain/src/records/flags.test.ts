@@ -54,6 +54,8 @@ describe('hasClockMismatch', () => {
     ['deviceTime', 5, false],
     ['deviceTime', 6, true],
     ['deviceTime', -10_000, false],
+    ['finalReadingAt', 5, false],
+    ['finalReadingAt', 6, true],
     ['lastServerTime', 5, false],
     ['lastServerTime', 6, true],
   ])(

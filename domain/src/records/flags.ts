@@ -47,11 +47,15 @@ export function hasClockMismatch(times: {
   sentAt: Instant;
   deviceTime: Instant;
   lastServerTime: Instant | null;
+  /** A cooling record's `deviceTime` is only its start. */
+  finalReadingAt?: Instant;
 }): boolean {
   const { serverTime, sentAt, deviceTime, lastServerTime } = times;
+  const { finalReadingAt = deviceTime } = times;
   return (
     exceedsClockTolerance(compareInstants(serverTime, sentAt)) ||
     exceedsMinutes(serverTime, deviceTime, CLOCK_TOLERANCE_MINS) ||
+    exceedsMinutes(serverTime, finalReadingAt, CLOCK_TOLERANCE_MINS) ||
     (lastServerTime !== null &&
       exceedsMinutes(deviceTime, lastServerTime, CLOCK_TOLERANCE_MINS))
   );

@@ -40,6 +40,7 @@ describe('record flags', () => {
       template: { type: 'cooling' },
     });
     const [start, final] = buildCoolingReadings({ 0: 75, 70: 4 });
+    await server.setTime(addMinutes(final.at, 11));
 
     const { id } = await kitchen.uploadRecord({
       valueC: null,
@@ -50,6 +51,19 @@ describe('record flags', () => {
     });
 
     expect((await kitchen.findRecord(id)).flags).toEqual(['backdated']);
+  });
+
+  it('include clock_mismatch for a cooling reading in the future', async () => {
+    const kitchen = await createRecordingKitchen(server, {
+      template: { type: 'cooling' },
+    });
+
+    const { id } = await kitchen.uploadRecord({
+      valueC: null,
+      coolingReadings: buildCoolingReadings({ 0: 75, 70: 4 }),
+    });
+
+    expect((await kitchen.findRecord(id)).flags).toEqual(['clock_mismatch']);
   });
 });
 

@@ -42,6 +42,7 @@ function listFlags(
       sentAt,
       deviceTime,
       lastServerTime,
+      finalReadingAt: upload.coolingReadings.at(-1)?.at,
     }),
     backdated: upload.coolingReadings.some(isBackdated),
     limits_changed: newerVersion !== undefined,
