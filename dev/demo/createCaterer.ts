@@ -1,7 +1,7 @@
 import {
   addDays,
   type Frequency,
-  getIsoWeekday,
+  getWeekStart,
   scheduleInputSchema,
   siteInputSchema,
   templateContentSchema,
@@ -25,10 +25,8 @@ import {
 import { createUser } from '../../server/src/users/service';
 import { DEMO_ACCOUNTS } from './accounts';
 import { HOME_KITCHEN, type Kitchen, KITCHENS } from './kitchens';
-import { SCHEDULE_PLANS, type SchedulePlan } from './schedules';
+import { GRACE_MINS, SCHEDULE_PLANS, type SchedulePlan } from './schedules';
 import { DEMO_TEMPLATES, FRIDGE_VERSION_1 } from './templates';
-
-const GRACE_MINS = 60;
 
 async function createTemplates(
   context: UserContext,
@@ -124,10 +122,7 @@ export function createCaterer(
     }
     await createAccount(context, { ...manager, role: 'manager', siteIds });
 
-    const sixthMonday = addDays(
-      firstDate,
-      5 * 7 + 1 - getIsoWeekday(firstDate),
-    );
+    const sixthMonday = addDays(getWeekStart(firstDate), 5 * 7);
     await createSiteClosures(context, {
       siteIds,
       siteClosures: [

@@ -34,6 +34,7 @@ const SCRIPTED_BEHAVIOURS: Record<string, Behaviour> = {
   '1 Dairy fridge 08:00': 'fail',
   '1 Dishwasher rinse 13:30': 'missed',
   '2 Meat fridge 14:00': 'conflict',
+  '3 Salad fridge 14:00': 'conflict',
   '3 Closing clean 15:00': 'late',
   '4 Hot counter 12:15': 'skipped',
 };

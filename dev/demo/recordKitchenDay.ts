@@ -3,6 +3,7 @@ import {
   compareInstants,
   groupBy,
   isAfter,
+  isPastDeadline,
   type RecordUploadInput,
 } from '@trivet/domain';
 import type { UserContext } from '../../server/src/context';
@@ -15,14 +16,29 @@ import { fixClock } from './fixClock';
 import { HOME_KITCHEN, type Kitchen } from './kitchens';
 import type { Caterer } from './loadCaterer';
 import { type KitchenDay, listDeliveries, planUploads } from './planUploads';
-import { OVERDUE_PLAN } from './schedules';
+import { GRACE_MINS } from './schedules';
 
-/** Older days go in one request each, which keeps seeding quick. */
-const HOURLY_UPLOAD_DAY_COUNT = 5;
+/** The home kitchen's older days and the other kitchens' go in one request each, which keeps seeding quick. */
+const HOURLY_UPLOAD_DAY_COUNT = 14;
 const PHOTO_DAY_COUNT = 7;
 
 export function getDeviceId({ externalId }: Kitchen): string {
   return `demo-tablet-${externalId}`;
+}
+
+/** Leaves out schedules that were added in the app, and the checks that the demo cook can still do on time. */
+function isSimulated(
+  instance: CheckInstance,
+  day: KitchenDay,
+  now: Date,
+): boolean {
+  const plan = day.schedules.find(({ id }) => id === instance.scheduleId)?.plan;
+  const isLeftForCook =
+    day.kitchen === HOME_KITCHEN &&
+    plan?.todayOffsetMins !== undefined &&
+    plan.todayOffsetMins > -GRACE_MINS &&
+    !isPastDeadline(instance, now);
+  return plan !== undefined && !isLeftForCook;
 }
 
 async function listInstancesToRecord(
@@ -31,21 +47,18 @@ async function listInstancesToRecord(
   day: KitchenDay,
 ): Promise<CheckInstance[]> {
   const { database, user, clock } = context;
+  const now = clock.getCurrentTime();
   const storedInstances = await selectInScope(database, user, 'instances')
     .select(INSTANCE_COLUMNS)
     .where('siteId', '=', day.site.id)
     .where('localDate', '=', day.localDate)
     .execute();
 
-  const isHomeToday = day.kitchen === HOME_KITCHEN && day.daysAgo === 0;
-  const schedules = day.schedules.filter(
-    ({ plan }) => !(isHomeToday && plan === OVERDUE_PLAN),
-  );
   const openInstances = storedInstances.filter(
-    ({ scheduleId, outcome, cancelledAt }) =>
-      outcome === null &&
-      cancelledAt === null &&
-      schedules.some(({ id }) => id === scheduleId),
+    instance =>
+      instance.outcome === null &&
+      instance.cancelledAt === null &&
+      isSimulated(instance, day, now),
   );
   if (openInstances.length === 0) {
     return [];
@@ -55,7 +68,7 @@ async function listInstancesToRecord(
     caterer.findTemplateId('delivery'),
   ).filter(delivery => !storedInstances.some(({ id }) => id === delivery.id));
   return [...openInstances, ...deliveries].filter(
-    ({ dueAt }) => !isAfter(dueAt, clock.getCurrentTime()),
+    ({ dueAt }) => !isAfter(dueAt, now),
   );
 }
 
@@ -83,7 +96,7 @@ export async function recordKitchenDay(
     !isAfter(getSavedAt(upload), now);
 
   const requests = groupBy(uploads.filter(isSaved), upload =>
-    day.daysAgo < HOURLY_UPLOAD_DAY_COUNT
+    day.kitchen === HOME_KITCHEN && day.daysAgo < HOURLY_UPLOAD_DAY_COUNT
       ? new Date(getSavedAt(upload)).getUTCHours()
       : 0,
   );

@@ -11,28 +11,28 @@ export type SchedulePlan = {
   todayOffsetMins?: number;
 };
 
-export const DONE_PLAN: SchedulePlan = {
-  templateKey: 'opening',
-  times: ['07:30'],
-  todayOffsetMins: -120,
-};
-
-export const OVERDUE_PLAN: SchedulePlan = {
-  templateKey: 'freezer',
-  unitLabel: 'Chest freezer',
-  times: ['08:15'],
-  todayOffsetMins: -15,
-};
-
-export const UPCOMING_PLAN: SchedulePlan = {
-  templateKey: 'closing',
-  times: ['15:00'],
-  todayOffsetMins: 120,
-};
+export const GRACE_MINS = 60;
 
 export const SCHEDULE_PLANS: SchedulePlan[] = [
-  DONE_PLAN,
-  OVERDUE_PLAN,
+  { templateKey: 'opening', times: ['07:30'], todayOffsetMins: -90 },
+  {
+    templateKey: 'fridge',
+    unitLabel: 'Milk chiller',
+    times: ['07:45'],
+    todayOffsetMins: -75,
+  },
+  {
+    templateKey: 'freezer',
+    unitLabel: 'Upright freezer',
+    times: ['07:45'],
+    todayOffsetMins: -75,
+  },
+  {
+    templateKey: 'freezer',
+    unitLabel: 'Chest freezer',
+    times: ['08:15'],
+    todayOffsetMins: -15,
+  },
   ...['Dairy fridge', 'Meat fridge', 'Salad fridge'].map<SchedulePlan>(
     unitLabel => ({
       templateKey: 'fridge',
@@ -46,7 +46,7 @@ export const SCHEDULE_PLANS: SchedulePlan[] = [
   { templateKey: 'dishwasher', times: ['13:30'], todayOffsetMins: 20 },
   { templateKey: 'cooling', times: ['11:45'], weekday: 2 },
   { templateKey: 'deepClean', times: ['14:30'], weekday: 5 },
-  UPCOMING_PLAN,
+  { templateKey: 'closing', times: ['15:00'], todayOffsetMins: 120 },
 ];
 
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
@@ -72,12 +72,12 @@ export function getTodayTimes(plan: SchedulePlan, localTime: string): string[] {
   const minutes = Math.min(Math.max(roundedMinutes, 0), LAST_MINUTE_OF_DAY);
   const todayTime = formatMinutes(minutes);
 
-  // Opening stays the first check of the day, and closing the last.
+  // The morning's checks only move earlier, and closing only later.
   const candidateTimes = [...plan.times, todayTime].sort();
-  if (plan === DONE_PLAN) {
+  if (plan.todayOffsetMins < -GRACE_MINS) {
     return candidateTimes.slice(0, 1);
   }
-  if (plan === UPCOMING_PLAN) {
+  if (plan.todayOffsetMins > GRACE_MINS) {
     return candidateTimes.slice(-1);
   }
   const getDistance = (time: string) => Math.abs(parseMinutes(time) - minutes);

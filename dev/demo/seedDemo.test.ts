@@ -4,7 +4,7 @@ import { startTestServer } from '../../__tests__/support/startTestServer';
 import { DEMO_ACCOUNTS } from './accounts';
 import { seedDemo } from './seedDemo';
 
-const HISTORY_DAY_COUNT = 2;
+const HISTORY_DAY_COUNT = 3;
 const ALL_GROUPS = new Set(['overdue', 'due', 'upcoming', 'completed']);
 
 let server;
@@ -52,13 +52,37 @@ describe('seedDemo', () => {
     expect(await getCookStatuses('2027-01-13')).toEqual(ALL_GROUPS);
   });
 
-  it('changes nothing when it runs again on the same date', async () => {
+  it('changes nothing when it runs again at once', async () => {
     await seedAt('2027-01-11T09:00:00Z');
     const admin = await signIn(server, DEMO_ACCOUNTS.admin.email);
     const { cursor } = await pullChanges(admin);
 
-    await seedAt('2027-01-11T15:00:00Z');
+    await seedAt('2027-01-11T09:01:00Z');
 
     expect((await pullChanges(admin, { since: cursor })).instances).toEqual([]);
+  });
+
+  it('leaves the cook no missed check when it runs again hours later', async () => {
+    await seedAt('2027-01-11T09:00:00Z');
+
+    await seedAt('2027-01-11T14:30:00Z');
+
+    expect(await getCookStatuses('2027-01-11')).not.toContain('missed');
+  });
+
+  it('includes an edited record with a photo, and a voided record', async () => {
+    await seedAt('2027-01-11T09:00:00Z');
+
+    const { records } = await pullChanges(
+      await signIn(server, DEMO_ACCOUNTS.cook.email),
+    );
+
+    expect(records).toContainEqual(
+      expect.objectContaining({
+        note: 'Door seal has split. Engineer booked.',
+        photoUri: expect.any(String),
+      }),
+    );
+    expect(records.filter(({ voidedAt }) => voidedAt)).toHaveLength(1);
   });
 });

@@ -20,6 +20,7 @@ import {
   publishTemplate,
   updateTemplate,
 } from '../../server/src/templates/service';
+import { amendRecords } from './amendRecords';
 import { createCaterer } from './createCaterer';
 import { fixClock } from './fixClock';
 import { HOME_KITCHEN, KITCHENS, SILENT_KITCHEN } from './kitchens';
@@ -139,6 +140,18 @@ async function simulateDate(
   }
 }
 
+async function simulatePastDates(
+  caterer: Caterer,
+  firstDate: string,
+  today: string,
+): Promise<void> {
+  // Undoes the times that an earlier run set for `firstDate`.
+  await setHomeTimes(caterer, addDays(firstDate, 1), ({ times }) => times);
+  for (const date of listDates({ from: firstDate, to: addDays(today, -1) })) {
+    await simulateDate(caterer, date, countDaysBetween(date, today));
+  }
+}
+
 async function saveContacts(
   { adminContext, kitchens }: Caterer,
   now: string,
@@ -157,8 +170,7 @@ async function saveContacts(
 
 /**
  * Creates the demo caterer with eight weeks of history, or continues that
- * history up to now. A second call on the same date changes nothing. Call it
- * before the job worker starts.
+ * history up to now. Call it before the job worker starts.
  */
 export async function seedDemo(
   dependencies: Dependencies,
@@ -169,9 +181,6 @@ export async function seedDemo(
   const firstDate =
     (await findLastSeededDate(dependencies)) ??
     addDays(today, -historyDayCount);
-  if (firstDate >= today) {
-    return;
-  }
 
   const isNew = !(await selectDemoAdmin(dependencies).executeTakeFirst());
   if (isNew) {
@@ -181,22 +190,17 @@ export async function seedDemo(
     );
   }
   const caterer = await loadCaterer(fixClock(dependencies, now));
-  if (!isNew) {
-    await setHomeTimes(caterer, addDays(firstDate, 1), ({ times }) => times);
-  }
 
-  for (const localDate of listDates({
-    from: firstDate,
-    to: addDays(today, -1),
-  })) {
-    await simulateDate(caterer, localDate, countDaysBetween(localDate, today));
+  if (firstDate < today) {
+    await simulatePastDates(caterer, firstDate, today);
+    await setHomeTimes(caterer, today, plan =>
+      getTodayTimes(plan, getLocalTime(now, DEFAULT_TIMEZONE)),
+    );
   }
-  await setHomeTimes(caterer, today, plan =>
-    getTodayTimes(plan, getLocalTime(now, DEFAULT_TIMEZONE)),
-  );
   await simulateDate(caterer, today, 0);
   await saveContacts(caterer, now);
   if (isNew) {
+    await amendRecords(caterer, today);
     await createDemoSubscriptions(caterer);
   }
 }
