@@ -69,6 +69,25 @@ describe('the report email', () => {
     expect(html).not.toContain('<script>');
   });
 
+  it.each([
+    ['10:00', true],
+    ['16:00', false],
+  ])(
+    'after a last upload at %s, warns that the kitchen is not syncing: %s',
+    async (uploadTime, expected) => {
+      const kitchen = await createReportingKitchen(server, {
+        schedule: { times: ['10:00', '12:00'] },
+      });
+      const { email } = await kitchen.createSubscription();
+      await server.setTime(toTestInstant(uploadTime));
+      await kitchen.uploadRecord();
+
+      const { text } = await receiveEmailAt(email);
+
+      expect(text.includes('not syncing')).toBe(expected);
+    },
+  );
+
   it('lists the worst site first', async () => {
     const kitchen = await createReportingKitchen(server, {
       site: { name: 'C failed' },

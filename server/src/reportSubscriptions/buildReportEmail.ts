@@ -33,7 +33,10 @@ import { getUnsubscribeUrl } from './unsubscribe';
 /** Fails are never truncated. */
 const MAX_PAST_DUE_LINES = 10;
 
-function describeTotals(totals: Totals): string {
+const SILENT_DEVICE_WARNING =
+  'This kitchen is not syncing. Checks shown as missed may be waiting on its tablet.';
+
+function describeTotals(totals: Totals): string[] {
   return [
     ...(totals.completionPercent === null
       ? []
@@ -42,7 +45,7 @@ function describeTotals(totals: Totals): string {
     `${totals.missedCount} missed`,
     `${totals.overdueCount} overdue`,
     formatCount(totals.failedCount, 'fail'),
-  ].join(', ');
+  ];
 }
 
 function buildFailView(record: ReportRecord, period: ReportPeriod): FailView {
@@ -87,7 +90,14 @@ function describePastDueChecks(
 }
 
 function buildSiteView(
-  { site, totals, fails, earlierFails, pastDueChecks }: SiteSummary,
+  {
+    site,
+    totals,
+    fails,
+    earlierFails,
+    pastDueChecks,
+    isDeviceSilent,
+  }: SiteSummary,
   period: ReportPeriod,
 ): SiteView {
   const failsByTitle = {
@@ -97,8 +107,11 @@ function buildSiteView(
   const hasChecks = Object.values(totals).some(Boolean);
   return {
     name: site.name,
-    summary: hasChecks ? describeTotals(totals) : 'No checks were due',
-    warning: describeNewerLimitFails(fails),
+    totals: hasChecks ? describeTotals(totals) : ['No checks were due'],
+    warnings: [
+      isDeviceSilent ? SILENT_DEVICE_WARNING : null,
+      describeNewerLimitFails(fails),
+    ].filter(warning => warning !== null),
     failGroups: Object.entries(failsByTitle)
       .filter(([, records]) => records.length > 0)
       .map(([title, records]) => ({
@@ -125,10 +138,10 @@ export function buildReportEmail(
 
   const email = renderReportEmail(subscription.email, {
     title: isDaily ? 'Daily report' : 'Weekly report',
-    scope: onlySite?.name ?? formatCount(summaries.length, 'site'),
+    scope: onlySite?.name ?? formatCount(summaries.length, 'kitchen'),
     shortPeriod: formatShortRange(period),
     longPeriod: formatLongRange(period) + cutoffText,
-    summary: describeTotals(totals),
+    summary: describeTotals(totals).join(', '),
     figures: listHeadlineFigures(totals),
     sites: summaries.map(summary => buildSiteView(summary, period)),
     unsubscribeUrl,

@@ -5,6 +5,7 @@ import {
   getInstanceCategory,
   groupBy,
   type InstanceCategory,
+  isDeviceSilent,
   type Site,
   type Totals,
 } from '@trivet/domain';
@@ -38,6 +39,7 @@ export type SiteSummary = {
   /** Fails from before the period that arrived since the previous email. */
   earlierFails: ReportRecord[];
   pastDueChecks: ReportCheck[];
+  isDeviceSilent: boolean;
 };
 
 /** Every fail has an alert, including a reading that fails only newer limits. */
@@ -48,6 +50,16 @@ function selectFailedInstanceIds(database: Database, siteIds: string[]) {
     .select('alerts.instanceId')
     .where('alerts.siteId', '=', matchAny(siteIds))
     .where('alerts.kind', '=', 'fail');
+}
+
+async function loadLastContactTimes(database: Database, siteIds: string[]) {
+  const rows = await database
+    .selectFrom('deviceContacts')
+    .select(({ fn }) => ['siteId', fn.max('lastContactAt').as('lastContactAt')])
+    .where('siteId', '=', matchAny(siteIds))
+    .groupBy('siteId')
+    .execute();
+  return new Map(rows.map(row => [row.siteId, row.lastContactAt]));
 }
 
 function countFails({ fails, earlierFails }: SiteSummary): number {
@@ -110,15 +122,25 @@ export async function loadSiteSummaries(
     : [];
 
   const instancesBySiteId = groupBy(instances, ({ siteId }) => siteId);
-  return sites
-    .map(site => ({
+  const lastContactTimes = await loadLastContactTimes(database, siteIds);
+
+  const summaries = sites.map(site => {
+    const siteChecks = pastDueChecks.filter(
+      ({ instance }) => instance.siteId === site.id,
+    );
+    const lastContactAt = lastContactTimes.get(site.id) ?? null;
+    return {
       site,
       totals: calculateTotals(instancesBySiteId.get(site.id) ?? [], now),
       fails: fails.filter(({ siteId }) => siteId === site.id),
       earlierFails: earlierFails.filter(({ siteId }) => siteId === site.id),
-      pastDueChecks: pastDueChecks.filter(
-        ({ instance }) => instance.siteId === site.id,
+      pastDueChecks: siteChecks,
+      isDeviceSilent: siteChecks.some(
+        ({ category, instance }) =>
+          category === 'missed' &&
+          isDeviceSilent(lastContactAt, instance.missedAfter, now),
       ),
-    }))
-    .sort(compareWorstFirst);
+    };
+  });
+  return summaries.sort(compareWorstFirst);
 }

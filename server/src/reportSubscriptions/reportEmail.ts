@@ -7,8 +7,8 @@ export type FailView = { title: string; details: string; followUps: string[] };
 
 export type SiteView = {
   name: string;
-  summary: string;
-  warning: string | null;
+  totals: string[];
+  warnings: string[];
   failGroups: { title: string; fails: FailView[] }[];
   pastDueLines: string[];
 };
@@ -57,8 +57,8 @@ export const renderReportEmail = compileEmail<ReportView>({
 {{#each sites}}
 <div style="${STYLES.section}">
   <h2 style="${STYLES.siteName}">{{name}}</h2>
-  <p style="${EMAIL_STYLES.footnote}">{{summary}}</p>
-  {{#if warning}}<p style="${STYLES.warning}">{{warning}}</p>{{/if}}
+  <p style="${EMAIL_STYLES.footnote}">{{#each totals}}<span style="white-space:nowrap">{{this}}{{#unless @last}},{{/unless}}</span> {{/each}}</p>
+  {{#each warnings}}<p style="${STYLES.warning}">{{this}}</p>{{/each}}
   {{#each failGroups}}
   <h3 style="${STYLES.groupTitle}">{{title}}</h3>
   {{#each fails}}
@@ -83,10 +83,10 @@ export const renderReportEmail = compileEmail<ReportView>({
 {{#each sites}}
 
 == {{name}} ==
-{{summary}}
-{{#if warning}}
-{{warning}}
-{{/if}}
+{{#each totals}}{{this}}{{#unless @last}}, {{/unless}}{{/each}}
+{{#each warnings}}
+{{this}}
+{{/each}}
 {{#each failGroups}}
 
 {{title}}:

@@ -77,6 +77,19 @@ describe('the inspection PDF', () => {
     );
   });
 
+  it.each([
+    ['temperature log', '7.2 Fail 4.0 Re-check'],
+    ['record log', 'Re-check: 4.0 °C at 10:00, pass'],
+  ])('gives an immediate re-check in the %s', async (_section, expected) => {
+    const kitchen = await createReportingKitchen(server);
+    await kitchen.uploadRecord({
+      ...FAILED_READING,
+      correctiveAction: buildCorrectiveActionInput({ recheckValueC: 4 }),
+    });
+
+    expect(await kitchen.readReportText()).toContain(expected);
+  });
+
   it('says that a re-check was missed', async () => {
     const kitchen = await createReportingKitchen(server);
     await kitchen.uploadRecord(FAIL_WITH_RECHECK);
@@ -158,6 +171,22 @@ describe('the inspection PDF', () => {
 
     expect(await kitchen.readReportText()).toContain(
       'Snow day Alex Morgan, Tue 12 Jan, 09:15 Entered after the closure began',
+    );
+  });
+
+  it('gives a cooling fail its reading, and no claim about a re-check', async () => {
+    const kitchen = await createReportingKitchen(server, {
+      template: { type: 'cooling' },
+    });
+    await server.setTime(toTestInstant('12:00'));
+    await kitchen.uploadRecord({
+      ...FAILED_READING,
+      valueC: null,
+      coolingReadings: buildCoolingReadings({ 0: 75, 90: 24 }),
+    });
+
+    expect(await kitchen.readReportText({ format: 'summary' })).toContain(
+      '24.0 °C after 90 min Moved food to another fridge Sam Carter –',
     );
   });
 

@@ -4,6 +4,7 @@ import {
   CATEGORY_LABELS,
   describeFindings,
   describeLimits,
+  describeRechecks,
   describeRecordLimits,
   describeResult,
 } from '../../describeRecord';
@@ -47,6 +48,7 @@ function listNotes(
     Action: record.correctiveActions
       .map(({ action, responsible }) => `${action} (${responsible})`)
       .join('; '),
+    'Re-check': describeRechecks(record, report.period).join('; '),
     'Uploaded by': record.uploadedBy !== record.userId && record.uploadedByName,
   };
   return [

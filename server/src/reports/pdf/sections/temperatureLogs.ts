@@ -1,8 +1,13 @@
-import { formatReading, groupBy, removeDuplicates } from '@trivet/domain';
+import {
+  formatReading,
+  groupBy,
+  isOutsideLimits,
+  removeDuplicates,
+} from '@trivet/domain';
 import { splitIntoBatches } from '../../../database/batches';
 import { CATEGORY_LABELS, describeResult } from '../../describeRecord';
 import { formatDay } from '../../formatPeriod';
-import type { ReportCheck } from '../../loadChecks';
+import type { ReportCheck, ReportRecord } from '../../loadChecks';
 import type { Report, ReportPeriod } from '../../loadReport';
 import type { Block } from '../blocks';
 import type { Canvas } from '../canvas';
@@ -41,12 +46,24 @@ function listUnits(checks: ReportCheck[]): Unit[] {
     );
 }
 
+/** A linked re-check is a check of its own, but one taken at once belongs to a corrective action. */
+function describeImmediateRechecks(record: ReportRecord): Paragraph[] {
+  const limits = record.newerTemplate ?? record.template;
+  return record.correctiveActions
+    .flatMap(({ recheckValueC }) => recheckValueC ?? [])
+    .map(valueC =>
+      isOutsideLimits(valueC, limits)
+        ? styleText('fail', `${formatReading(valueC)} Fail Re-check`)
+        : `${formatReading(valueC)} Re-check`,
+    );
+}
+
 function describeReadings({
   instance,
   category,
   records,
 }: ReportCheck): Paragraph[] {
-  const readings = records.map(record => {
+  const readings = records.flatMap(record => {
     const emphasis = getResultEmphasis(record);
     const isLate = record.flags.includes('late');
     const words = [
@@ -55,10 +72,11 @@ function describeReadings({
       isLate && 'Late',
       instance.recheckOfRecordId && 'Re-check',
     ];
-    return styleText(
+    const reading = styleText(
       emphasis ?? (isLate ? 'late' : undefined),
       words.filter(Boolean).join(' '),
     );
+    return [reading, ...describeImmediateRechecks(record)];
   });
   return category === 'missed' || category === 'overdue'
     ? [...readings, styleText('late', CATEGORY_LABELS[category])]
