@@ -57,7 +57,7 @@ describe('seedDemo', () => {
     const admin = await signIn(server, DEMO_ACCOUNTS.admin.email);
     const { cursor } = await pullChanges(admin);
 
-    await seedAt('2027-01-11T09:01:00Z');
+    await seedAt('2027-01-11T09:00:00Z');
 
     expect((await pullChanges(admin, { since: cursor })).instances).toEqual([]);
   });
