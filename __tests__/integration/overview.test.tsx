@@ -56,7 +56,9 @@ it.each(['phone', 'tablet'])(
     await openOverview(await createCaterer(), size);
 
     expect(await listRowLabels()).toEqual([
-      expect.stringMatching(/^Westfield, Not syncing, 1 missed, 0%.*Never/),
+      expect.stringMatching(
+        /^Westfield, Not syncing, 1 missed today, Falling behind, 0%.*Never/,
+      ),
       expect.stringMatching(/^Oakfield, 1 fail to review, 100%.*2 hours ago/),
       expect.stringMatching(/^Abbey, Closed today, Nothing due/),
     ]);
@@ -97,6 +99,34 @@ it('opens a kitchen’s History', async () => {
 
   expect(await screen.findByLabelText(/7.2 °C.*Fail$/)).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+});
+
+it('replaces History’s filters with the kitchen and the period', async () => {
+  await openOverview(await createCaterer());
+  await pressButton(/^Oakfield.*Last sync/);
+  await pressButton('Fails, 1');
+  await openTab('Overview');
+  await pressControl('radio', '28 days');
+
+  await pressButton(/^Westfield.*Last sync/);
+
+  expect(await screen.findByLabelText('Kitchen, Westfield')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Dates, Last 28 days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Status, Everything so far')).toBeOnTheScreen();
+});
+
+it('does not call a kitchen on track when it missed most of the period’s checks', async () => {
+  const kitchen = await createTestKitchen(server);
+  await setTime('2027-01-12T08:00:00Z');
+  await uploadTestRecord(server, kitchen, {
+    deviceTime: '2027-01-12T08:00:00.000Z',
+  });
+
+  await openOverview(kitchen.admin);
+
+  expect(await listRowLabels()).toEqual([
+    expect.stringContaining(', Falling behind, 0%'),
+  ]);
 });
 
 it('keeps its figures offline and says that they may be out of date', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { dropRequest } from '../../dev/fakes/networkFaults';
 import {
   createFridgeRound,
   publishTestTemplate,
@@ -37,6 +38,13 @@ async function openApp({ isOnline = true } = {}) {
 
 function openRecordFromToday() {
   return pressButton(/^Dairy fridge · /);
+}
+
+async function voidOpenRecord() {
+  await pressButton('Record options');
+  await pressRow('Void this record');
+  await fillField('Why is it wrong?', 'Wrong fridge');
+  await pressButton('Void record');
 }
 
 async function getFullSizePhotoUri() {
@@ -131,10 +139,7 @@ it('shows the new reading beside a voided record once the check is recorded agai
   await uploadTestRecord(server, kitchen, FAILED_READING);
   await openApp();
   await openRecordFromToday();
-  await pressButton('Record options');
-  await pressRow('Void this record');
-  await fillField('Why is it wrong?', 'Wrong fridge');
-  await pressButton('Void record');
+  await voidOpenRecord();
 
   await pressButton('Record this check again');
   await typeOnKeypad('3.5');
@@ -142,4 +147,20 @@ it('shows the new reading beside a voided record once the check is recorded agai
 
   expect(await screen.findByText('3.5 °C')).toBeOnTheScreen();
   expect(screen.getByText('Voided, and not counted.')).toBeOnTheScreen();
+});
+
+it('shows a synced void when reloading the record fails', async () => {
+  const recordId = await uploadTestRecord(server, kitchen);
+  const device = await openApp();
+  await openRecordFromToday();
+  await screen.findByText('Record received');
+  device.network.setFault((config, send) =>
+    config.url === `/records/${recordId}`
+      ? dropRequest(config, send)
+      : send(config),
+  );
+
+  await voidOpenRecord();
+
+  expect(await screen.findByText('Voided, and not counted.')).toBeOnTheScreen();
 });

@@ -18,8 +18,6 @@ import {
   selectUnsyncedAlerts,
 } from './alertSelectors';
 
-export type AlertListState = ReturnType<typeof useAlertList>;
-
 function matchesFilter(alert: AlertDetail, { siteId, status }: AlertFilter) {
   return (
     (siteId === undefined || alert.siteId === siteId) &&
@@ -55,7 +53,7 @@ export function useAlertList(filter: AlertFilter) {
     alerts: alerts.filter(alert => matchesFilter(alert, filter)),
     isFromDevice,
     isLoading: !isFromDevice && (!pages || query.isFetchingNextPage),
-    error: isOffline ? undefined : query.error,
+    error: query.error,
     loadNextPage() {
       if (!isFromDevice && query.hasNextPage && !query.isFetching) {
         query.fetchNextPage();

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../theme';
+import { colors, commonStyles, spacing } from '../theme';
 import AppText from './AppText';
 
 type Props = {
@@ -7,21 +7,25 @@ type Props = {
   value: string;
 };
 
+/** A value that does not fit beside its label starts on the next line. */
 const DetailRow = ({ label, value }: Props) => (
   <View accessible style={styles.row}>
-    <AppText variant="detail" color={colors.secondaryText} style={styles.label}>
+    <AppText variant="detail" color={colors.secondaryText}>
       {label}
     </AppText>
-    <AppText variant="label" style={styles.value}>
+    <AppText variant="label" style={commonStyles.shrink}>
       {value}
     </AppText>
   </View>
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+  },
 });
 
 export default DetailRow;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   buildHistory,
   buildHistoryItem,
@@ -8,6 +9,7 @@ import {
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useGetHistoryInfiniteQuery } from '../api/historyApi';
+import { POLLING_OPTIONS } from '../api/liveQueryOptions';
 import { useAppSelector } from '../store/hooks';
 import { selectRecordsByInstanceId } from '../sync/localDataSelectors';
 import { selectIsOffline } from '../sync/syncSlice';
@@ -21,9 +23,13 @@ export type HistoryState = ReturnType<typeof useHistory>;
  * Without the server it uses the cache, if that covers the memoised `filter`.
  */
 export function useHistory(filter: HistoryFilter, now: string) {
-  const query = useGetHistoryInfiniteQuery(filter);
   const isOffline = useAppSelector(selectIsOffline);
   const cacheGap = useAppSelector(state => selectCacheGap(state, filter, now));
+  const shouldPoll = useIsFocused() && cacheGap === 'site';
+  const query = useGetHistoryInfiniteQuery(
+    filter,
+    shouldPoll ? POLLING_OPTIONS : undefined,
+  );
   const cachedInstances = useAppSelector(state => state.cache.instances);
   const recordsByInstanceId = useAppSelector(selectRecordsByInstanceId);
   const instanceLists = useAppSelector(

@@ -12,6 +12,7 @@ import RecordCheckScreen from '../recording/screens/RecordCheckScreen';
 import FurtherActionScreen from '../records/screens/FurtherActionScreen';
 import RecordDetailScreen from '../records/screens/RecordDetailScreen';
 import RecordEditorScreen from '../records/screens/RecordEditorScreen';
+import VoidRecordScreen from '../records/screens/VoidRecordScreen';
 import RecipientEditorScreen from '../reports/screens/RecipientEditorScreen';
 import ReportsScreen from '../reports/screens/ReportsScreen';
 import ReportViewerScreen from '../reports/screens/ReportViewerScreen';
@@ -89,6 +90,7 @@ const MainNavigator = () => {
       )}
       {role === 'admin' && (
         <Stack.Group>
+          <Stack.Screen name="VoidRecord" component={VoidRecordScreen} />
           <Stack.Screen name="NewTemplate" component={NewTemplateScreen} />
           <Stack.Screen
             name="StarterLibrary"

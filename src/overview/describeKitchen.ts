@@ -3,6 +3,8 @@ import {
   countWholeMinutes,
   formatDate,
   getLocalDate,
+  measureProblems,
+  MINUTES_PER_HOUR,
   type SiteOverview,
 } from '@trivet/domain';
 import { t } from 'i18next';
@@ -10,13 +12,13 @@ import type { BadgeProps } from '../components/Badge';
 import { joinLabels } from '../i18n/formatters';
 import type { Kitchen } from './rankKitchens';
 
-const MINUTES_PER_HOUR = 60;
-
-export function formatPercent(percent: number | null): string {
-  return percent === null
-    ? t('overview.noPercent')
-    : t('overview.percent', { percent });
-}
+const PROBLEM_TONES = {
+  silent: 'warning',
+  fails: 'fail',
+  missed: 'fail',
+  oftenMissed: 'fail',
+  overdue: 'warning',
+} as const;
 
 function getDefaultBadge(overview: SiteOverview): BadgeProps {
   const { completedCount, openCount, skippedCount } = overview.todayTotals;
@@ -28,18 +30,12 @@ function getDefaultBadge(overview: SiteOverview): BadgeProps {
     : { tone: 'pass', label: t('overview.statuses.onTrack') };
 }
 
-/** Returns a badge for each of today's problems, or one that says why there is none. */
+/** Returns a badge for each problem, or one that says why there is none. */
 export function listStatusBadges(overview: SiteOverview): BadgeProps[] {
-  const problems = [
-    ['silent', 'warning', Number(overview.isDeviceSilent)],
-    ['fails', 'fail', overview.openFailCount],
-    ['missed', 'fail', overview.todayTotals.missedCount],
-    ['overdue', 'warning', overview.todayTotals.overdueCount],
-  ] as const;
-  const badges = problems
-    .filter(([, , count]) => count > 0)
-    .map(([name, tone, count]) => ({
-      tone,
+  const badges = measureProblems(overview)
+    .filter(({ count }) => count > 0)
+    .map(({ name, count }) => ({
+      tone: PROBLEM_TONES[name],
       label: t(`overview.statuses.${name}`, { count }),
     }));
   return badges.length > 0 ? badges : [getDefaultBadge(overview)];

@@ -4,7 +4,7 @@ import { useAppSelector } from '../store/hooks';
 import { isReadingStored } from '../sync/queue/queueEntry';
 import { type LinkedRecord, selectLinkedRecord } from './recordSelectors';
 
-/** Returns the server's copy of a record when it has loaded, and otherwise the device's. */
+/** Returns the server's copy of a record when it is up to date, and otherwise the device's. */
 export function useRecordDetail(recordId: string, now: string) {
   const localRecord = useAppSelector(state =>
     selectLinkedRecord(state, recordId, now),
@@ -27,8 +27,9 @@ export function useRecordDetail(recordId: string, now: string) {
     ...(localRecord?.otherRecords ?? []),
     ...(localRecord?.recheck?.records ?? []),
   ].some(({ serverTime }) => serverTime === null);
-  const record: LinkedRecord | undefined = hasUnsyncedLinks
-    ? localRecord
+  const isServerCopyOutdated = hasUnsyncedLinks || query.isError;
+  const record: LinkedRecord | undefined = isServerCopyOutdated
+    ? (localRecord ?? serverRecord)
     : (serverRecord ?? localRecord);
 
   return {

@@ -34,6 +34,12 @@ export type MainTabParamList = {
   More: undefined;
 };
 
+export type RecordFormParams = {
+  record: LinkedRecord;
+  checkName: string;
+  timezone: string;
+};
+
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   AdhocChoice: { site: Site };
@@ -54,8 +60,9 @@ export type MainStackParamList = {
   RecordCheck: { instance: CheckInstance; site: Site; customItems?: string[] };
   CorrectRecord: { entry: QueueEntry };
   RecordDetail: { recordId: string };
-  RecordEditor: { record: LinkedRecord; checkName: string };
-  FurtherAction: { record: LinkedRecord; checkName: string; timezone: string };
+  RecordEditor: RecordFormParams;
+  FurtherAction: RecordFormParams;
+  VoidRecord: RecordFormParams;
   Reports: { siteId?: string; range?: DateRange } | undefined;
   ReportViewer: { file: LocalFile; title: string; subtitle: string };
   RecipientEditor: { subscription: ListedReportSubscription } | undefined;

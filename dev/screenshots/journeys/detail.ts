@@ -38,7 +38,7 @@ const captureRecordDetail: Journey = async (device, captureScreen) => {
   await device.fillField('Note', 'Door left ajar after delivery');
   await captureScreen('edit');
   await device.pressButton('Save changes');
-  await device.waitForText('Note edited');
+  await device.waitForText('After: Door left ajar');
   await scrollToText('Record received');
   await captureScreen('audit-trail');
 
@@ -81,6 +81,8 @@ const captureRecordDetail: Journey = async (device, captureScreen) => {
   await device.waitForText('Photo received');
   await device.pressButton('View the photo at full size');
   await captureScreen('photo');
+  await device.page.getByLabel('The photo for this check').first().dblclick();
+  await captureScreen('photo-zoomed');
 };
 
 export default captureRecordDetail;

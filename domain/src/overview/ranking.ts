@@ -42,24 +42,27 @@ export function rateDay(day: RecentDay): Rating {
   return hasIncident && rating !== 'poor' ? 'fair' : rating;
 }
 
-/** Returns the size of each problem that needs attention, the most serious first. */
-function measureProblems(site: SiteOverview): number[] {
+/** Counts each kind of problem that needs attention, the most serious first. */
+export function measureProblems(site: SiteOverview) {
+  const isOftenMissed =
+    rateCompletion(site.totals.completionPercent) === 'poor';
   return [
-    Number(site.isDeviceSilent),
-    site.openFailCount,
-    site.todayTotals.missedCount,
-    Number(rateCompletion(site.totals.completionPercent) === 'poor'),
-    site.todayTotals.overdueCount,
-  ];
+    { name: 'silent', count: Number(site.isDeviceSilent) },
+    { name: 'fails', count: site.openFailCount },
+    { name: 'missed', count: site.todayTotals.missedCount },
+    { name: 'oftenMissed', count: Number(isOftenMissed) },
+    { name: 'overdue', count: site.todayTotals.overdueCount },
+  ] as const;
 }
 
 export function needsAttention(site: SiteOverview): boolean {
-  return measureProblems(site).some(size => size > 0);
+  return measureProblems(site).some(({ count }) => count > 0);
 }
 
 function buildSeverityKey(site: SiteOverview): number[] {
   const missedPercent = 100 - (site.totals.completionPercent ?? 100);
-  return [...measureProblems(site), missedPercent, site.totals.failedCount];
+  const problemCounts = measureProblems(site).map(({ count }) => count);
+  return [...problemCounts, missedPercent, site.totals.failedCount];
 }
 
 /** Sorts the worst site first. */

@@ -4,6 +4,7 @@ import {
   groupBy,
   type OpenAlertCount,
 } from '@trivet/domain';
+import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import ListSeparator from '../../components/layout/ListSeparator';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
@@ -12,6 +13,7 @@ import SectionTitle from '../../components/SectionTitle';
 import SkeletonList from '../../components/states/SkeletonList';
 import { selectSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
+import StaleDataNotice from '../../sync/components/StaleDataNotice';
 import { useNow } from '../../sync/useNow';
 import { spacing } from '../../theme';
 import {
@@ -22,7 +24,6 @@ import {
 import { useAlertList } from '../useAlertList';
 import { sumAlertCounts } from '../useOpenAlertCounts';
 import AlertCard from './AlertCard';
-import AlertListNotice from './AlertListNotice';
 import EmptyAlerts from './EmptyAlerts';
 import SiteAlertActions from './SiteAlertActions';
 
@@ -34,6 +35,7 @@ type Props = {
 };
 
 const AlertList = ({ filter, counts, canAcknowledge, onShowSite }: Props) => {
+  const { t } = useTranslation();
   const now = useNow();
   const sites = useAppSelector(selectSites);
   const sitesById = useAppSelector(state => state.cache.sites);
@@ -96,7 +98,14 @@ const AlertList = ({ filter, counts, canAcknowledge, onShowSite }: Props) => {
       refreshControl={refreshControl}
       onEndReached={list.loadNextPage}
       ItemSeparatorComponent={ListSeparator}
-      ListHeaderComponent={<AlertListNotice list={list} />}
+      ListHeaderComponent={
+        <StaleDataNotice
+          error={list.error}
+          errorMessage={t('alerts.loadFailed')}
+          offlineMessage={t('alerts.offline')}
+          onRetry={list.refreshList}
+        />
+      }
       ListEmptyComponent={
         list.isLoading ? null : (
           <EmptyAlerts

@@ -53,9 +53,9 @@ const AlertsScreen = ({
           sites.length > 1 && (
             <View style={styles.siteFilter}>
               <FilterChip
-                title={t('alerts.kitchen')}
+                title={t('sites.chooser.kitchen')}
                 options={[
-                  { value: null, label: t('alerts.allKitchens') },
+                  { value: null, label: t('sites.chooser.all') },
                   ...sites.map(toSiteOption),
                 ]}
                 value={site?.id ?? null}

@@ -13,6 +13,7 @@ type Props = {
   submitLabel: string;
   isSubmitting?: boolean;
   isSubmitDisabled?: boolean;
+  isDestructive?: boolean;
   /** Each increase scrolls to the first field error. */
   submitCount?: number;
   onSubmit: () => void;
@@ -28,6 +29,7 @@ const OnlineFormScreen = ({
   submitLabel,
   isSubmitting,
   isSubmitDisabled,
+  isDestructive,
   submitCount = 0,
   onSubmit,
   onBack,
@@ -49,6 +51,7 @@ const OnlineFormScreen = ({
       <ActionBar>
         <Button
           label={submitLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
           isLoading={isSubmitting}
           isDisabled={isSubmitDisabled}
           onPress={onSubmit}

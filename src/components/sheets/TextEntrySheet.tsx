@@ -24,7 +24,6 @@ type Props<Value> = {
   /** Pressing one submits it. */
   suggestions?: string[];
   isMultiline?: boolean;
-  isDestructive?: boolean;
   submitLabel?: string;
   /** The sheet closes once this resolves. If it rejects, the sheet says why and keeps the text. */
   onSubmit: (value: Value) => unknown;
@@ -40,7 +39,6 @@ const TextEntrySheet = <Value,>({
   initialText,
   suggestions = [],
   isMultiline = false,
-  isDestructive = false,
   submitLabel,
   onSubmit,
   onClose,
@@ -97,7 +95,6 @@ const TextEntrySheet = <Value,>({
       </SheetScrollView>
       <Button
         label={submitLabel ?? t('common.done')}
-        variant={isDestructive ? 'destructive' : 'primary'}
         isLoading={isSubmitting}
         onPress={submitText}
       />

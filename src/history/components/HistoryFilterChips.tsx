@@ -38,9 +38,9 @@ const HistoryFilterChips = ({ filters }: Props) => {
       />
       {sites.length > 1 && (
         <FilterChip
-          title={t('history.filters.site')}
+          title={t('sites.chooser.kitchen')}
           options={[
-            { value: null, label: t('history.filters.allSites') },
+            { value: null, label: t('sites.chooser.all') },
             ...sites.map(toSiteOption),
           ]}
           value={site?.id ?? null}

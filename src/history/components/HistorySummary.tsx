@@ -25,6 +25,7 @@ const HistorySummary = ({
 }: Props) => {
   const { t } = useTranslation();
   const lastSyncAt = useAppSelector(state => state.preferences.lastSyncAt);
+  const hasChecks = Object.values(result.totals).some(Boolean);
 
   return (
     <Stack gap="md">
@@ -40,11 +41,13 @@ const HistorySummary = ({
         />
       )}
       <CompletionCard result={result} filter={filters.filter} />
-      <TotalTiles
-        totals={result.totals}
-        selectedStatus={filters.choices.status}
-        onChange={status => filters.changeChoices({ status })}
-      />
+      {hasChecks && (
+        <TotalTiles
+          totals={result.totals}
+          selectedStatus={filters.choices.status}
+          onChange={status => filters.changeChoices({ status })}
+        />
+      )}
     </Stack>
   );
 };

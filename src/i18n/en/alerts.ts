@@ -3,8 +3,6 @@ export const alerts = {
   openCount_one: '1 open',
   openCount_other: '{{count}} open',
   statuses: { open: 'Open', closed: 'Closed' },
-  kitchen: 'Kitchen',
-  allKitchens: 'All kitchens',
   showAll: 'Show all {{count}} alerts',
   dueAt: 'Due {{time}}',
   progress: {
@@ -30,10 +28,8 @@ export const alerts = {
   },
   offline:
     'Showing the alerts saved on this device. Acknowledging needs a connection.',
-  loadFailed: {
-    title: 'The latest alerts didn’t load.',
-    message: 'Showing those saved on this device. Tap to retry.',
-  },
+  loadFailed:
+    'The latest alerts didn’t load, so these are the ones saved on this device. Tap to retry.',
   empty: {
     open: {
       title: 'All clear',

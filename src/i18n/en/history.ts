@@ -1,7 +1,5 @@
 export const history = {
   filters: {
-    site: 'Kitchen',
-    allSites: 'All kitchens',
     status: 'Status',
     template: 'Check',
     allTemplates: 'All checks',

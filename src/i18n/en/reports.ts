@@ -4,14 +4,13 @@ export const reports = {
   noSiteMessage:
     'Once you have a site, you can make reports of its checks here.',
   form: {
-    site: 'Site',
     format: 'Format',
     submit: 'Make report',
     preparing: 'Making your report…',
     received: '{{kilobytes}} KB so far',
     lastReport: 'Open the last report',
     needsConnection:
-      'A new report needs a connection. The last PDF made for each site still opens.',
+      'A new report needs a connection. The last PDF made for each kitchen still opens.',
     unsynced_one:
       '1 check on this device hasn’t synced yet, so the report won’t include it.',
     unsynced_other:
@@ -44,10 +43,10 @@ export const reports = {
     errorMessage: 'You can still share it, and open it in another app.',
   },
   frequencies: {
-    daily: { title: 'Daily', description: 'Every day at {{time}}, site time' },
+    daily: { title: 'Daily', description: 'Every day at {{time}}, local time' },
     weekly: {
       title: 'Weekly',
-      description: 'Every Monday at {{time}}, site time',
+      description: 'Every Monday at {{time}}, local time',
     },
   },
   recipients: {
@@ -58,15 +57,13 @@ export const reports = {
     needsConnection: 'Connect to the internet to see who gets email reports.',
     paused: 'Paused',
     unsubscribed: 'Unsubscribed',
-    omittedSites_one: '1 site left out',
-    omittedSites_other: '{{count}} sites left out',
+    omittedSites_one: '1 kitchen left out',
+    omittedSites_other: '{{count}} kitchens left out',
   },
   editor: {
     editTitle: 'Edit recipient',
     email: 'Email address',
-    sites: 'Sites',
-    sitesPlaceholder: 'Choose sites',
-    sitesHint: 'Several sites arrive in one email, worst first.',
+    sitesHint: 'Several kitchens arrive in one email, worst first.',
     frequency: 'How often',
     active: 'Send these emails',
     activeHint: 'Turn off to pause them',
@@ -77,7 +74,7 @@ export const reports = {
     unsubscribed:
       'They unsubscribed. Turn these emails back on only if they ask you to.',
     omittedSites:
-      'Left out of their emails: {{names}}. Either the site is deactivated, or their Trivet account has no access to it.',
+      'Left out of their emails: {{names}}. Either the kitchen is deactivated, or their Trivet account has no access to it.',
     sendNow: 'Send one now',
     sendNowHints: { daily: 'Today so far', weekly: 'Last week' },
     sent: 'Report on its way to {{email}}',

@@ -1,9 +1,10 @@
+import { formatPercent } from '@trivet/domain';
 import { StyleSheet, View } from 'react-native';
 import { getCompletionTone } from '../../checks/completionTone';
 import AppText from '../../components/AppText';
 import ProgressBar from '../../components/ProgressBar';
 import { commonStyles, tones } from '../../theme';
-import { describeCompletion, formatPercent } from '../describeKitchen';
+import { describeCompletion } from '../describeKitchen';
 
 type Props = { percent: number | null };
 

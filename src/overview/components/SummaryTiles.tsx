@@ -1,4 +1,4 @@
-import { calculateCompletionPercent, type SiteOverview } from '@trivet/domain';
+import { formatPercent, type SiteOverview, sumTotals } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getCompletionTone } from '../../checks/completionTone';
@@ -13,7 +13,6 @@ import {
   type Tone,
   useLayout,
 } from '../../theme';
-import { formatPercent } from '../describeKitchen';
 
 const TILE_ICONS = {
   completed: 'checkmark-done-outline',
@@ -31,22 +30,19 @@ function buildCountTile(name: TileName, count: number, tone: Tone): Tile {
 }
 
 function buildTiles(overviews: SiteOverview[]): Tile[] {
-  const sumTotal = (name: 'completedCount' | 'missedCount' | 'failedCount') =>
-    overviews.reduce((sum, { totals }) => sum + totals[name], 0);
+  const { completionPercent, missedCount, failedCount } = sumTotals(
+    overviews.map(({ totals }) => totals),
+  );
   const silentSites = overviews.filter(({ isDeviceSilent }) => isDeviceSilent);
-  const percent = calculateCompletionPercent({
-    completedCount: sumTotal('completedCount'),
-    missedCount: sumTotal('missedCount'),
-  });
 
   return [
     {
       name: 'completed',
-      value: formatPercent(percent),
-      tone: getCompletionTone(percent),
+      value: formatPercent(completionPercent),
+      tone: getCompletionTone(completionPercent),
     },
-    buildCountTile('missed', sumTotal('missedCount'), 'fail'),
-    buildCountTile('failed', sumTotal('failedCount'), 'fail'),
+    buildCountTile('missed', missedCount, 'fail'),
+    buildCountTile('failed', failedCount, 'fail'),
     buildCountTile('silent', silentSites.length, 'warning'),
   ];
 }

@@ -5,12 +5,9 @@ import { useGetOverviewQuery } from '../../api/overviewApi';
 import { useRetainedData } from '../../api/useRetainedData';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
-import Notice from '../../components/Notice';
-import ErrorState from '../../components/states/ErrorState';
-import SkeletonList from '../../components/states/SkeletonList';
+import PendingState from '../../components/states/PendingState';
 import { useAppSelector } from '../../store/hooks';
-import ConnectionNotice from '../../sync/components/ConnectionNotice';
-import { selectIsOffline } from '../../sync/syncSlice';
+import StaleDataNotice from '../../sync/components/StaleDataNotice';
 import EmptyOverview from '../components/EmptyOverview';
 import KitchenList from '../components/KitchenList';
 import OverviewHeader from '../components/OverviewHeader';
@@ -22,7 +19,6 @@ const OverviewScreen = () => {
   const { t } = useTranslation();
   const sitesById = useAppSelector(state => state.cache.sites);
   const hasSynced = useAppSelector(state => state.cache.metadata !== null);
-  const isOffline = useAppSelector(selectIsOffline);
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const [searchText, setSearchText] = useState('');
   const query = useGetOverviewQuery({ dayCount }, useLiveQueryOptions());
@@ -31,31 +27,7 @@ const OverviewScreen = () => {
     () => overviews && rankKitchens(overviews, sitesById),
     [overviews, sitesById],
   );
-
-  const notice =
-    query.isError && !isOffline ? (
-      <Notice
-        tone="fail"
-        icon="alert-circle-outline"
-        message={t('overview.refreshFailed')}
-        onPress={query.refetch}
-      />
-    ) : (
-      <ConnectionNotice message={t('overview.outdated')} />
-    );
-
-  const renderPlaceholder = () => {
-    if (query.isError) {
-      return (
-        <ErrorState
-          error={query.error}
-          offlineMessage={t('overview.needsConnection')}
-          onRetry={query.refetch}
-        />
-      );
-    }
-    return kitchens && hasSynced ? <EmptyOverview /> : <SkeletonList />;
-  };
+  const hasNoKitchens = kitchens?.length === 0 && hasSynced;
 
   return (
     <Screen>
@@ -69,12 +41,29 @@ const OverviewScreen = () => {
           kitchens={kitchens}
           dayCount={dayCount}
           searchText={searchText}
-          notice={notice}
+          notice={
+            <StaleDataNotice
+              error={query.error}
+              errorMessage={t('overview.refreshFailed')}
+              offlineMessage={t('overview.outdated')}
+              onRetry={query.refetch}
+            />
+          }
           onChangeSearchText={setSearchText}
           onRefresh={query.refetch}
         />
       ) : (
-        <ScreenScrollView>{renderPlaceholder()}</ScreenScrollView>
+        <ScreenScrollView>
+          {hasNoKitchens ? (
+            <EmptyOverview />
+          ) : (
+            <PendingState
+              error={query.error}
+              offlineMessage={t('overview.needsConnection')}
+              onRetry={query.refetch}
+            />
+          )}
+        </ScreenScrollView>
       )}
     </Screen>
   );

@@ -1,26 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Image,
-  Modal,
-  ScrollView,
-  StatusBar,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Modal, StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../components/IconButton';
 import { colors, spacing } from '../../theme';
-
-const MAX_ZOOM_SCALE = 4;
+import ZoomablePhoto from './ZoomablePhoto';
 
 type Props = { uri: string; onClose: () => void };
 
-/** Fills the window for as long as it is mounted. Pinching zooms on iOS. */
+/** Fills the window for as long as it is mounted. */
 const PhotoViewer = ({ uri, onClose }: Props) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
 
   return (
     <Modal
@@ -30,20 +21,12 @@ const PhotoViewer = ({ uri, onClose }: Props) => {
       onRequestClose={onClose}
     >
       <StatusBar barStyle="light-content" />
-      <View onAccessibilityEscape={onClose} style={styles.backdrop}>
-        <ScrollView
-          maximumZoomScale={MAX_ZOOM_SCALE}
-          alwaysBounceVertical={false}
-        >
-          <Image
-            accessible
-            aria-label={t('detailChips.photo.preview')}
-            accessibilityIgnoresInvertColors
-            source={{ uri }}
-            resizeMode="contain"
-            style={{ width, height }}
-          />
-        </ScrollView>
+      {/* On Android a modal is outside the app's own gesture root. */}
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        style={styles.backdrop}
+      >
+        <ZoomablePhoto uri={uri} />
         <IconButton
           icon="close"
           label={t('common.close')}
@@ -56,13 +39,13 @@ const PhotoViewer = ({ uri, onClose }: Props) => {
             },
           ]}
         />
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 };
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.text },
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.text },
   closeButton: { position: 'absolute' },
 });
 

@@ -6,8 +6,7 @@ import ActionBar from '../../components/layout/ActionBar';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
-import ErrorState from '../../components/states/ErrorState';
-import SkeletonList from '../../components/states/SkeletonList';
+import PendingState from '../../components/states/PendingState';
 import { joinDetails } from '../../i18n/formatters';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { selectSites } from '../../sites/siteSelectors';
@@ -44,15 +43,12 @@ const RecordPane = ({ recordId, onBack }: Props) => {
       <Screen>
         <ScreenHeader title={t('records.title')} onBack={onBack} />
         <ScreenScrollView>
-          {error ? (
-            <ErrorState
-              error={error}
-              offlineMessage={t('records.needsConnection')}
-              onRetry={refetch}
-            />
-          ) : (
-            <SkeletonList rowCount={3} />
-          )}
+          <PendingState
+            error={error}
+            offlineMessage={t('records.needsConnection')}
+            rowCount={3}
+            onRetry={refetch}
+          />
         </ScreenScrollView>
       </Screen>
     );

@@ -1,10 +1,8 @@
 import { getLocalDate } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { useAddCorrectiveActionMutation } from '../../api/recordsApi';
-import { showSuccessMessage } from '../../components/feedback/flashMessages';
-import { showSubmitFailure } from '../../components/form/showSubmitFailure';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
-import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
+import { useSaveAndClose } from '../../navigation/useSaveAndClose';
 import CorrectiveActionFields from '../../recording/components/CorrectiveActionFields';
 import {
   toCorrectiveAction,
@@ -38,10 +36,7 @@ function selectRecheckLimits(
   );
 }
 
-const FurtherActionScreen = ({
-  navigation,
-  route,
-}: MainScreenProps<'FurtherAction'>) => {
+const FurtherActionScreen = ({ route }: MainScreenProps<'FurtherAction'>) => {
   const { t } = useTranslation();
   const { record, checkName, timezone } = route.params;
   const dispatch = useAppDispatch();
@@ -56,29 +51,19 @@ const FurtherActionScreen = ({
     limits,
     record.siteId,
   );
-  const { form } = actionForm;
-  const { skipPrompt } = useDiscardPrompt(form.formState.isDirty);
 
-  const saveAction = form.handleSubmit(async values => {
-    try {
-      const data = toCorrectiveAction(values, limits, dispatch(getAppTime()));
-      await addCorrectiveAction({ recordId: record.id, data }).unwrap();
-      showSuccessMessage(t('records.actionAdded'));
-      skipPrompt();
-      navigation.goBack();
-    } catch (error) {
-      showSubmitFailure(error, form);
-    }
+  const submitProps = useSaveAndClose(actionForm.form, async values => {
+    const data = toCorrectiveAction(values, limits, dispatch(getAppTime()));
+    await addCorrectiveAction({ recordId: record.id, data }).unwrap();
+    return t('records.actionAdded');
   });
 
   return (
     <OnlineFormScreen
+      {...submitProps}
       title={t('records.addAction')}
       subtitle={checkName}
       submitLabel={t('records.saveAction')}
-      isSubmitting={form.formState.isSubmitting}
-      submitCount={form.formState.submitCount}
-      onSubmit={saveAction}
     >
       <CorrectiveActionFields {...actionForm} />
     </OnlineFormScreen>

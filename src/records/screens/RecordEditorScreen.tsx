@@ -1,19 +1,14 @@
 import { pickChangedFields, recordEditSchema } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { useEditRecordMutation } from '../../api/recordsApi';
-import { showSuccessMessage } from '../../components/feedback/flashMessages';
 import FormTextField from '../../components/form/FormTextField';
-import { showSubmitFailure } from '../../components/form/showSubmitFailure';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
 import Notice from '../../components/Notice';
-import { useDiscardPrompt } from '../../navigation/useDiscardPrompt';
+import { useSaveAndClose } from '../../navigation/useSaveAndClose';
 import type { MainScreenProps } from '../../types/navigation';
 
-const RecordEditorScreen = ({
-  navigation,
-  route,
-}: MainScreenProps<'RecordEditor'>) => {
+const RecordEditorScreen = ({ route }: MainScreenProps<'RecordEditor'>) => {
   const { t } = useTranslation();
   const { record, checkName } = route.params;
   const [editRecord] = useEditRecordMutation();
@@ -22,29 +17,20 @@ const RecordEditorScreen = ({
     probe: record.probe ?? '',
     dishOrSupplier: record.dishOrSupplier ?? '',
   });
-  const { skipPrompt } = useDiscardPrompt(form.formState.isDirty);
 
-  const saveChanges = form.handleSubmit(async values => {
-    try {
-      // Sending only the changes keeps another manager's edit of a different field.
-      const data = pickChangedFields(values, record);
-      await editRecord({ recordId: record.id, data }).unwrap();
-      showSuccessMessage(t('records.editor.saved'));
-      skipPrompt();
-      navigation.goBack();
-    } catch (error) {
-      showSubmitFailure(error, form);
-    }
+  const submitProps = useSaveAndClose(form, async values => {
+    // Sending only the changes keeps another manager's edit of a different field.
+    const data = pickChangedFields(values, record);
+    await editRecord({ recordId: record.id, data }).unwrap();
+    return t('records.editor.saved');
   });
 
   return (
     <OnlineFormScreen
+      {...submitProps}
       title={t('records.editor.title')}
       subtitle={checkName}
       submitLabel={t('records.editor.submit')}
-      isSubmitting={form.formState.isSubmitting}
-      submitCount={form.formState.submitCount}
-      onSubmit={saveChanges}
     >
       <FormTextField
         control={form.control}

@@ -1,11 +1,9 @@
 import { REPORT_EMAIL_TIMES, REPORT_FREQUENCIES } from '@trivet/domain';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../../components/form/FormTextField';
-import MultiSelectField from '../../components/form/MultiSelectField';
 import RadioField from '../../components/form/RadioField';
-import { describeFieldError } from '../../i18n/errorMessages';
-import { toSiteOption } from '../../sites/siteOptions';
+import { useFormField } from '../../components/form/useFormField';
+import SitesField from '../../sites/components/SitesField';
 import { selectSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RecipientFormControl } from '../useRecipientForm';
@@ -14,11 +12,11 @@ type Props = { control: RecipientFormControl };
 
 const RecipientFields = ({ control }: Props) => {
   const { t } = useTranslation();
-  const frequency = useController({ control, name: 'frequency' });
-  const siteIds = useController({ control, name: 'siteIds' });
-  const siteOptions = useAppSelector(selectSites)
-    .filter(({ id, active }) => active || siteIds.field.value.includes(id))
-    .map(toSiteOption);
+  const frequency = useFormField(control, 'frequency');
+  const siteIds = useFormField(control, 'siteIds');
+  const sites = useAppSelector(selectSites).filter(
+    ({ id, active }) => active || siteIds.value.includes(id),
+  );
 
   return (
     <>
@@ -31,17 +29,13 @@ const RecipientFields = ({ control }: Props) => {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <MultiSelectField
-        label={t('reports.editor.sites')}
-        placeholder={t('reports.editor.sitesPlaceholder')}
+      <SitesField
+        {...siteIds}
+        sites={sites}
         hint={t('reports.editor.sitesHint')}
-        error={describeFieldError(siteIds.fieldState.error?.message)}
-        icon="school-outline"
-        options={siteOptions}
-        values={siteIds.field.value}
-        onChange={siteIds.field.onChange}
       />
       <RadioField
+        {...frequency}
         label={t('reports.editor.frequency')}
         options={REPORT_FREQUENCIES.map(value => ({
           value,
@@ -50,8 +44,6 @@ const RecipientFields = ({ control }: Props) => {
             time: REPORT_EMAIL_TIMES[value],
           }),
         }))}
-        value={frequency.field.value}
-        onChange={frequency.field.onChange}
       />
     </>
   );

@@ -4,8 +4,7 @@ import FloatingButton from '../../components/FloatingButton';
 import ScreenList from '../../components/layout/ScreenList';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
 import EmptyState from '../../components/states/EmptyState';
-import ErrorState from '../../components/states/ErrorState';
-import SkeletonList from '../../components/states/SkeletonList';
+import PendingState from '../../components/states/PendingState';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import RecipientRow from './RecipientRow';
 
@@ -15,34 +14,27 @@ const RecipientList = () => {
   const { data, error, refetch, hasNextPage, fetchNextPage } =
     useListSubscriptionsInfiniteQuery();
   const refreshControl = useRefreshControl(refetch);
-  const subscriptions =
-    data && !error ? data.pages.flatMap(page => page.items) : [];
+  const isLoaded = data !== undefined && !error;
+  const subscriptions = isLoaded ? data.pages.flatMap(page => page.items) : [];
   const addAction = {
     label: t('reports.recipients.add'),
     onPress: () => navigate('RecipientEditor'),
   };
 
-  const renderEmptyList = () => {
-    if (error) {
-      return (
-        <ErrorState
-          error={error}
-          offlineMessage={t('reports.recipients.needsConnection')}
-          onRetry={refetch}
-        />
-      );
-    }
-    return data ? (
-      <EmptyState
-        icon="mail-outline"
-        title={t('reports.recipients.emptyTitle')}
-        message={t('reports.recipients.emptyMessage')}
-        action={{ ...addAction, icon: 'add' }}
-      />
-    ) : (
-      <SkeletonList />
-    );
-  };
+  const emptyList = isLoaded ? (
+    <EmptyState
+      icon="mail-outline"
+      title={t('reports.recipients.emptyTitle')}
+      message={t('reports.recipients.emptyMessage')}
+      action={{ ...addAction, icon: 'add' }}
+    />
+  ) : (
+    <PendingState
+      error={error}
+      offlineMessage={t('reports.recipients.needsConnection')}
+      onRetry={refetch}
+    />
+  );
 
   return (
     <>
@@ -51,7 +43,7 @@ const RecipientList = () => {
         data={subscriptions}
         refreshControl={refreshControl}
         onEndReached={() => hasNextPage && fetchNextPage()}
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={emptyList}
         renderItem={({ item: subscription }) => (
           <RecipientRow
             subscription={subscription}

@@ -95,7 +95,7 @@ const ReportForm = ({ sites, initialSite, initialRange }: Props) => {
         <ConnectionNotice message={t('reports.form.needsConnection')} />
         <UnsyncedRecordsNotice siteId={site.id} />
         <SelectField
-          label={t('reports.form.site')}
+          label={t('sites.chooser.kitchen')}
           icon="school-outline"
           options={sites.map(toSiteOption)}
           value={site.id}

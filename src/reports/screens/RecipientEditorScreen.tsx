@@ -1,6 +1,6 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import SwitchRow from '../../components/form/SwitchRow';
+import { useFormField } from '../../components/form/useFormField';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
 import Notice from '../../components/Notice';
 import type { MainScreenProps } from '../../types/navigation';
@@ -15,7 +15,7 @@ const RecipientEditorScreen = ({
   const subscription = route.params?.subscription;
   const { t } = useTranslation();
   const { control, isDirty, submitProps } = useRecipientForm(subscription);
-  const active = useController({ control, name: 'active' });
+  const active = useFormField(control, 'active');
   const omittedNames = useSiteNames(subscription?.omittedSiteIds ?? []);
 
   return (
@@ -47,8 +47,8 @@ const RecipientEditorScreen = ({
         <SwitchRow
           label={t('reports.editor.active')}
           description={t('reports.editor.activeHint')}
-          value={active.field.value === true}
-          onChange={active.field.onChange}
+          value={active.value === true}
+          onChange={active.onChange}
         />
       )}
       {/* These act on the saved recipient, so unsaved changes hide them. */}

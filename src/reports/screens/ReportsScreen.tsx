@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePermission } from '../../auth/useCurrentUser';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import SegmentedTabs from '../../components/SegmentedTabs';
@@ -24,14 +23,6 @@ const ReportsScreen = ({ navigation, route }: MainScreenProps<'Reports'>) => {
     sites.find(({ id }) => id === route.params?.siteId) ??
     currentSite ??
     sites[0];
-  const canManageReports = usePermission('manageReports');
-
-  // A sync can bring a lower role while this screen is open.
-  useEffect(() => {
-    if (!canManageReports) {
-      navigation.popToTop();
-    }
-  }, [canManageReports, navigation]);
 
   return (
     <Screen>
