@@ -10,7 +10,7 @@ export const MAX_SITES_PER_REQUEST = 5000;
 export const MAX_CLOSURE_PERIODS = 200;
 /** Sites multiplied by periods. */
 export const MAX_CLOSURES_PER_REQUEST = 20_000;
-/** Days in a History query or a report, including both ends. */
+/** Days in a report or in a range that the app offers, including both ends. */
 export const MAX_RANGE_DAYS = 400;
 /** Target sites multiplied by the source site's schedules. */
 export const MAX_SCHEDULES_PER_REQUEST = 20_000;

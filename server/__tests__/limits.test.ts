@@ -203,7 +203,7 @@ it('refuses JSON that is nested a million levels deep', async () => {
 
 it.each([
   ['/reports', 422],
-  ['/history', 422],
+  ['/history', 200],
   ['/overview', 200],
 ])('answers GET %s for the widest range with %i', async (path, status) => {
   const response = await admin.get(

@@ -82,7 +82,6 @@ describe('GET /history', () => {
 
   it.each([
     ['from=2027-01-12&to=2027-01-11', { to: 'end_before_start' }],
-    ['from=2026-01-01&to=2027-02-05', { to: 'range_too_long' }],
     ['status=lost', { status: 'invalid' }],
     ['cursor=abc', { cursor: 'invalid' }],
   ])('answers 422 to %s', async (query, fieldErrors) => {

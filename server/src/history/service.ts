@@ -2,12 +2,10 @@ import {
   addDays,
   buildHistoryItem,
   type DateRange,
-  findDateRangeErrors,
   getLocalDate,
   groupBy,
   type HistoryPage,
   type HistoryQuery,
-  MAX_RANGE_DAYS,
   type Site,
   sumTotals,
 } from '@trivet/domain';
@@ -29,11 +27,10 @@ function resolveRange(
   const to = query.to ?? currentDates.sort().at(-1) ?? getLocalDate(now, 'UTC');
   const range = { from: query.from ?? addDays(to, 1 - DEFAULT_DAY_COUNT), to };
 
-  const fieldErrors = findDateRangeErrors(range);
-  if (fieldErrors.to) {
+  if (to < range.from) {
     throw createValidationError(
-      fieldErrors,
-      `from and to must span 1 to ${MAX_RANGE_DAYS} days, received ${range.from} to ${to}`,
+      { to: 'end_before_start' },
+      `to must not be before from, received ${range.from} to ${to}`,
     );
   }
   return range;
