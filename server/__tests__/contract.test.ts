@@ -23,6 +23,16 @@ import {
 } from '../../__tests__/support/routes/uploadRequests';
 import { setUpTestServer } from '../../__tests__/support/startTestServer';
 
+const EDITABLE_LIST_PATHS = [
+  '/sites',
+  '/users',
+  '/templates',
+  '/schedules',
+  '/site-closures',
+  '/team-members',
+  '/report-subscriptions',
+];
+
 const server = setUpTestServer();
 let admin;
 let ids;
@@ -138,38 +148,22 @@ describe('with every optional field omitted', () => {
   });
 });
 
-it.each([
-  '/sites',
-  '/users',
-  '/templates',
-  '/schedules',
-  '/site-closures',
-  '/team-members',
-  '/report-subscriptions',
-  '/alerts',
-  '/history',
-  '/overview',
-])('reads the empty parameters of GET %s as omitted', async path => {
-  const { body } = await admin.get(
-    `${path}?siteId=&from=&to=&status=&templateId=&cursor=`,
-  );
+it.each([...EDITABLE_LIST_PATHS, '/alerts', '/history', '/overview'])(
+  'reads the empty parameters of GET %s as omitted',
+  async path => {
+    const { body } = await admin.get(
+      `${path}?siteId=&from=&to=&status=&templateId=&cursor=`,
+    );
 
-  expect(body).toMatchObject({
-    items: expect.arrayContaining([expect.anything()]),
-    nextCursor: null,
-  });
-});
+    expect(body).toMatchObject({
+      items: expect.arrayContaining([expect.anything()]),
+      nextCursor: null,
+    });
+  },
+);
 
 describe('a PATCH with the entity as GET returned it', () => {
-  it.each([
-    '/sites',
-    '/users',
-    '/templates',
-    '/schedules',
-    '/site-closures',
-    '/team-members',
-    '/report-subscriptions',
-  ])('changes no item of %s', async path => {
+  it.each(EDITABLE_LIST_PATHS)('changes no item of %s', async path => {
     const { items } = (await admin.get(path)).body;
 
     for (const item of items) {

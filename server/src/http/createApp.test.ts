@@ -3,6 +3,7 @@ import {
   createApiClient,
   type SessionClient,
 } from '../../../__tests__/support/apiClient';
+import { createId } from '../../../__tests__/support/builders';
 import { createTestOrganisation } from '../../../__tests__/support/factories';
 import { setUpTestServer } from '../../../__tests__/support/startTestServer';
 
@@ -23,11 +24,20 @@ describe('createApp', () => {
     expect(response.status).toBe(204);
   });
 
-  it('sets security and cache headers', async () => {
-    const { headers } = await admin.get('/sites');
+  it.each([
+    '/sites',
+    '/unknown',
+    `/report-subscriptions/${createId()}/unsubscribe`,
+  ])('sets security and cache headers on %s', async path => {
+    const { headers } = await admin.get(path);
 
-    expect(headers.get('X-Content-Type-Options')).toBe('nosniff');
-    expect(headers.get('Cache-Control')).toBe('no-store');
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': expect.stringContaining('frame-ancestors'),
+      'referrer-policy': 'no-referrer',
+      'strict-transport-security': expect.stringContaining('max-age'),
+      'x-content-type-options': 'nosniff',
+    });
     expect(headers.get('X-Powered-By')).toBeNull();
   });
 
