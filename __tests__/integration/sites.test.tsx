@@ -66,6 +66,18 @@ describe('an admin', () => {
     expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Riverside');
   });
 
+  it('stays at the first site on Today after adding a second', async () => {
+    await pressButton('Add a site');
+    await fillField('Site name', 'Riverside');
+    await pressButton('Add site');
+    await screen.findByText('Riverside added');
+
+    await pressButton('Back');
+    await openTab('Today');
+
+    expect(await screen.findByText('Now add its checks')).toBeOnTheScreen();
+  });
+
   it('cannot choose an unknown time zone', async () => {
     await pressRow('Oakfield');
     await pressRow('Time zone');
