@@ -1,6 +1,6 @@
 import type { Journey } from '../Journey';
 
-const SERVER_ERROR = { error: { code: 'rate_limited', message: '' } };
+const RATE_LIMIT_ERROR = { error: { code: 'rate_limited', message: '' } };
 
 /** The loading, error and read-only states of the administration screens. */
 const captureAdminStates: Journey = async (device, captureScreen) => {
@@ -24,7 +24,7 @@ const captureAdminStates: Journey = async (device, captureScreen) => {
   await device.pressButton('Back');
 
   await page.route('**/api/users*', route =>
-    route.fulfill({ status: 429, json: SERVER_ERROR }),
+    route.fulfill({ status: 429, json: RATE_LIMIT_ERROR }),
   );
   await device.pressRow('Users & sites');
   await page.getByRole('button', { name: /Retry|Try again/ }).waitFor();

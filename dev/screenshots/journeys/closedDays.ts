@@ -3,6 +3,7 @@ import type { Journey } from '../Journey';
 const CALENDAR_EVENTS = [
   ['Christmas holiday', '20261219', '20270412'],
   ['February half term', '20270215', '20270220'],
+  ['Spring term 2', '20270222', '20270326'],
   ['Easter holiday', '20270326', '20270410'],
   ['May bank holiday', '20270503', '20270504'],
 ].map(

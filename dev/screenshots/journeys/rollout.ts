@@ -43,9 +43,6 @@ const captureRollout: Journey = async (device, captureScreen) => {
   await device.pressButton('Back');
 
   await device.pressRow('Schedules');
-  await device.pressButton(/^Kitchen, /);
-  await device.page.getByRole('searchbox').last().fill('oakfield');
-  await device.pressControl('radio', /^Oakfield/);
   await device.pressButton('Copy to other kitchens');
   await device.pressRow('Copy to');
   await device.pressButton('Select all 300');
@@ -58,7 +55,9 @@ const captureRollout: Journey = async (device, captureScreen) => {
   await device.pressButton('Back');
 
   await device.openTab('Today');
-  await captureScreen('today');
+  await device.pressButton(/Oakfield Primary/);
+  await device.waitForText('On track');
+  await captureScreen('picker');
 };
 
 export default captureRollout;

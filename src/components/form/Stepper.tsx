@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinLabels } from '../../i18n/formatters';
-import { commonStyles, spacing } from '../../theme';
+import { commonStyles, spacing, useLayout } from '../../theme';
 import AppText from '../AppText';
 import type { IconName } from '../Icon';
 import IconButton from '../IconButton';
@@ -20,10 +20,11 @@ type Props = {
 /** Sets a small whole number without the keyboard. */
 const Stepper = ({ icon, label, value, minimum, maximum, onChange }: Props) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
 
   return (
     <View style={[commonStyles.inputBox, styles.row]}>
-      <IconTile icon={icon} />
+      {!hasLargeText && <IconTile icon={icon} />}
       <TitleBlock title={label} />
       <IconButton
         icon="remove"

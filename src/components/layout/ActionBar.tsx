@@ -4,14 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, commonStyles, spacing, useLayout } from '../../theme';
 
 type Props = {
-  /** Buttons, which share the width equally. */
+  /** Buttons, which share the width equally, or stack on a phone with large text. */
   children: ReactNode;
   isNarrow?: boolean;
 };
 
 const ActionBar = ({ children, isNarrow = false }: Props) => {
   const insets = useSafeAreaInsets();
-  const padding = useLayout().isShort ? spacing.sm : spacing.md;
+  const { isShort, isTablet, hasLargeText } = useLayout();
+  const isRow = isTablet || !hasLargeText;
+  const padding = isShort ? spacing.sm : spacing.md;
 
   return (
     <View
@@ -24,11 +26,13 @@ const ActionBar = ({ children, isNarrow = false }: Props) => {
         style={[
           isNarrow ? commonStyles.narrowColumn : commonStyles.column,
           styles.buttons,
+          isRow && styles.row,
         ]}
       >
         {Children.map(
           children,
-          button => button && <View style={commonStyles.fill}>{button}</View>,
+          button =>
+            button && <View style={isRow && commonStyles.fill}>{button}</View>,
         )}
       </View>
     </View>
@@ -41,12 +45,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  buttons: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: spacing.gutter,
-  },
+  buttons: { gap: 10, paddingHorizontal: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'center' },
 });
 
 export default ActionBar;

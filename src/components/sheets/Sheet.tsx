@@ -9,7 +9,14 @@ import {
   View,
 } from 'react-native';
 import { useWindowInsets } from '../../navigation/TabInsets';
-import { colors, commonStyles, radii, spacing, useLayout } from '../../theme';
+import {
+  colors,
+  commonStyles,
+  LIMITED_FONT_SCALE,
+  radii,
+  spacing,
+  useLayout,
+} from '../../theme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import { useEntranceOffset } from '../useEntranceOffset';
@@ -69,7 +76,13 @@ const Sheet = ({ title, onClose, children }: Props) => {
         >
           {!isTablet && <View style={styles.handle} />}
           <View style={commonStyles.row}>
-            <AppText variant="title" role="heading" style={commonStyles.fill}>
+            <AppText
+              variant="title"
+              role="heading"
+              numberOfLines={4}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={commonStyles.fill}
+            >
               {title}
             </AppText>
             <IconButton

@@ -29,7 +29,7 @@ export const auth = {
       'It works for 10 minutes. If it hasn’t arrived, look in your junk mail.',
     submit: 'Continue',
     resend: 'Send a new code',
-    resendCountdown: 'Send a new code in {{seconds}} s',
+    resendCountdown: 'Send a new code in {{seconds}}\u00A0s',
     resent: 'We’ve sent a new code',
     chooseOrganisation: 'Which organisation are you joining?',
   },

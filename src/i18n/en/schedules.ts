@@ -74,11 +74,11 @@ export const schedules = {
     confirm_other: 'Copy to {{count}} kitchens',
     doneTitle_zero: 'Nothing new to copy',
     doneTitle_one: '1 schedule added',
-    doneTitle_other: '{{count}} schedules added',
+    doneTitle_other: '{{count, number}} schedules added',
     doneMessage_one: 'That kitchen now has all of these checks.',
     doneMessage_other: 'All {{count}} kitchens now have these checks.',
     unchangedCount: 'Already there',
-    updatedSiteCount: 'Given service times',
+    updatedSiteCount: 'Kitchens given service times',
   },
   setup: {
     title: 'Set up this kitchen',

@@ -1,26 +1,34 @@
-import type { ImportColumn, ImportRow, ImportRowStatus } from '@trivet/domain';
+import type { ImportColumn, ImportRow } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Badge, { type BadgeProps } from '../../components/Badge';
 import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
 import TitleBlock from '../../components/TitleBlock';
 import { describeFieldError } from '../../i18n/errorMessages';
 import { joinDetails } from '../../i18n/formatters';
 import { commonStyles, spacing, tones } from '../../theme';
 
-const STATUS_BADGES: Record<ImportRowStatus, Omit<BadgeProps, 'label'>> = {
-  refused: { tone: 'fail', icon: 'alert-circle' },
-  created: { tone: 'pass', icon: 'add-circle' },
-  updated: { tone: 'info', icon: 'create' },
-  skipped: { tone: 'warning', icon: 'remove-circle' },
-  unchanged: { tone: 'neutral', icon: 'checkmark-circle' },
-};
+const STATUS_TILES = {
+  refused: { tone: 'fail', icon: 'alert-circle-outline' },
+  created: { tone: 'pass', icon: 'add-circle-outline' },
+  updated: { tone: 'info', icon: 'create-outline' },
+  skipped: { tone: 'warning', icon: 'remove-circle-outline' },
+  unchanged: { tone: 'neutral', icon: 'checkmark-circle-outline' },
+} as const;
 
 type Props = { row: ImportRow };
 
 const ImportRowCard = ({ row }: Props) => {
   const { t } = useTranslation();
+
+  // A new row's title already shows its name and identifier.
+  const listedChanges =
+    row.status === 'created'
+      ? row.changes.filter(
+          ({ column }) => !['name', 'reference'].includes(column),
+        )
+      : row.changes;
 
   const describeCell = (column: ImportColumn, value: string) => {
     const columnName = t(`imports.columns.${column}`);
@@ -32,16 +40,13 @@ const ImportRowCard = ({ row }: Props) => {
   return (
     <Card style={styles.card}>
       <View style={commonStyles.row}>
+        <IconTile {...STATUS_TILES[row.status]} />
         <TitleBlock
           title={row.name || t('imports.noName')}
           subtitle={joinDetails(
             t('imports.row', { rowNumber: row.rowNumber }),
             row.identifier,
           )}
-        />
-        <Badge
-          {...STATUS_BADGES[row.status]}
-          label={t(`imports.statuses.${row.status}`)}
         />
       </View>
       {row.issues.map(({ column, code, value }) => (
@@ -52,20 +57,14 @@ const ImportRowCard = ({ row }: Props) => {
           <AppText variant="detail">{describeFieldError(code)}</AppText>
         </View>
       ))}
-      {row.changes
-        .filter(
-          ({ after }) =>
-            row.status === 'updated' ||
-            ![row.name, row.identifier].includes(after),
-        )
-        .map(({ column, before, after }) => (
-          <AppText key={column} variant="detail">
-            {describeCell(
-              column,
-              before ? t('imports.change', { before, after }) : after,
-            )}
-          </AppText>
-        ))}
+      {listedChanges.map(({ column, before, after }) => (
+        <AppText key={column} variant="detail">
+          {describeCell(
+            column,
+            before ? t('imports.change', { before, after }) : after,
+          )}
+        </AppText>
+      ))}
       {row.skipReason && (
         <AppText variant="detail">
           {t(`imports.skipReasons.${row.skipReason}`)}

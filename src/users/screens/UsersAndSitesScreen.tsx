@@ -70,18 +70,7 @@ const UsersAndSitesScreen = ({
         )}
       </ScreenHeader>
       {tab === 'users' ? (
-        <>
-          <UserList
-            searchText={searchText}
-            filters={userFilters}
-            onPress={user => navigation.navigate('UserEditor', { user })}
-          />
-          <FloatingButton
-            label={t('users.editor.inviteTitle')}
-            icon="person-add-outline"
-            onPress={() => navigation.navigate('UserEditor')}
-          />
-        </>
+        <UserList searchText={searchText} filters={userFilters} />
       ) : (
         <>
           <SiteList
