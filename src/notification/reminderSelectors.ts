@@ -8,19 +8,15 @@ import {
 import { buildCheck, type Check } from '../checks/Check';
 import { compareNames } from '../i18n/formatters';
 import { MAX_REMINDER_COUNT } from '../services/Notifications';
-import type { RootState } from '../store/types';
 import {
-  selectSchedules,
-  selectSiteClosures,
+  selectGenerationSources,
   selectTemplateVersions,
+  selectToday,
 } from '../sync/cache/cacheSelectors';
 import { selectSiteInstances } from '../sync/localDataSelectors';
 
 /** Longer than a summer holiday, so that the first day of term has its reminders. */
 const MAX_LOOKAHEAD_DAYS = 70;
-
-const selectToday = (_state: RootState, _siteId: string, today: string) =>
-  today;
 
 function countDueTimes(instances: CheckInstance[]): number {
   return new Set(instances.map(({ dueAt }) => dueAt)).size;
@@ -28,20 +24,8 @@ function countDueTimes(instances: CheckInstance[]): number {
 
 /** The instances after tomorrow, for as many dates as it takes to reach the reminder cap. */
 const selectLaterInstances = createSelector(
-  [
-    (state: RootState, siteId: string) => state.cache.sites[siteId],
-    (state: RootState) => state.cache.templates,
-    selectSchedules,
-    selectSiteClosures,
-    selectToday,
-  ],
-  (site, templates, schedules, closures, today) => {
-    const sources = schedules.flatMap(schedule => {
-      const template = templates[schedule.templateId];
-      return template && schedule.siteId === site?.id
-        ? { schedule, site, template, closures }
-        : [];
-    });
+  [selectGenerationSources, selectToday],
+  (sources, today) => {
     const dates = listDates({
       from: addDays(today, 2),
       to: addDays(today, MAX_LOOKAHEAD_DAYS),

@@ -13,7 +13,11 @@ import {
 } from '@trivet/domain';
 import { selectOpenDrafts } from '../cooling/coolingSelectors';
 import type { RootState } from '../store/types';
-import { selectSchedules, selectSiteClosures } from './cache/cacheSelectors';
+import {
+  selectGenerationSources,
+  selectSiteId,
+  selectToday,
+} from './cache/cacheSelectors';
 import { getEntryRows, isReadingStored } from './queue/queueEntry';
 import { selectQueueEntries } from './queue/queueSelectors';
 
@@ -21,10 +25,6 @@ import { selectQueueEntries } from './queue/queueSelectors';
 export function mergeById<Row extends { id: string }>(rows: Row[]): Row[] {
   return [...new Map(rows.map(row => [row.id, row])).values()];
 }
-
-const selectSiteId = (_state: RootState, siteId: string) => siteId;
-const selectToday = (_state: RootState, _siteId: string, today: string) =>
-  today;
 
 const selectQueuedRows = createSelector([selectQueueEntries], entries =>
   entries.map(entry => getEntryRows(entry)),
@@ -76,18 +76,8 @@ function selectLastSyncDate(state: RootState, siteId: string): string | null {
 
 /** Covers the last sync's date to tomorrow. The server's rows are complete before that. */
 const selectGeneratedInstances = createSelector(
-  [
-    (state: RootState, siteId: string) => state.cache.sites[siteId],
-    (state: RootState) => state.cache.templates,
-    selectSchedules,
-    selectSiteClosures,
-    selectLastSyncDate,
-    selectToday,
-  ],
-  (site, templates, schedules, closures, lastSyncDate, today) => {
-    if (!site) {
-      return [];
-    }
+  [selectGenerationSources, selectLastSyncDate, selectToday],
+  (sources, lastSyncDate, today) => {
     const oldestCachedDate = addDays(today, 1 - CACHED_DAY_COUNT);
     const firstDate =
       lastSyncDate !== null && lastSyncDate < today ? lastSyncDate : today;
@@ -95,13 +85,7 @@ const selectGeneratedInstances = createSelector(
       from: firstDate < oldestCachedDate ? oldestCachedDate : firstDate,
       to: addDays(today, 1),
     };
-
-    return schedules.flatMap(schedule => {
-      const template = templates[schedule.templateId];
-      return schedule.siteId === site.id && template
-        ? generateInstances({ schedule, site, template, closures }, range)
-        : [];
-    });
+    return sources.flatMap(source => generateInstances(source, range));
   },
 );
 

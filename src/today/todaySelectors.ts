@@ -8,8 +8,12 @@ import {
 import { buildBatchCheck, buildCheck, type Check } from '../checks/Check';
 import { selectOpenDrafts } from '../cooling/coolingSelectors';
 import { compareNames } from '../i18n/formatters';
-import type { RootState } from '../store/types';
-import { selectTemplateVersions } from '../sync/cache/cacheSelectors';
+import {
+  selectSite,
+  selectSiteId,
+  selectTemplateVersions,
+  selectToday,
+} from '../sync/cache/cacheSelectors';
 import {
   selectRecordsByInstanceId,
   selectSiteInstances,
@@ -42,8 +46,8 @@ const selectListedChecks = createSelector(
     selectSiteInstances,
     selectTemplateVersions,
     selectRecordsByInstanceId,
-    (state: RootState, siteId: string) => state.cache.sites[siteId],
-    (_state: RootState, _siteId: string, today: string) => today,
+    selectSite,
+    selectToday,
   ],
   (instances, versions, recordsByInstanceId, site, today): Check[] =>
     instances
@@ -60,11 +64,7 @@ const selectListedChecks = createSelector(
 
 /** The site's checks for `today`, followed by its open cooling batches of any date. */
 export const selectTodayChecks = createSelector(
-  [
-    selectListedChecks,
-    selectOpenDrafts,
-    (_state: RootState, siteId: string) => siteId,
-  ],
+  [selectListedChecks, selectOpenDrafts, selectSiteId],
   (checks, drafts, siteId): Check[] => [
     ...checks.filter(
       ({ instance }) =>

@@ -1,22 +1,18 @@
-import type { CheckInstance } from '@trivet/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Check } from '../../checks/Check';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import EmptyState from '../../components/states/EmptyState';
+import type { PaneCallbacks } from '../../recording/paneCallbacks';
 import { useAppSelector } from '../../store/hooks';
 import { selectOpenDraft } from '../coolingSelectors';
 import NewBatchForm from './NewBatchForm';
 import OpenBatch from './OpenBatch';
 
-type Props = {
+type Props = PaneCallbacks & {
   check: Check;
   timezone: string;
-  /** Receives the instance to show next, or null to close. */
-  onFinish: (nextInstance: CheckInstance | null) => void;
-  onDirtyChange: (isDirty: boolean) => void;
-  onBack?: () => void;
 };
 
 /** A cooling check before, during and after its batch. */

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import type { Check } from '../../checks/Check';
 import { showSuccessMessage } from '../../components/feedback/flashMessages';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import type { PaneCallbacks } from '../../recording/paneCallbacks';
 import { useEarlyConfirmation } from '../../recording/useEarlyConfirmation';
 import { useSaveRecord } from '../../recording/useSaveRecord';
 import { useAppDispatch } from '../../store/hooks';
@@ -20,13 +21,10 @@ import DishStep from './DishStep';
 
 const dishFormSchema = z.object({ dish: nameSchema });
 
-type Props = {
+type Props = PaneCallbacks & {
   check: Check;
   template: TemplateVersion;
   timezone: string;
-  onFinish: (nextInstance: null) => void;
-  onDirtyChange: (isDirty: boolean) => void;
-  onBack?: () => void;
 };
 
 /** Starts a batch: its dish, then its start temperature and time. */

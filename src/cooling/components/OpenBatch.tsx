@@ -1,6 +1,5 @@
 import {
   buildAdhocInstance,
-  type CheckInstance,
   type CoolingReading,
   type CorrectiveActionInput,
   getCoolingLimits,
@@ -10,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { showSuccessMessage } from '../../components/feedback/flashMessages';
 import { useConfirmation } from '../../context/ConfirmationContext';
+import type { PaneCallbacks } from '../../recording/paneCallbacks';
 import { useSaveRecord } from '../../recording/useSaveRecord';
 import { useAppDispatch } from '../../store/hooks';
 import { useNow } from '../../sync/useNow';
@@ -24,11 +24,8 @@ import FailedBatchStep from './FailedBatchStep';
 import TimerActions from './TimerActions';
 import TimerStep from './TimerStep';
 
-type Props = {
+type Props = PaneCallbacks & {
   draft: CoolingDraft;
-  onFinish: (nextInstance: CheckInstance | null) => void;
-  onDirtyChange: (isDirty: boolean) => void;
-  onBack?: () => void;
 };
 
 /** Takes a started batch through its readings to its record. */

@@ -3,7 +3,6 @@ export const team = {
   switchRecorder: 'Recording as {{name}}. Switch person',
   accountHolder: 'Signed in on this device',
   missingName: 'Name not here? A manager can add it in More, Kitchen team.',
-  site: 'Kitchen',
   explanation:
     'People on this list tap their name on the shared tablet. They don’t need an email or an account.',
   emptyTitle: 'Who works here?',

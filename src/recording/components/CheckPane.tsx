@@ -12,18 +12,15 @@ import { useNow } from '../../sync/useNow';
 import RecorderPrompt from '../../team/components/RecorderPrompt';
 import { selectTodayChecks } from '../../today/todaySelectors';
 import { findNextCheck } from '../nextCheck';
+import type { PaneCallbacks } from '../paneCallbacks';
 import RecordForm from './RecordForm';
 
-type Props = {
+type Props = PaneCallbacks & {
   /** As it was when opened, so that a sync cannot change the limits under the user. */
   instance: CheckInstance;
   site: Site;
   /** The items of a custom pass/fail check. */
   customItems?: string[];
-  /** Receives the instance to show next, or null to close. */
-  onFinish: (nextInstance: CheckInstance | null) => void;
-  onDirtyChange: (isDirty: boolean) => void;
-  onBack?: () => void;
 };
 
 /** The form for `instance`, as a whole screen or as Today's detail pane. */

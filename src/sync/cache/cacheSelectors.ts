@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { GenerationSource } from '@trivet/domain';
 import type { RootState } from '../../store/types';
 
 function createListSelector<Row>(
@@ -18,6 +19,33 @@ export const selectSchedules = createListSelector(
 );
 export const selectSiteClosures = createListSelector(
   state => state.cache.siteClosures,
+);
+
+// Input selectors for the `(state, siteId, today)` arguments of a site's selectors.
+export const selectSiteId = (_state: RootState, siteId: string) => siteId;
+export const selectSite = (state: RootState, siteId: string) =>
+  state.cache.sites[siteId];
+export const selectToday = (
+  _state: RootState,
+  _siteId: string,
+  today: string,
+) => today;
+
+/** One source for each of the site's schedules. */
+export const selectGenerationSources = createSelector(
+  [
+    selectSite,
+    (state: RootState) => state.cache.templates,
+    selectSchedules,
+    selectSiteClosures,
+  ],
+  (site, templates, schedules, closures): GenerationSource[] =>
+    schedules.flatMap(schedule => {
+      const template = templates[schedule.templateId];
+      return template && schedule.siteId === site?.id
+        ? { schedule, site, template, closures }
+        : [];
+    }),
 );
 
 export function selectIsSiteCached(

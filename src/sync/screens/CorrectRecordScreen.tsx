@@ -9,7 +9,7 @@ import { useSchemaForm } from '../../components/form/useSchemaForm';
 import ActionBar from '../../components/layout/ActionBar';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
-import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import FormScrollView from '../../components/layout/FormScrollView';
 import Stack from '../../components/layout/Stack';
 import SectionTitle from '../../components/SectionTitle';
 import { useServices } from '../../context/ServicesContext';
@@ -67,7 +67,7 @@ const CorrectRecordScreen = ({
         subtitle={name}
         onBack={navigation.goBack}
       />
-      <ScreenScrollView>
+      <FormScrollView submitCount={form.formState.submitCount}>
         <EntryCard entry={entry} />
         <Stack>
           <SectionTitle title={t('sync.correction.heading')} />
@@ -84,7 +84,7 @@ const CorrectRecordScreen = ({
           fieldErrors={causes.includes('template') ? {} : entry.fieldErrors}
           limits={template}
         />
-      </ScreenScrollView>
+      </FormScrollView>
       <ActionBar>
         <Button
           label={t('sync.correction.submit')}

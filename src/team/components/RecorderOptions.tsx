@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../auth/useCurrentUser';
+import AppText from '../../components/AppText';
 import Stack from '../../components/layout/Stack';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { getAppTime } from '../../sync/correctedTime';
+import { colors } from '../../theme';
 import { recorderSelected } from '../recorderSlice';
 import { selectActiveTeamMembers } from '../teamSelectors';
 import type { Recorder } from '../useRecorder';
@@ -48,6 +50,9 @@ const RecorderOptions = ({ siteId, currentRecorder, onSelected }: Props) => {
         isSelected={currentRecorder?.teamMemberId === null}
         onPress={() => selectRecorder(null)}
       />
+      <AppText variant="detail" color={colors.secondaryText}>
+        {t('team.missingName')}
+      </AppText>
     </Stack>
   );
 };

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { getAppTime } from '../../sync/correctedTime';
 import { useNow } from '../../sync/useNow';
-import { colors, commonStyles } from '../../theme';
+import { commonStyles } from '../../theme';
 import { recorderActed } from '../recorderSlice';
 import { selectIsRecorderUnknown } from '../teamSelectors';
 import RecorderOptions from './RecorderOptions';
@@ -51,9 +50,6 @@ const RecorderPrompt = ({ siteId, checkName, onBack, children }: Props) => {
           />
           <ScreenScrollView isNarrow>
             <RecorderOptions siteId={siteId} />
-            <AppText variant="detail" color={colors.secondaryText}>
-              {t('team.missingName')}
-            </AppText>
           </ScreenScrollView>
         </Screen>
       )}

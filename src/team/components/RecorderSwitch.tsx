@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Sheet from '../../components/sheets/Sheet';
 import SheetScrollView from '../../components/sheets/SheetScrollView';
 import Touchable from '../../components/Touchable';
-import { colors, sizes } from '../../theme';
+import { sizes } from '../../theme';
 import { useRecorder } from '../useRecorder';
 import RecorderOptions from './RecorderOptions';
 
@@ -38,9 +37,6 @@ const RecorderSwitch = ({ siteId, backgroundColor }: Props) => {
               currentRecorder={recorder}
               onSelected={closeSheet}
             />
-            <AppText variant="detail" color={colors.secondaryText}>
-              {t('team.missingName')}
-            </AppText>
           </SheetScrollView>
         </Sheet>
       )}

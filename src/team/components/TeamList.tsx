@@ -7,8 +7,7 @@ import FloatingButton from '../../components/FloatingButton';
 import ScreenList from '../../components/layout/ScreenList';
 import Stack from '../../components/layout/Stack';
 import EmptyState from '../../components/states/EmptyState';
-import ErrorState from '../../components/states/ErrorState';
-import SkeletonList from '../../components/states/SkeletonList';
+import PendingState from '../../components/states/PendingState';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { useAppSelector } from '../../store/hooks';
 import ConnectionNotice from '../../sync/components/ConnectionNotice';
@@ -18,7 +17,7 @@ import PersonRow from './PersonRow';
 
 type Props = { site: Site };
 
-/** Reads from the server, because the device caches only some sites, and from the cache until it answers. */
+/** Reads from the server, because the device caches only some sites, and from the cache until it responds. */
 const TeamList = ({ site }: Props) => {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
@@ -32,21 +31,16 @@ const TeamList = ({ site }: Props) => {
     navigation.navigate('TeamMemberEditor', { site, member });
   const addAction = { label: t('team.add'), onPress: () => openEditor() };
 
-  const renderEmptyList = () => {
-    if (error) {
-      return <ErrorState error={error} onRetry={refetch} />;
-    }
-    return data ? (
-      <EmptyState
-        icon="people-outline"
-        title={t('team.emptyTitle')}
-        message={t('team.explanation')}
-        action={{ ...addAction, icon: 'add' }}
-      />
-    ) : (
-      <SkeletonList />
-    );
-  };
+  const emptyList = data ? (
+    <EmptyState
+      icon="people-outline"
+      title={t('team.emptyTitle')}
+      message={t('team.explanation')}
+      action={{ ...addAction, icon: 'add' }}
+    />
+  ) : (
+    <PendingState error={error} onRetry={refetch} />
+  );
 
   return (
     <>
@@ -56,7 +50,7 @@ const TeamList = ({ site }: Props) => {
           ...members.filter(member => member.active),
           ...members.filter(member => !member.active),
         ]}
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={emptyList}
         ListHeaderComponent={
           members.length > 0 ? (
             <Stack gap="md" style={styles.header}>

@@ -1,5 +1,4 @@
 import { teamMemberInputSchema } from '@trivet/domain';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   useCreateTeamMemberMutation,
@@ -7,6 +6,7 @@ import {
 } from '../../api/teamMembersApi';
 import FormTextField from '../../components/form/FormTextField';
 import SwitchRow from '../../components/form/SwitchRow';
+import { useFormField } from '../../components/form/useFormField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import OnlineFormScreen from '../../components/layout/OnlineFormScreen';
 import { useSaveAndClose } from '../../navigation/useSaveAndClose';
@@ -23,6 +23,7 @@ const TeamMemberEditorScreen = ({
     teamMemberInputSchema,
     member ?? { siteId: site.id, displayName: '', active: true },
   );
+  const activeField = useFormField(form.control, 'active');
 
   const submitProps = useSaveAndClose(form, async input => {
     const request = member
@@ -50,17 +51,11 @@ const TeamMemberEditorScreen = ({
         autoFocus={!member}
       />
       {member && (
-        <Controller
-          control={form.control}
-          name="active"
-          render={({ field }) => (
-            <SwitchRow
-              label={t('team.active')}
-              description={t('team.activeHint')}
-              value={field.value ?? true}
-              onChange={field.onChange}
-            />
-          )}
+        <SwitchRow
+          label={t('team.active')}
+          description={t('team.activeHint')}
+          value={activeField.value ?? true}
+          onChange={activeField.onChange}
         />
       )}
     </OnlineFormScreen>
