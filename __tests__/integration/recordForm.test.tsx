@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { createFridgeRound } from '../support/factories';
 import { renderApp, setWindowSize } from '../support/renderApp';
@@ -83,3 +83,17 @@ it('keeps a typed reading when the tablet rotates', async () => {
 
   expect(screen.getByLabelText('Reading, 3.1 °C')).toBeOnTheScreen();
 });
+
+it.each(['phone', 'tablet'] as const)(
+  'closes a blank form that is left open overnight on a %s',
+  async size => {
+    await renderApp(device, size);
+    await pressRow('Fridge 1');
+
+    await setTime('2027-01-12T07:00:00Z');
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText('No reading yet')).not.toBeOnTheScreen(),
+    );
+  },
+);

@@ -3,6 +3,7 @@ import {
   type ReactNode,
   useCallback,
   useContext,
+  useEffect,
   useState,
 } from 'react';
 import ConfirmationSheet, {
@@ -25,6 +26,9 @@ export const ConfirmationProvider = ({ children }: { children: ReactNode }) => {
       new Promise(resolve => setRequest({ confirmation, resolve })),
     [],
   );
+
+  // A request that a later one replaces is declined, so that its caller does not wait for ever.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   const resolveRequest = (isConfirmed: boolean) => {
     setRequest(null);

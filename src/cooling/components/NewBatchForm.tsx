@@ -12,6 +12,7 @@ import { showSuccessMessage } from '../../components/feedback/flashMessages';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import type { PaneCallbacks } from '../../recording/paneCallbacks';
 import { useEarlyConfirmation } from '../../recording/useEarlyConfirmation';
+import { useMidnightClose } from '../../recording/useMidnightClose';
 import { useSaveRecord } from '../../recording/useSaveRecord';
 import { useAppDispatch } from '../../store/hooks';
 import { startBatch } from '../coolingThunks';
@@ -45,6 +46,7 @@ const NewBatchForm = ({
   const form = useSchemaForm(dishFormSchema, { dish: '' });
   const [dish, setDish] = useState<string | null>(null);
   useDirtyReport(form.formState.isDirty, onDirtyChange);
+  useMidnightClose(timezone, form.formState.isDirty, () => onFinish(null));
 
   const submitDish = form.handleSubmit(async values => {
     if (await confirmEarlyStart()) {

@@ -86,7 +86,7 @@ const CheckPane = ({
               : undefined
           }
           onSaved={finishCheck}
-          onSuperseded={() => onFinish(null)}
+          onClose={() => onFinish(null)}
           onDirtyChange={onDirtyChange}
           onBack={onBack}
         />

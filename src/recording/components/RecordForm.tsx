@@ -17,6 +17,7 @@ import { useExclusiveForm } from '../drafts/useExclusiveForm';
 import { hasReading, toReadings } from '../readingValues';
 import { toCorrectiveAction } from '../useCorrectiveActionForm';
 import { useEarlyConfirmation } from '../useEarlyConfirmation';
+import { useMidnightClose } from '../useMidnightClose';
 import { useRecordForm } from '../useRecordForm';
 import AlreadyRecordedNotice from './AlreadyRecordedNotice';
 import CorrectiveActionStep from './CorrectiveActionStep';
@@ -31,7 +32,8 @@ type Props = {
   nextCheck: Check | undefined;
   savedMessage: string | undefined;
   onSaved: (nextCheck?: Check) => void;
-  onSuperseded: () => void;
+  /** Closes the form without saving or discarding its draft. */
+  onClose: () => void;
   onDirtyChange: (isDirty: boolean) => void;
   onBack?: () => void;
 };
@@ -44,7 +46,7 @@ const RecordForm = ({
   nextCheck,
   savedMessage,
   onSaved,
-  onSuperseded,
+  onClose,
   onDirtyChange,
   onBack,
 }: Props) => {
@@ -60,7 +62,8 @@ const RecordForm = ({
   const canSkip = isScheduled(instance) && !hasReading(form.readingValues);
 
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
-  useExclusiveForm(instance.id, onSuperseded);
+  useExclusiveForm(instance.id, onClose);
+  useMidnightClose(timezone, isDirty, onClose);
 
   const saveCheck = async (
     correctiveAction: CorrectiveActionInput | null,
