@@ -164,3 +164,14 @@ it('shows a synced void when reloading the record fails', async () => {
 
   expect(await screen.findByText('Voided, and not counted.')).toBeOnTheScreen();
 });
+
+it('acknowledges a fail from its record', async () => {
+  await uploadTestRecord(server, kitchen, FAILED_READING);
+  await openApp();
+  await openRecordFromToday();
+
+  await pressButton('Acknowledge this fail');
+
+  expect(await screen.findByText('Alert acknowledged')).toBeOnTheScreen();
+  expect(screen.queryByText('Acknowledge this fail')).toBeNull();
+});

@@ -1,5 +1,5 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAcknowledgeAlertMutation } from '../../api/alertsApi';
 import Button from '../../components/Button';
 import {
@@ -7,11 +7,12 @@ import {
   showSuccessMessage,
 } from '../../components/feedback/flashMessages';
 import { describeFailure } from '../../i18n/errorMessages';
-import { spacing } from '../../theme';
 
-type Props = { alertId: string };
+type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & {
+  alertId: string;
+};
 
-const AcknowledgeButton = ({ alertId }: Props) => {
+const AcknowledgeButton = ({ alertId, ...buttonProps }: Props) => {
   const { t } = useTranslation();
   const [acknowledgeAlert, { isLoading, isSuccess }] =
     useAcknowledgeAlertMutation();
@@ -27,18 +28,12 @@ const AcknowledgeButton = ({ alertId }: Props) => {
 
   return (
     <Button
-      variant="link"
-      label={t('alerts.acknowledge')}
-      // The card leaves the list once the list has been refetched.
+      {...buttonProps}
+      // The button is removed once the refetched data shows the alert as closed.
       isLoading={isLoading || isSuccess}
       onPress={submitAcknowledgement}
-      style={styles.button}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  button: { margin: -spacing.sm, marginLeft: 'auto' },
-});
 
 export default AcknowledgeButton;

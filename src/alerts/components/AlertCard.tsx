@@ -4,6 +4,8 @@ import {
   isAlertOpen,
   type Site,
 } from '@trivet/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { buildCheck } from '../../checks/Check';
 import { getBadge } from '../../checks/checkBadges';
 import { getCheckIcon } from '../../checks/checkIcons';
@@ -14,7 +16,7 @@ import { formatRecentTime, joinDetails } from '../../i18n/formatters';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectTemplateVersions } from '../../sync/cache/cacheSelectors';
-import { colors, commonStyles } from '../../theme';
+import { colors, commonStyles, spacing } from '../../theme';
 import { selectUnsyncedAlerts } from '../alertSelectors';
 import { describeAlertOrigin, describeAlertProgress } from '../describeAlert';
 import AcknowledgeButton from './AcknowledgeButton';
@@ -34,6 +36,7 @@ const AlertCard = ({
   showsSiteName,
   canAcknowledge,
 }: Props) => {
+  const { t } = useTranslation();
   const navigation = useMainNavigation();
   const { instance, record } = alert;
   const check = buildCheck(instance, useAppSelector(selectTemplateVersions));
@@ -70,12 +73,21 @@ const AlertCard = ({
           </AppText>
           {isUnsynced && <Badge {...getBadge('unsynced')} />}
           {canAcknowledge && isAlertOpen(alert) && !isUnsynced && (
-            <AcknowledgeButton alertId={alert.id} />
+            <AcknowledgeButton
+              alertId={alert.id}
+              variant="link"
+              label={t('alerts.acknowledge')}
+              style={styles.button}
+            />
           )}
         </>
       }
     />
   );
 };
+
+const styles = StyleSheet.create({
+  button: { margin: -spacing.sm, marginLeft: 'auto' },
+});
 
 export default AlertCard;

@@ -41,7 +41,8 @@ export const history = {
   },
   offline: {
     title: 'Showing this device’s copy.',
-    lastSync: 'Last synced {{time}}.',
+    lastSync:
+      'Last synced {{time}}, so later checks from other devices aren’t here.',
     olderDates:
       'This device keeps the last {{count}} days. Earlier dates need a connection.',
     showCachedDates: 'Show the last {{count}} days',

@@ -110,5 +110,6 @@ export const records = {
     submit: 'Void record',
     done: 'Record voided',
   },
+  acknowledgeFail: 'Acknowledge this fail',
   recordAgain: 'Record this check again',
 } as const;

@@ -1,14 +1,11 @@
 import { formatDate, getCheckName, getLocalDate } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { getCheckIcon } from '../../checks/checkIcons';
-import Button from '../../components/Button';
-import ActionBar from '../../components/layout/ActionBar';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import PendingState from '../../components/states/PendingState';
 import { joinDetails } from '../../i18n/formatters';
-import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { selectSites } from '../../sites/siteSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useNow } from '../../sync/useNow';
@@ -18,6 +15,7 @@ import { useRecordDetail } from '../useRecordDetail';
 import AuditTrail from './AuditTrail';
 import CorrectiveActions from './CorrectiveActions';
 import OtherRecords from './OtherRecords';
+import RecordActionBar from './RecordActionBar';
 import RecordCard from './RecordCard';
 import RecordMenu from './RecordMenu';
 import RecordPhoto from './RecordPhoto';
@@ -28,7 +26,6 @@ type Props = { recordId: string; onBack?: () => void };
 /** Record detail, as a whole screen or as a list's detail pane. */
 const RecordPane = ({ recordId, onBack }: Props) => {
   const { t } = useTranslation();
-  const navigation = useMainNavigation();
   const now = useNow();
   const { record, auditEntries, isOnlyOnDevice, error, refetch } =
     useRecordDetail(recordId, now);
@@ -105,20 +102,11 @@ const RecordPane = ({ recordId, onBack }: Props) => {
           />
         )}
       </ScreenScrollView>
-      {instance.outcome === null && (
-        <ActionBar>
-          <Button
-            label={t('records.recordAgain')}
-            onPress={() =>
-              navigation.navigate('RecordCheck', {
-                instance,
-                site,
-                customItems: record.itemResults.map(({ item }) => item),
-              })
-            }
-          />
-        </ActionBar>
-      )}
+      <RecordActionBar
+        record={record}
+        site={site}
+        auditEntries={auditEntries}
+      />
     </Screen>
   );
 };
