@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
     borderWidth: spacing.xs,
     borderColor: colors.control,
