@@ -1,31 +1,49 @@
-import { needsAttention, type SiteOverview } from '@trivet/domain';
+import {
+  DEFAULT_TIMEZONE,
+  getLocalDate,
+  getTrailingRange,
+  needsAttention,
+} from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Chip from '../../components/Chip';
 import ChoiceChips from '../../components/form/ChoiceChips';
+import IconButton from '../../components/IconButton';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import { joinDetails } from '../../i18n/formatters';
+import { useMainNavigation } from '../../navigation/useMainNavigation';
+import { useNow } from '../../sync/useNow';
 import { commonStyles, useLayout } from '../../theme';
-import ReportsChip from './ReportsChip';
+import type { Kitchen } from '../rankKitchens';
 
 const DAY_COUNTS = [1, 7, 28];
 
 type Props = {
-  overviews: SiteOverview[] | undefined;
+  kitchens: Kitchen[] | undefined;
   dayCount: number;
   onChangeDayCount: (dayCount: number) => void;
 };
 
 const OverviewHeader = ({
-  overviews = [],
+  kitchens = [],
   dayCount,
   onChangeDayCount,
 }: Props) => {
   const { t } = useTranslation();
   const { isSplitView } = useLayout();
+  const navigation = useMainNavigation();
+  const timezone = kitchens[0]?.site.timezone ?? DEFAULT_TIMEZONE;
+  const range = getTrailingRange(getLocalDate(useNow(), timezone), dayCount);
+
+  const reportsAction = {
+    icon: 'document-text-outline',
+    label: t('more.Reports.title'),
+    onPress: () => navigation.navigate('Reports', { range }),
+  } as const;
   const subtitle = joinDetails(
-    t('overview.kitchenCount', { count: overviews.length }),
+    t('overview.kitchenCount', { count: kitchens.length }),
     t('overview.attentionCount', {
-      count: overviews.filter(needsAttention).length,
+      count: kitchens.filter(needsAttention).length,
     }),
   );
   const periodChips = (
@@ -42,13 +60,17 @@ const OverviewHeader = ({
   return (
     <ScreenHeader
       title={t('tabs.Overview')}
-      subtitle={overviews.length > 0 ? subtitle : undefined}
+      subtitle={kitchens.length > 0 ? subtitle : undefined}
       isFullWidth={isSplitView}
       trailing={
-        <View style={commonStyles.wrappingRow}>
-          {isSplitView && periodChips}
-          <ReportsChip dayCount={dayCount} />
-        </View>
+        isSplitView ? (
+          <View style={commonStyles.wrappingRow}>
+            {periodChips}
+            <Chip {...reportsAction} />
+          </View>
+        ) : (
+          <IconButton {...reportsAction} />
+        )
       }
     >
       {!isSplitView && periodChips}

@@ -8,7 +8,6 @@ import { joinLabels } from '../../i18n/formatters';
 import {
   colors,
   commonStyles,
-  LIMITED_FONT_SCALE,
   spacing,
   type Tone,
   useLayout,
@@ -68,10 +67,7 @@ const SummaryTiles = ({ overviews }: Props) => {
         >
           <IconTile icon={TILE_ICONS[name]} tone={tone} />
           <View style={commonStyles.fill}>
-            <AppText
-              variant={isSplitView ? 'display' : 'title'}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            >
+            <AppText variant={isSplitView ? 'display' : 'title'}>
               {value}
             </AppText>
             <AppText variant="detail" color={colors.secondaryText}>

@@ -32,7 +32,7 @@ const OverviewScreen = () => {
   return (
     <Screen>
       <OverviewHeader
-        overviews={kitchens}
+        kitchens={kitchens}
         dayCount={dayCount}
         onChangeDayCount={setDayCount}
       />

@@ -64,14 +64,8 @@ const RecipientRow = ({ subscription, onPress }: Props) => {
         tone={subscription.active ? 'brand' : 'neutral'}
       />
       <View style={commonStyles.fill}>
-        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-          {subscription.email}
-        </AppText>
-        <AppText
-          variant="detail"
-          color={colors.secondaryText}
-          numberOfLines={2}
-        >
+        <AppText variant="bodyStrong">{subscription.email}</AppText>
+        <AppText variant="detail" color={colors.secondaryText}>
           {siteNames}
         </AppText>
         <View style={[commonStyles.wrappingRow, styles.badges]}>
