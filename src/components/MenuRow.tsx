@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { joinLabels } from '../i18n/formatters';
 import {
   colors,
