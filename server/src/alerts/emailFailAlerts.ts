@@ -1,4 +1,4 @@
-import { type Alert, canAccessSite, type Site } from '@trivet/domain';
+import { type Alert, type Site } from '@trivet/domain';
 import { sql } from 'kysely';
 import type { Dependencies } from '../context';
 import { ALERT_COLUMNS, SITE_COLUMNS, USER_COLUMNS } from '../database/columns';
@@ -28,12 +28,10 @@ async function listRecipients(transaction: Database, site: Site) {
     .selectFrom('users')
     .select(USER_COLUMNS)
     .where('orgId', '=', site.orgId)
-    .where('role', '!=', 'staff')
+    .where(sql<boolean>`(role = 'admin' or ${site.id} = any(site_ids))`)
     .where('active', '=', true)
     .execute();
-  const managers = users.filter(
-    user => user.role === 'manager' && canAccessSite(user, site),
-  );
+  const managers = users.filter(({ role }) => role === 'manager');
   return managers.length > 0
     ? managers
     : users.filter(({ role }) => role === 'admin');

@@ -56,6 +56,18 @@ describe('raiseAlerts, for a check due at 10:00 with 30 minutes of grace', () =>
     expect(await kitchen.listOpenAlertKinds()).toEqual([]);
   });
 
+  it('raises a missed alert again when the closure that resolved it is deleted', async () => {
+    await raiseAlertsAt(server, '10:31');
+    const { id } = await createTestClosure(kitchen.admin, {
+      siteId: kitchen.site.id,
+    });
+    await kitchen.admin.delete(`/site-closures/${id}`);
+
+    await raiseAlertsAt(server, '10:32');
+
+    expect(await kitchen.listOpenAlertKinds()).toEqual(['missed']);
+  });
+
   it('skips an instance that an upload has locked', async () => {
     await server.dependencies.database
       .transaction()

@@ -1,12 +1,19 @@
+import { sql } from 'kysely';
 import type { Dependencies } from '../context';
 import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
 import { buildCategoryExpression } from '../overview/totals';
 import { notifySitesChanged } from '../push/changeChannel';
-import { stampInstances } from '../records/instanceQueries';
 import { buildInstanceAlert } from './buildInstanceAlert';
 import { createAlerts, resolveDeadlineAlerts } from './queries';
 
 const BATCH_SIZE = 1000;
+
+/** Repeats the predicate of the index `instances_awaiting_alert`. */
+const IS_AWAITING_ALERT = sql<boolean>`
+  outcome is null and cancelled_at is null
+  and missed_alert_xid is distinct from change_xid
+`;
 
 /** Skips an instance that another transaction has locked; the next run sees that transaction's result. */
 function lockUnalertedInstances(transaction: Database, now: string) {
@@ -18,8 +25,7 @@ function lockUnalertedInstances(transaction: Database, now: string) {
       'siteId',
       category.$castTo<'overdue' | 'missed'>().as('kind'),
     ])
-    .where('outcome', 'is', null)
-    .where('cancelledAt', 'is', null)
+    .where(IS_AWAITING_ALERT)
     .where('dueAt', '<', now)
     .where(category, 'in', ['overdue', 'missed'])
     .where(({ not, exists, selectFrom }) =>
@@ -54,10 +60,12 @@ async function raiseAlertBatch(
     instances.map(instance => buildInstanceAlert(instance.kind, instance, now)),
   );
   await resolveDeadlineAlerts(transaction, missedIds, now, ['overdue']);
-  await stampInstances(
-    transaction,
-    instances.map(({ id }) => id),
-  );
+  // Writes the overdue instances too, so that a concurrent upload retries and resolves their alerts.
+  await sql`
+    update instances
+    set missed_alert_xid = case when id = ${matchAny(missedIds)} then pg_current_xact_id() end
+    where id = ${matchAny(instances.map(({ id }) => id))}
+  `.execute(transaction);
   return instances.map(({ siteId }) => siteId);
 }
 

@@ -1,5 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
+import { ColumnNamePlugin } from './ColumnNamePlugin';
+import { parseInstant } from './parseInstant';
 import { createPreparingPool } from './preparedStatements';
 import type { Tables } from './tables';
 
@@ -11,13 +13,8 @@ export type Database = Kysely<Tables>;
 /** Parses columns into the domain's types: ISO 8601 instants, YYYY-MM-DD dates and numbers. */
 function createTypeOverrides(): TypeOverrides {
   const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = types.builtins;
-  const parseTimestamp: (text: string) => Date =
-    types.getTypeParser(TIMESTAMPTZ);
-
   const overrides = new TypeOverrides();
-  overrides.setTypeParser(TIMESTAMPTZ, text =>
-    parseTimestamp(text).toISOString(),
-  );
+  overrides.setTypeParser(TIMESTAMPTZ, parseInstant);
   overrides.setTypeParser(DATE, String);
   overrides.setTypeParser(INT8, Number);
   overrides.setTypeParser(NUMERIC, Number);
@@ -33,8 +30,8 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeOverrides(),
-    // Every query here runs for less time than PostgreSQL would take to compile it.
-    options: '-c jit=off',
+    // JIT takes longer than any query here runs, and UTC is the quickest for `parseInstant`.
+    options: '-c jit=off -c timezone=UTC',
   });
   // An unhandled 'error' event ends the process. The pool emits it for an idle
   // client, and a checked-out client emits its own.
@@ -48,6 +45,6 @@ export function createPool(
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new ColumnNamePlugin()],
   });
 }

@@ -18,8 +18,8 @@ import { matchAny } from '../database/expressions';
 import { buildCursorSchema, buildPage, PAGE_SIZE } from '../http/pagination';
 import {
   buildCategoryExpression,
-  buildCountsExpression,
   buildTotals,
+  COUNTS_EXPRESSION,
 } from '../overview/totals';
 
 export const historyCursorSchema = buildCursorSchema(
@@ -72,8 +72,14 @@ export async function listDailyTotals(
   database: Database,
   filter: InstanceFilter,
 ): Promise<DailyTotals[]> {
-  const rows = await selectInstances(database, filter)
-    .select(['localDate', buildCountsExpression(filter.now).as('counts')])
+  // `offset 0` keeps the planner from inlining the category, which each count would then evaluate again.
+  const instances = selectInstances(database, filter)
+    .select(['localDate', 'outcome', 'cancelledAt'])
+    .select(buildCategoryExpression(filter.now).as('category'))
+    .offset(sql.lit(0));
+  const rows = await database
+    .selectFrom(instances.as('instances'))
+    .select(['localDate', COUNTS_EXPRESSION.as('counts')])
     .groupBy('localDate')
     .orderBy('localDate')
     .execute();

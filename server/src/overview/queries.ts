@@ -7,7 +7,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import {
   buildCategoryExpression,
-  buildCountsExpression,
+  COUNTS_EXPRESSION,
   type Counts,
 } from './totals';
 
@@ -51,12 +51,11 @@ export async function listOverviewRows(
     sql`site.today - ${sql.lit(RECENT_DAY_COUNT - 1)}`,
     sql`site.today`,
   );
-  const counts = buildCountsExpression(now, sql.ref('category'));
 
   const { rows } = await sql<OverviewRow>`
     select
       site.id as site_id, site.today, recent.*, open_alerts.*,
-      (select ${counts} from ${rangeInstances}) as counts,
+      (select ${COUNTS_EXPRESSION} from ${rangeInstances}) as counts,
       exists (select from site_closures
         where site_id = site.id and deleted_at is null
           and site.today between start_date and end_date
@@ -69,7 +68,7 @@ export async function listOverviewRows(
       select json_object_agg(local_date, counts) as counts_by_date,
         max(last_missed_at) as last_missed_at
       from (
-        select local_date, ${counts} as counts,
+        select local_date, ${COUNTS_EXPRESSION} as counts,
           max(missed_after) filter (where category = 'missed') as last_missed_at
         from ${recentInstances} group by local_date
       ) as recent_days

@@ -3,7 +3,7 @@ import {
   type InstanceCategory,
   type Totals,
 } from '@trivet/domain';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 // The SQL counterpart of the domain's getInstanceCategory and calculateTotals.
 // A property test holds them equal.
@@ -28,24 +28,19 @@ export function buildCategoryExpression(
   end`;
 }
 
-/** An aggregate over `instances`, for any filter and grouping. `buildTotals` completes its result. */
-export function buildCountsExpression(
-  now: string,
-  category: Expression<unknown> = buildCategoryExpression(now),
-): RawBuilder<Counts> {
-  return sql`json_build_object(
-    'completedCount', count(*) filter (where ${category} = 'completed'),
-    'missedCount', count(*) filter (where ${category} in ('missed', 'late')),
-    'lateCount', count(*) filter (where ${category} = 'late'),
-    'overdueCount', count(*) filter (where ${category} = 'overdue'),
-    'openCount', count(*) filter (where ${category} = 'open'),
-    'skippedCount', count(*) filter (where ${category} = 'skipped'),
-    'adhocCount', count(*) filter (where ${category} = 'adhoc'),
-    'failedCount', count(*) filter (
-      where instances.outcome = 'fail' and instances.cancelled_at is null
-    )
-  )`;
-}
+/** An aggregate over a subquery of `instances` that selects each row's `category`. `buildTotals` completes its result. */
+export const COUNTS_EXPRESSION = sql<Counts>`json_build_object(
+  'completedCount', count(*) filter (where category = 'completed'),
+  'missedCount', count(*) filter (where category in ('missed', 'late')),
+  'lateCount', count(*) filter (where category = 'late'),
+  'overdueCount', count(*) filter (where category = 'overdue'),
+  'openCount', count(*) filter (where category = 'open'),
+  'skippedCount', count(*) filter (where category = 'skipped'),
+  'adhocCount', count(*) filter (where category = 'adhoc'),
+  'failedCount', count(*) filter (
+    where instances.outcome = 'fail' and instances.cancelled_at is null
+  )
+)`;
 
 export function buildTotals(counts: Counts): Totals {
   return { ...counts, completionPercent: calculateCompletionPercent(counts) };

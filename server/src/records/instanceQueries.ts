@@ -42,16 +42,6 @@ export async function lockInstances(
     .execute();
 }
 
-/** Marks the instances `ids` as changed, so that a concurrent upload reads them again. */
-export async function stampInstances(
-  transaction: Database,
-  ids: string[],
-): Promise<void> {
-  await sql`
-    update instances set change_xid = pg_current_xact_id() where id = ${matchAny(ids)}
-  `.execute(transaction);
-}
-
 export const instanceInsert = defineBulkInsert('instances', INSTANCE_COLUMNS);
 
 /**

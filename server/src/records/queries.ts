@@ -34,7 +34,7 @@ export const RECORD_COLUMNS = [
 
 export type RecordRow = Pick<CheckRecord, (typeof RECORD_COLUMNS)[number]>;
 
-/** Completes `rows` with their `syncState` and corrective actions. */
+/** Completes `rows` in place with their `syncState` and corrective actions. */
 export async function hydrateRecords(
   database: Database,
   rows: RecordRow[],
@@ -47,11 +47,12 @@ export async function hydrateRecords(
     .orderBy('id')
     .execute();
   const actionsByRecordId = groupBy(actions, ({ recordId }) => recordId);
-  return rows.map(row => ({
-    ...row,
-    syncState: getSyncState(row),
-    correctiveActions: actionsByRecordId.get(row.id) ?? [],
-  }));
+  return rows.map(row =>
+    Object.assign(row, {
+      syncState: getSyncState(row),
+      correctiveActions: actionsByRecordId.get(row.id) ?? [],
+    }),
+  );
 }
 
 /** `instanceIds` come from a scoped query. Records are in `deviceTime` order. */

@@ -6,6 +6,7 @@ import {
   type Site,
   type SiteClosure,
 } from '@trivet/domain';
+import { sql } from 'kysely';
 import type { UserContext } from '../context';
 import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
@@ -48,6 +49,7 @@ function listClosures(context: UserContext, { siteId, from, to }: ReportQuery) {
     .execute();
 }
 
+/** Repeats the predicate of the index `audit_entries_changes`. */
 function listAuditEntries(
   { database, user }: UserContext,
   checks: ReportCheck[],
@@ -56,7 +58,7 @@ function listAuditEntries(
     .selectAll()
     .where('entityId', '=', matchAny(listRecords(checks).map(({ id }) => id)))
     .where('entity', '=', 'record')
-    .where('action', 'in', ['edit', 'void'])
+    .where(sql<boolean>`action in ('edit', 'void')`)
     .orderBy('sequenceNumber')
     .execute();
 }

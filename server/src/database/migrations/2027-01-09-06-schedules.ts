@@ -51,6 +51,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       completed_record_id uuid,
       outcome text,
       is_late boolean not null,
+      missed_alert_xid xid8,
       change_xid xid8 not null,
       foreign key (template_id, template_version) references template_versions
     );
@@ -58,8 +59,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on instances (site_id, change_xid);
     create index instances_unrecorded on instances (schedule_id, local_date)
       where outcome is null;
-    create index instances_open on instances (due_at)
-      where outcome is null and cancelled_at is null;
+    -- Omits years of missed checks: those last written by the job that raised their alert.
+    create index instances_awaiting_alert on instances (due_at)
+      where outcome is null and cancelled_at is null
+        and missed_alert_xid is distinct from change_xid;
     create trigger stamp_change_xid before insert or update on instances
       for each row execute function stamp_change_xid();
   `.execute(database);

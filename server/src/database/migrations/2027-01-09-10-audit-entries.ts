@@ -16,5 +16,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       at timestamptz not null,
       primary key (entity_id, sequence_number)
     );
+    -- Reports read these entries, which few records have.
+    create index audit_entries_changes on audit_entries (entity_id)
+      where action in ('edit', 'void');
   `.execute(database);
 }
