@@ -73,14 +73,11 @@ const CalendarPreviewStep = ({
       createClosures(input)
         .unwrap()
         .then(onImported, error => showSubmitFailure(error, form)),
-    errors =>
-      showErrorMessage(
-        t(
-          errors.siteIds
-            ? 'fieldErrors.sites_required'
-            : 'imports.calendar.tooMany',
-        ),
-      ),
+    errors => {
+      if (errors.siteClosures) {
+        showErrorMessage(t('imports.calendar.tooMany'));
+      }
+    },
   );
 
   const listHeader = (
@@ -95,10 +92,7 @@ const CalendarPreviewStep = ({
         />
       )}
       {events.length > 0 && (
-        <>
-          <SitesField {...siteIds} sites={sites} />
-          <ListSectionHeader title={t('imports.calendar.events')} />
-        </>
+        <ListSectionHeader title={t('imports.calendar.events')} />
       )}
     </Stack>
   );
@@ -109,7 +103,9 @@ const CalendarPreviewStep = ({
         title={t('imports.closures.title')}
         subtitle={fileName}
         onBack={navigation.goBack}
-      />
+      >
+        {events.length > 0 && <SitesField {...siteIds} sites={sites} />}
+      </ScreenHeader>
       <ScreenList
         data={events}
         keyExtractor={getPeriodKey}
