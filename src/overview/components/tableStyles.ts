@@ -23,7 +23,7 @@ export const tableStyles = StyleSheet.create({
   kitchen: { flex: 4 },
   completion: { flex: 3 },
   recentDays: { width: 190 },
-  status: { flex: 4 },
+  status: { flex: 5 },
   alerts: { width: 56 },
   lastSync: { width: 112 },
 });
