@@ -98,7 +98,7 @@ it('limits Select all to the kitchens that match the search', async () => {
   await pressButton('Select all 9');
 
   await pressButton('Done');
-  expect(screen.getByText('North 1, North 2 and 7 more')).toBeOnTheScreen();
+  expect(screen.getByText('9 of 10 selected')).toBeOnTheScreen();
 });
 
 it('lists the cached closures offline', async () => {

@@ -3,8 +3,8 @@ import { createTestOrganisation, createTestSite } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { setUpAppTest } from '../support/setUpAppTest';
 import {
-  fillField,
   openTab,
+  pickDateTime,
   pressButton,
   pressControl,
   pressRow,
@@ -97,9 +97,7 @@ it('proposes nothing when it is repeated', async () => {
 
 it('rejects a closing time before the opening time', async () => {
   await openKitchenSetup();
-  await pressRow('Closes at');
-  await fillField('Time (HH:mm)', '07:00');
-  await pressButton('Confirm');
+  await pickDateTime('Closes at', '07:00');
 
   await pressButton('See the proposed checks');
 

@@ -13,6 +13,7 @@ import { setUpAppTest } from '../support/setUpAppTest';
 import {
   fillField,
   openTab,
+  pickDateTime,
   pressButton,
   pressRow,
 } from '../support/userActions';
@@ -136,9 +137,7 @@ describe('a manager', () => {
   });
 
   it("changes a service's time", async () => {
-    await pressRow('Starts at');
-    await fillField('Time (HH:mm)', '12:30');
-    await pressButton('Confirm');
+    await pickDateTime('Starts at', '12:30');
     await pressButton('Save changes');
 
     expect(

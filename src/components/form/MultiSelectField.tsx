@@ -1,14 +1,16 @@
 import { removeDuplicates, toggleItem } from '@trivet/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonStyles } from '../../theme';
 import Button from '../Button';
 import OptionList from '../sheets/OptionList';
 import Sheet from '../sheets/Sheet';
-import { summariseNames } from '../../i18n/formatters';
+import { joinLabels } from '../../i18n/formatters';
 import type { Option } from './Option';
 import PickerField, { type PickerFieldProps } from './PickerField';
+
+const MAX_LISTED_LABELS = 2;
 
 type Props<Value> = PickerFieldProps & {
   options: Option<Value>[];
@@ -27,6 +29,13 @@ const MultiSelectField = <Value,>({
   const selectedLabels = options
     .filter(option => values.includes(option.value))
     .map(option => option.label);
+  const summary =
+    selectedLabels.length > MAX_LISTED_LABELS
+      ? t('common.selectedCount', {
+          count: selectedLabels.length,
+          total: options.length,
+        })
+      : joinLabels(...selectedLabels);
 
   const renderButtons = (listedValues: Value[]) => {
     const isAllSelected = listedValues.every(value => values.includes(value));
@@ -38,7 +47,7 @@ const MultiSelectField = <Value,>({
       );
 
     return (
-      <View style={commonStyles.row}>
+      <View style={[commonStyles.row, styles.buttons]}>
         <Button
           variant="secondary"
           label={t(isAllSelected ? 'common.selectNone' : 'common.selectAll', {
@@ -61,7 +70,7 @@ const MultiSelectField = <Value,>({
     <>
       <PickerField
         {...fieldProps}
-        valueText={summariseNames(selectedLabels) || undefined}
+        valueText={summary || undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -78,5 +87,9 @@ const MultiSelectField = <Value,>({
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  buttons: { alignItems: 'stretch' },
+});
 
 export default MultiSelectField;

@@ -37,6 +37,7 @@ const PickerField = ({
       {icon && <Icon name={icon} color={colors.secondaryText} />}
       <AppText
         color={valueText ? colors.text : colors.secondaryText}
+        numberOfLines={3}
         style={commonStyles.fill}
       >
         {valueText ?? placeholder}

@@ -24,7 +24,11 @@ const CompletedState = ({ title, message, counts }: Props) => {
       {listedCounts.length > 0 && (
         <Card style={[commonStyles.narrowColumn, styles.counts]}>
           {listedCounts.map(({ label, count }) => (
-            <DetailRow key={label} label={label} value={String(count)} />
+            <DetailRow
+              key={label}
+              label={label}
+              value={count.toLocaleString()}
+            />
           ))}
         </Card>
       )}

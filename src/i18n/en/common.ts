@@ -6,6 +6,7 @@ export const common = {
   confirm: 'Confirm',
   done: 'Done',
   selectAll: 'Select all {{count}}',
+  selectedCount: '{{count}} of {{total}} selected',
   selectNone: 'Select none',
   andMore: '{{names}} and {{count}} more',
   increase: 'One more',

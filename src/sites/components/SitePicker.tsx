@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { POLLING_OPTIONS } from '../../api/liveQueryOptions';
 import { useGetOverviewQuery } from '../../api/overviewApi';
 import { matchesSearch } from '../../components/form/matchesSearch';
 import SearchField from '../../components/form/SearchField';
@@ -27,7 +28,7 @@ const SitePicker = ({ onClose }: Props) => {
   const currentSite = useAppSelector(selectCurrentSite);
   const isOffline = useAppSelector(selectIsOffline);
   const [searchText, setSearchText] = useState('');
-  const overview = useGetOverviewQuery({});
+  const overview = useGetOverviewQuery({}, POLLING_OPTIONS);
   const siteOverviews =
     isOffline || overview.isError ? undefined : overview.data?.items;
 

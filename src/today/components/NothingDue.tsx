@@ -50,6 +50,13 @@ const NothingDue = ({ site, schedules }: Props) => {
           : t('today.nothingDueMessage')
       }
     >
+      {canSchedule && (
+        <Button
+          variant="link"
+          label={t('today.openSchedules')}
+          onPress={() => navigation.navigate('Schedules')}
+        />
+      )}
       {nextOccurrence && (
         <DayPlanCard
           site={site}
@@ -57,13 +64,6 @@ const NothingDue = ({ site, schedules }: Props) => {
           entries={nextChecks.filter(
             ({ localDate }) => localDate === nextOccurrence.localDate,
           )}
-        />
-      )}
-      {canSchedule && (
-        <Button
-          variant="link"
-          label={t('today.openSchedules')}
-          onPress={() => navigation.navigate('Schedules')}
         />
       )}
     </EmptyState>
