@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chip from '../../components/Chip';
 import LocalValuePicker from '../../components/form/LocalValuePicker';
-import { formatRecentTime, joinDetails } from '../../i18n/formatters';
+import { joinDetails } from '../../i18n/formatters';
 import { useAppDispatch } from '../../store/hooks';
 import { getAppTime } from '../../sync/correctedTime';
 import { useNow } from '../../sync/useNow';
-import { resolveReadingTime } from '../coolingTimes';
+import { formatBatchTime, resolveReadingTime } from '../coolingTimes';
 
 type Props = {
   /** Null while the reading takes the time of saving. */
@@ -42,7 +42,7 @@ const ReadingTimeChip = ({
   const label = pickedTime
     ? joinDetails(
         t('cooling.reading.takenAt', {
-          time: formatRecentTime(pickedTime, now, timezone),
+          time: formatBatchTime(pickedTime, now, timezone),
         }),
         isBackdated({ at: pickedTime, enteredAt: now }) &&
           t('cooling.reading.backdated'),

@@ -71,6 +71,7 @@ const StageTracker = ({ steps }: Props) => (
         <AppText
           variant="caption"
           color={colors.secondaryText}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={commonStyles.centeredText}
         >
           {step.lines.join('\n')}
