@@ -129,6 +129,24 @@ describe('POST /imports/users', () => {
     expect(await server.listEmails(email)).toHaveLength(1);
   });
 
+  it('keeps one admin when two admins demote each other concurrently', async () => {
+    const otherAdmin = await createTestUser(server, admin, { role: 'admin' });
+    const buildFile = ({ user }: SessionClient) =>
+      `name,email,role,sites\nJo,${user.email},staff,`;
+
+    await Promise.all([
+      postFile('/imports/users', buildFile(otherAdmin), admin),
+      postFile('/imports/users', buildFile(admin), otherAdmin),
+    ]);
+
+    expect(
+      await server.queryRows(
+        "select id from users where org_id = $1 and role = 'admin'",
+        [admin.user.orgId],
+      ),
+    ).toHaveLength(1);
+  });
+
   it('sends no invitation in a dry run', async () => {
     const email = createEmailAddress();
 

@@ -1,4 +1,5 @@
 import type { ImportResult, Site, User } from '@trivet/domain';
+import { loadUserContext, requirePermission } from '../auth/authentication';
 import type { UserContext } from '../context';
 import { splitIntoBatches } from '../database/batches';
 import { writeAndReconcile } from '../instances/reconciliation';
@@ -91,8 +92,11 @@ export function importUsers(
 ): Promise<ImportResult> {
   const rows = readCsv(file, USER_IMPORT_COLUMNS);
   return changeConfiguration(userContext, async context => {
+    // Read again under the lock, or two admins' imports could each demote the other.
+    const { user: importer } = await loadUserContext(context, context.user.id);
+    requirePermission(importer, 'manageUsers');
     const plans = planUsers(rows, {
-      importer: context.user,
+      importer,
       users: await selectUsers(context).execute(),
       sites: await selectSites(context).execute(),
     });
