@@ -37,7 +37,7 @@ export function setUpSyncTest() {
       store: await startStore(device),
       getState: () => app.store.getState(),
       listStatuses: () =>
-        Object.values(app.getState().queue.entries).map(({ status }) => status),
+        app.getState().queue.orderedEntries.map(({ status }) => status),
 
       /** Also waits for the syncs that this one requests. */
       async runSync() {

@@ -83,7 +83,7 @@ async function drainQueue(device: SimulatedDevice): Promise<void> {
   for (let syncCount = 0; syncCount < MAX_FINAL_SYNC_COUNT; syncCount++) {
     await device.runSync();
     const state = device.getStore().getState();
-    const isQueueEmpty = Object.keys(state.queue.entries).length === 0;
+    const isQueueEmpty = state.queue.orderedEntries.length === 0;
     if (
       isQueueEmpty &&
       !state.sync.failure &&

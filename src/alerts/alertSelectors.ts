@@ -6,13 +6,14 @@ import {
 } from '@trivet/domain';
 import type { RootState } from '../store/types';
 import { selectIsSiteCached } from '../sync/cache/cacheSelectors';
-import {
-  selectAlerts,
-  selectRecordsByInstanceId,
-} from '../sync/localDataSelectors';
+import { selectAlertRecords, selectAlerts } from '../sync/localDataSelectors';
 import { isReadingStored } from '../sync/queue/queueEntry';
+import { selectFailedEntries } from '../sync/queue/queueSelectors';
 
-const selectEntriesById = (state: RootState) => state.queue.entries;
+const selectEntriesById = createSelector(
+  [selectFailedEntries],
+  entries => new Map(entries.map(entry => [entry.upload.id, entry])),
+);
 
 /** The alerts of the cached sites and of the queue, as `GET /alerts` would give them. */
 export const selectDeviceAlerts = createSelector(
@@ -20,15 +21,19 @@ export const selectDeviceAlerts = createSelector(
     selectAlerts,
     (state: RootState) => state.cache.instances,
     selectEntriesById,
-    selectRecordsByInstanceId,
+    selectAlertRecords,
   ],
   (alerts, instances, entriesById, recordsByInstanceId): AlertDetail[] =>
     alerts.flatMap(alert => {
       const instance =
         instances[alert.instanceId] ??
-        entriesById[alert.refId]?.upload.instance;
+        entriesById.get(alert.refId)?.upload.instance;
       return instance
-        ? buildAlertDetail(alert, instance, recordsByInstanceId[instance.id])
+        ? buildAlertDetail(
+            alert,
+            instance,
+            recordsByInstanceId.get(instance.id),
+          )
         : [];
     }),
 );
@@ -47,7 +52,7 @@ export const selectUnsyncedAlerts = createSelector(
   ],
   (alerts, entriesById, cachedAlerts) =>
     alerts.filter(({ id, refId }) => {
-      const entry = entriesById[refId];
+      const entry = entriesById.get(refId);
       return entry && !isReadingStored(entry) && !(id in cachedAlerts);
     }),
 );

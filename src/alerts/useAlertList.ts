@@ -9,7 +9,7 @@ import { baseApi } from '../api/baseApi';
 import { useLiveQueryOptions } from '../api/liveQueryOptions';
 import { useRetainedData } from '../api/useRetainedData';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { mergeById } from '../sync/localDataSelectors';
+import { mergeById } from '../sync/mergeLocalData';
 import { selectIsOffline } from '../sync/syncSlice';
 import { requestSync } from '../sync/syncTriggers';
 import {

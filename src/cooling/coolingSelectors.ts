@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareInstants } from '@trivet/domain';
 import type { RootState } from '../store/types';
+import { selectQueueEntry } from '../sync/queue/queueSelectors';
 import { type CoolingDraft, shiftDraft } from './coolingDraft';
 
 /**
@@ -10,12 +11,13 @@ import { type CoolingDraft, shiftDraft } from './coolingDraft';
 export const selectClosedDrafts = createSelector(
   [
     (state: RootState) => state.coolingDrafts,
-    (state: RootState) => state.queue.entries,
+    (state: RootState) => state.queue,
     (state: RootState) => state.cache.records,
   ],
-  (drafts, entries, records) =>
+  (drafts, queue, records) =>
     Object.values(drafts).filter(
-      ({ recordId }) => recordId in entries || recordId in records,
+      ({ recordId }) =>
+        selectQueueEntry({ queue }, recordId) || recordId in records,
     ),
 );
 

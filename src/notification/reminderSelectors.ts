@@ -6,6 +6,7 @@ import {
   listDates,
 } from '@trivet/domain';
 import { buildCheck, type Check } from '../checks/Check';
+import { selectRecentChecks } from '../checks/recentCheckSelectors';
 import { compareNames } from '../i18n/formatters';
 import { MAX_REMINDER_COUNT } from '../services/Notifications';
 import {
@@ -13,7 +14,6 @@ import {
   selectTemplateVersions,
   selectToday,
 } from '../sync/cache/cacheSelectors';
-import { selectSiteInstances } from '../sync/localDataSelectors';
 
 /** Longer than a summer holiday, so that the first day of term has its reminders. */
 const MAX_LOOKAHEAD_DAYS = 70;
@@ -51,16 +51,16 @@ const selectLaterInstances = createSelector(
 /** The site's checks from yesterday onwards, by name. `today` is the site's current date. */
 export const selectReminderChecks = createSelector(
   [
-    selectSiteInstances,
+    selectRecentChecks,
     selectLaterInstances,
     selectTemplateVersions,
     selectToday,
   ],
-  (instances, laterInstances, versions, today): Check[] => {
+  (recentChecks, laterInstances, versions, today): Check[] => {
     const yesterday = addDays(today, -1);
-    return [...instances, ...laterInstances]
-      .filter(({ localDate }) => localDate >= yesterday)
-      .map(instance => buildCheck(instance, versions))
+    return recentChecks
+      .filter(({ instance }) => instance.localDate >= yesterday)
+      .concat(laterInstances.map(instance => buildCheck(instance, versions)))
       .sort((first, second) => compareNames(first.name, second.name));
   },
 );

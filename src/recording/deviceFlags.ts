@@ -8,7 +8,7 @@ import {
   type RecordFlag,
 } from '@trivet/domain';
 import type { RootState } from '../store/types';
-import { selectRecordsByInstanceId } from '../sync/localDataSelectors';
+import { selectInstanceRecords } from '../sync/localDataSelectors';
 import type { QueueEntry } from '../sync/queue/queueEntry';
 
 export function selectIsEarly(
@@ -26,8 +26,11 @@ export function selectIsLate(
   instance: CheckInstance,
   time: string,
 ): boolean {
-  const records = selectRecordsByInstanceId(state)[instance.id] ?? [];
-  return isRecordLate(instance, time, records);
+  return isRecordLate(
+    instance,
+    time,
+    selectInstanceRecords(state, instance.id),
+  );
 }
 
 /** The flags that the device can determine. The server's replace them after the upload. */

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useGetRecordQuery } from '../api/recordsApi';
 import { useAppSelector } from '../store/hooks';
 import { isReadingStored } from '../sync/queue/queueEntry';
+import { selectQueueEntry } from '../sync/queue/queueSelectors';
 import { type LinkedRecord, selectLinkedRecord } from './recordSelectors';
 
 /** Returns the server's copy of a record when it is up to date, and otherwise the device's. */
@@ -9,7 +10,7 @@ export function useRecordDetail(recordId: string, now: string) {
   const localRecord = useAppSelector(state =>
     selectLinkedRecord(state, recordId, now),
   );
-  const queueEntry = useAppSelector(state => state.queue.entries[recordId]);
+  const queueEntry = useAppSelector(state => selectQueueEntry(state, recordId));
   const isQueued = queueEntry !== undefined;
   const isOnlyOnDevice = isQueued && !isReadingStored(queueEntry);
   const query = useGetRecordQuery(recordId, { skip: isOnlyOnDevice });

@@ -4,7 +4,7 @@ import { buildCheck, type Check } from '../checks/Check';
 import { selectCurrentSite } from '../sites/siteSelectors';
 import type { RootState } from '../store/types';
 import { selectTemplateVersions } from './cache/cacheSelectors';
-import { selectAlerts, selectRecordsByInstanceId } from './localDataSelectors';
+import { selectAlertRecords, selectAlerts } from './localDataSelectors';
 
 export type Conflict = { check: Check; timezone: string; raisedAt: string };
 
@@ -15,7 +15,7 @@ export const selectConflicts = createSelector(
     selectAlerts,
     (state: RootState) => state.cache.instances,
     selectTemplateVersions,
-    selectRecordsByInstanceId,
+    selectAlertRecords,
   ],
   (site, alerts, instances, versions, recordsByInstanceId): Conflict[] =>
     alerts
@@ -25,7 +25,7 @@ export const selectConflicts = createSelector(
       )
       .flatMap(({ instanceId, createdAt }) => {
         const instance = instances[instanceId];
-        const records = (recordsByInstanceId[instanceId] ?? []).filter(
+        const records = (recordsByInstanceId.get(instanceId) ?? []).filter(
           record => record.voidedAt === null,
         );
         if (!site || instance?.siteId !== site.id || records.length < 2) {

@@ -4,7 +4,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   addDays,
   type Alert,
-  applyRecords,
   CACHED_DAY_COUNT,
   type CheckInstance,
   type CheckRecord,
@@ -14,38 +13,33 @@ import {
 import { selectOpenDrafts } from '../cooling/coolingSelectors';
 import type { RootState } from '../store/types';
 import {
+  selectCachedInstances,
+  selectCachedRecords,
   selectGenerationSources,
   selectSiteId,
   selectToday,
 } from './cache/cacheSelectors';
-import { getEntryRows, isReadingStored } from './queue/queueEntry';
-import { selectQueueEntries } from './queue/queueSelectors';
+import {
+  applyLocalRecords,
+  groupRecordsOf,
+  mergeById,
+  mergeInstances,
+  mergeRecords,
+} from './mergeLocalData';
+import { getEntryRows } from './queue/queueEntry';
+import {
+  selectFailedEntries,
+  selectQueueEntries,
+} from './queue/queueSelectors';
 
-/** Keeps the last row for each id. */
-export function mergeById<Row extends { id: string }>(rows: Row[]): Row[] {
-  return [...new Map(rows.map(row => [row.id, row])).values()];
-}
-
-const selectQueuedRows = createSelector([selectQueueEntries], entries =>
-  entries.map(entry => getEntryRows(entry)),
+export const selectRecordSources = createSelector(
+  [selectCachedRecords, selectQueueEntries],
+  (cachedRecords, entries) => ({ cachedRecords, entries }),
 );
 
-/**
- * A queued record takes precedence over the server's copy until its readings
- * are stored. From then on a manager can edit or void it, while its photo waits.
- */
 export const selectRecords = createSelector(
-  [(state: RootState) => state.cache.records, selectQueueEntries],
-  (cachedRecords, entries): CheckRecord[] =>
-    mergeById([
-      ...Object.values(cachedRecords),
-      ...entries.map((entry): CheckRecord => {
-        const cachedRecord = cachedRecords[entry.upload.id];
-        return cachedRecord && isReadingStored(entry)
-          ? { ...cachedRecord, syncState: 'pending' }
-          : getEntryRows(entry).record;
-      }),
-    ]),
+  [selectRecordSources],
+  mergeRecords,
 );
 
 export const selectRecordsByInstanceId = createSelector(
@@ -59,13 +53,32 @@ export const selectRecordsByInstanceId = createSelector(
   },
 );
 
+/** Unlike `selectRecordsByInstanceId`, it merges no other instance's records. */
+export function selectInstanceRecords(
+  state: RootState,
+  instanceId: string,
+): CheckRecord[] {
+  const groups = groupRecordsOf([instanceId], selectRecordSources(state));
+  return groups.get(instanceId) ?? [];
+}
+
 export const selectAlerts = createSelector(
-  [(state: RootState) => state.cache.alerts, selectQueuedRows],
-  (cachedAlerts, queuedRows): Alert[] =>
+  [(state: RootState) => state.cache.alerts, selectFailedEntries],
+  (cachedAlerts, entries): Alert[] =>
     mergeById([
-      ...queuedRows.flatMap(rows => rows.alerts),
+      ...entries.flatMap(entry => getEntryRows(entry).alerts),
       ...Object.values(cachedAlerts),
     ]),
+);
+
+/** The records of each instance that has an alert. */
+export const selectAlertRecords = createSelector(
+  [selectAlerts, selectRecordSources],
+  (alerts, sources) =>
+    groupRecordsOf(
+      alerts.map(alert => alert.instanceId),
+      sources,
+    ),
 );
 
 function selectLastSyncDate(state: RootState, siteId: string): string | null {
@@ -89,36 +102,26 @@ const selectGeneratedInstances = createSelector(
   },
 );
 
-/** All of a site's instances up to tomorrow, cancelled ones included. `today` is the site's current date. */
-export const selectSiteInstances = createSelector(
+export const selectInstanceSources = createSelector(
   [
     selectGeneratedInstances,
-    selectQueuedRows,
-    (state: RootState) => state.cache.instances,
+    selectQueueEntries,
+    selectCachedInstances,
     selectOpenDrafts,
-    selectRecordsByInstanceId,
-    selectSiteId,
   ],
-  (
+  (generatedInstances, entries, cachedInstances, coolingDrafts) => ({
     generatedInstances,
-    queuedRows,
+    entries,
     cachedInstances,
     coolingDrafts,
-    recordsByInstanceId,
-    siteId,
-  ): CheckInstance[] => {
-    const instances = [
-      ...generatedInstances,
-      ...queuedRows.flatMap(rows => rows.instances),
-      ...Object.values(cachedInstances),
-      ...coolingDrafts.map(draft => draft.instance),
-    ];
+  }),
+);
 
-    return mergeById(
-      instances.filter(instance => instance.siteId === siteId),
-    ).map(instance => {
-      const records = recordsByInstanceId[instance.id];
-      return records ? applyRecords(instance, records) : instance;
-    });
-  },
+/** All of a site's instances up to tomorrow, cancelled ones included. `today` is the site's current date. */
+export const selectSiteInstances = createSelector(
+  [selectInstanceSources, selectRecordsByInstanceId, selectSiteId],
+  (sources, recordsByInstanceId, siteId): CheckInstance[] =>
+    mergeInstances(sources, instance => instance.siteId === siteId).map(
+      instance => applyLocalRecords(instance, recordsByInstanceId[instance.id]),
+    ),
 );

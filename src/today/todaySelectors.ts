@@ -5,19 +5,15 @@ import {
   getLocalDate,
   isScheduled,
 } from '@trivet/domain';
-import { buildBatchCheck, buildCheck, type Check } from '../checks/Check';
+import { buildBatchCheck, type Check } from '../checks/Check';
+import { selectRecentChecks } from '../checks/recentCheckSelectors';
 import { selectOpenDrafts } from '../cooling/coolingSelectors';
 import { compareNames } from '../i18n/formatters';
 import {
   selectSite,
   selectSiteId,
-  selectTemplateVersions,
   selectToday,
 } from '../sync/cache/cacheSelectors';
-import {
-  selectRecordsByInstanceId,
-  selectSiteInstances,
-} from '../sync/localDataSelectors';
 
 /** An unrecorded check from an earlier date stays listed when its deadline runs past midnight. */
 function isListedOn(
@@ -42,18 +38,11 @@ function isListedOn(
 
 /** The site's checks for `today`, by due time and then by name. */
 const selectListedChecks = createSelector(
-  [
-    selectSiteInstances,
-    selectTemplateVersions,
-    selectRecordsByInstanceId,
-    selectSite,
-    selectToday,
-  ],
-  (instances, versions, recordsByInstanceId, site, today): Check[] =>
-    instances
-      .filter(instance => site && isListedOn(today, instance, site.timezone))
-      .map(instance =>
-        buildCheck(instance, versions, recordsByInstanceId[instance.id]),
+  [selectRecentChecks, selectSite, selectToday],
+  (checks, site, today): Check[] =>
+    checks
+      .filter(
+        ({ instance }) => site && isListedOn(today, instance, site.timezone),
       )
       .sort(
         (first, second) =>

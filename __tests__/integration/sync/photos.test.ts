@@ -6,6 +6,7 @@ import {
   timeOutRequest,
 } from '../../../dev/fakes/networkFaults';
 import { TRANSFER_TIMEOUT_MS } from '../../../src/api/apiClient';
+import { selectQueueEntry } from '../../../src/sync/queue/queueSelectors';
 import { type HeadlessApp, setUpSyncTest } from '../../support/setUpSyncTest';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -108,7 +109,7 @@ it('rejects the entry when its photo file is missing', async () => {
 
   const recordId = await saveAndSyncPhoto();
 
-  expect(app.getState().queue.entries[recordId]).toMatchObject({
+  expect(selectQueueEntry(app.getState(), recordId)).toMatchObject({
     status: 'rejected',
     fieldErrors: { photoBase64: 'not_found' },
   });

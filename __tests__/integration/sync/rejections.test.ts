@@ -8,6 +8,7 @@ import {
   type CorrectionValues,
   getCorrectionDefaults,
 } from '../../../src/sync/correction/correctionForm';
+import { selectQueueEntry } from '../../../src/sync/queue/queueSelectors';
 import { retryEntries } from '../../../src/sync/queue/queueThunks';
 import { createId } from '../../support/builders';
 import { FAILED_READING } from '../../support/recordingKitchen';
@@ -44,7 +45,7 @@ async function correctRecord(
   recordId: string,
   values: Partial<CorrectionValues> = {},
 ) {
-  const entry = app.getState().queue.entries[recordId];
+  const entry = selectQueueEntry(app.getState(), recordId);
   const correction = buildCorrectionSchema(kitchen.template).parse({
     ...getCorrectionDefaults(entry),
     ...values,
@@ -75,7 +76,7 @@ describe('when one record in a batch is rejected', () => {
   it('keeps the rejected record and its field errors across a restart', async () => {
     await app.restartStore();
 
-    expect(Object.values(app.getState().queue.entries)).toMatchObject([
+    expect(app.getState().queue.orderedEntries).toMatchObject([
       {
         status: 'rejected',
         upload: { id: rejectedId },

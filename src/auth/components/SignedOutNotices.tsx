@@ -6,7 +6,7 @@ const SignedOutNotices = () => {
   const { t } = useTranslation();
   const endReason = useAppSelector(state => state.session.endReason);
   const queuedCount = useAppSelector(
-    state => Object.keys(state.queue.entries).length,
+    state => state.queue.orderedEntries.length,
   );
 
   return (

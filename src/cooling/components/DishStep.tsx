@@ -17,7 +17,7 @@ import SkipChip from '../../recording/components/SkipChip';
 import { selectRecentLabels } from '../../recording/details/recordDetails';
 import { useTimingWarning } from '../../recording/useTimingWarning';
 import { useAppSelector } from '../../store/hooks';
-import { selectRecordsByInstanceId } from '../../sync/localDataSelectors';
+import { selectInstanceRecords } from '../../sync/localDataSelectors';
 import { commonStyles } from '../../theme';
 import CoolingPlanCard from './CoolingPlanCard';
 
@@ -49,7 +49,7 @@ const DishStep = ({
   );
   // `startedAt` outlives its batch when the record is voided.
   const hasRecords = useAppSelector(
-    state => instance.id in selectRecordsByInstanceId(state),
+    state => selectInstanceRecords(state, instance.id).length > 0,
   );
 
   const submitRecentDish = (dish: string) => {

@@ -2,7 +2,7 @@ import { getLocalTime, getRecorderName } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { useAppSelector } from '../../store/hooks';
-import { selectRecordsByInstanceId } from '../../sync/localDataSelectors';
+import { selectInstanceRecords } from '../../sync/localDataSelectors';
 
 type Props = {
   instanceId: string;
@@ -13,7 +13,7 @@ type Props = {
 const AlreadyRecordedNotice = ({ instanceId, timezone }: Props) => {
   const { t } = useTranslation();
   const record = useAppSelector(state =>
-    selectRecordsByInstanceId(state)[instanceId]?.find(
+    selectInstanceRecords(state, instanceId).find(
       ({ voidedAt, serverTime }) => voidedAt === null && serverTime !== null,
     ),
   );

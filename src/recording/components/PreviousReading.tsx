@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import {
   type CheckInstance,
   formatTemperature,
@@ -6,10 +5,11 @@ import {
   isSameUnit,
   listTemperatureReadings,
 } from '@trivet/domain';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import AppText from '../../components/AppText';
 import { formatRecentTime } from '../../i18n/formatters';
-import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 import {
   selectRecordsByInstanceId,
@@ -23,35 +23,28 @@ type Props = {
   timezone: string;
 };
 
-const selectLatestUnitReading = createSelector(
-  [
-    selectSiteInstances,
-    selectRecordsByInstanceId,
-    (
-      _state: RootState,
-      _siteId: string,
-      _today: string,
-      instance: CheckInstance,
-    ) => instance,
-  ],
-  (instances, recordsByInstanceId, instance) =>
-    listTemperatureReadings(
-      instances
-        .filter(other => isSameUnit(other, instance))
-        .flatMap(({ id }) => recordsByInstanceId[id] ?? []),
-    ).at(-1),
-);
+function selectLatestUnitReading(
+  state: RootState,
+  instance: CheckInstance,
+  today: string,
+) {
+  const recordsByInstanceId = selectRecordsByInstanceId(state);
+  return listTemperatureReadings(
+    selectSiteInstances(state, instance.siteId, today)
+      .filter(other => isSameUnit(other, instance))
+      .flatMap(({ id }) => recordsByInstanceId[id] ?? []),
+  ).at(-1);
+}
 
 const PreviousReading = ({ instance, timezone }: Props) => {
   const { t } = useTranslation();
   const now = useNow();
-  const reading = useAppSelector(state =>
-    selectLatestUnitReading(
-      state,
-      instance.siteId,
-      getLocalDate(now, timezone),
-      instance,
-    ),
+  const store = useStore<RootState>();
+  const today = getLocalDate(now, timezone);
+  // Not subscribed, so that saving this form does not search every record again.
+  const reading = useMemo(
+    () => selectLatestUnitReading(store.getState(), instance, today),
+    [store, instance, today],
   );
 
   return reading ? (

@@ -2,7 +2,7 @@ import type { AppThunk, RootState } from '../../store/types';
 
 function listUsedPhotoNames({ queue, coolingDrafts, formDrafts }: RootState) {
   return [
-    ...Object.values(queue.entries),
+    ...queue.orderedEntries,
     ...Object.values(coolingDrafts).map(draft => draft.details),
     ...Object.values(formDrafts).map(draft => draft.readingValues.details),
   ].map(({ photoName }) => photoName);

@@ -4,6 +4,7 @@ import {
   isScheduled,
   type Site,
 } from '@trivet/domain';
+import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import {
   listKeys,
   readJsonValues,
@@ -11,6 +12,7 @@ import {
 } from '../../store/jsonStorage';
 import type { AppThunk, RootState } from '../../store/types';
 import { getAppTime } from '../../sync/correctedTime';
+import { selectQueueEntry } from '../../sync/queue/queueSelectors';
 import {
   type FormDraft,
   formDraftRemoved,
@@ -19,15 +21,15 @@ import {
 
 const DRAFT_PREFIX = 'formDraft/';
 
-function selectIsRecordSaved(
-  { queue, cache }: RootState,
-  recordId: string,
-): boolean {
-  return recordId in queue.entries || recordId in cache.records;
+function selectIsRecordSaved(state: RootState, recordId: string): boolean {
+  return (
+    selectQueueEntry(state, recordId) !== undefined ||
+    recordId in state.cache.records
+  );
 }
 
-export function restoreFormDrafts(): AppThunk {
-  return async (dispatch, _getState, { services: { storage } }) => {
+export function restoreFormDrafts(storage: KeyValueStorage): AppThunk {
+  return async dispatch => {
     const keys = await listKeys(storage, DRAFT_PREFIX);
     dispatch(formDraftsChanged(await readJsonValues(storage, keys)));
   };

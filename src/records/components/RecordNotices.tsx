@@ -4,6 +4,7 @@ import type { IconName } from '../../components/Icon';
 import Notice from '../../components/Notice';
 import { describeLimits } from '../../i18n/formatters';
 import { useAppSelector } from '../../store/hooks';
+import { selectQueueEntry } from '../../sync/queue/queueSelectors';
 
 const FLAG_ICONS: Record<RecordFlag, IconName> = {
   late: 'time-outline',
@@ -23,7 +24,7 @@ type Props = {
 const RecordNotices = ({ record, breachedVersion }: Props) => {
   const { t } = useTranslation();
   const queueStatus = useAppSelector(
-    ({ queue }) => queue.entries[record.id]?.status,
+    state => selectQueueEntry(state, record.id)?.status,
   );
   // The notice of the breach replaces the flag's own.
   const flags = record.flags.filter(

@@ -7,6 +7,7 @@ import Card from '../../components/Card';
 import Touchable from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
+import { selectQueueEntry } from '../../sync/queue/queueSelectors';
 import { colors, radii } from '../../theme';
 import PhotoViewer from './PhotoViewer';
 import UnloadedSection from './UnloadedSection';
@@ -19,7 +20,7 @@ const RecordPhoto = ({ record }: Props) => {
   const { photos } = useServices();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const photoName = useAppSelector(
-    ({ queue }) => queue.entries[record.id]?.photoName,
+    state => selectQueueEntry(state, record.id)?.photoName,
   );
   const isOnServer = !photoName && record.photoUri !== null;
   const query = useGetPhotoUriQuery(record.id, {

@@ -20,6 +20,12 @@ export const selectSchedules = createListSelector(
 export const selectSiteClosures = createListSelector(
   state => state.cache.siteClosures,
 );
+export const selectCachedInstances = createListSelector(
+  state => state.cache.instances,
+);
+export const selectCachedRecords = createListSelector(
+  state => state.cache.records,
+);
 
 // Input selectors for the `(state, siteId, today)` arguments of a site's selectors.
 export const selectSiteId = (_state: RootState, siteId: string) => siteId;

@@ -22,10 +22,11 @@ export async function readPartitions(
   metadata: CacheMetadata,
   partitions: string[],
 ): Promise<{ metadata: CacheMetadata; rows: CacheRows }> {
-  const keys = await listKeys(storage, CACHE_PREFIX);
+  const keys = await storage.getAllKeys();
+  const prefixes = partitions.map(name => `${CACHE_PREFIX}${name}/`);
   const { entries, unreadableKeys } = await readJsonEntries<CacheRow>(
     storage,
-    keys.filter(key => partitions.includes(parseRowKey(key).partition)),
+    keys.filter(key => prefixes.some(prefix => key.startsWith(prefix))),
   );
   const unreadableGroupIds = new Set(
     unreadableKeys.map(key => parseRowKey(key).groupId),

@@ -20,7 +20,7 @@ function listExpiredInstances({ cache, queue }: RootState, serverTime: string) {
     ...Object.values(cache.alerts)
       .filter(isAlertOpen)
       .map(alert => alert.instanceId),
-    ...Object.values(queue.entries).map(entry => entry.upload.instance.id),
+    ...queue.orderedEntries.map(entry => entry.upload.instance.id),
   ]);
   return Object.values(cache.instances).filter(
     ({ id, siteId, localDate }) =>

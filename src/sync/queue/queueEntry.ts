@@ -32,6 +32,10 @@ export function isReadingStored({ status, fieldErrors }: QueueEntry): boolean {
   return status === 'photo_pending' || 'photoBase64' in fieldErrors;
 }
 
+export function isFailedEntry({ context }: QueueEntry): boolean {
+  return context.outcome === 'fail';
+}
+
 type EntryRows = {
   record: CheckRecord;
   instances: CheckInstance[];

@@ -1,17 +1,28 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../../store/types';
-import type { QueueEntry } from './queueEntry';
+import { isFailedEntry, type QueueEntry } from './queueEntry';
+
+/** Also finds the entry of a site that the user cannot access. */
+export function selectQueueEntry(
+  { queue }: Pick<RootState, 'queue'>,
+  recordId: string,
+): QueueEntry | undefined {
+  return queue.orderedEntries.find(entry => entry.upload.id === recordId);
+}
 
 /** The entries of the sites that the user can access, oldest first. The others wait for another user. */
 export const selectQueueEntries = createSelector(
   [
-    (state: RootState) => state.queue.entries,
+    (state: RootState) => state.queue.orderedEntries,
     (state: RootState) => state.cache.sites,
   ],
   (entries, sites) =>
-    Object.values(entries)
-      .filter(entry => entry.upload.instance.siteId in sites)
-      .sort((first, second) => first.sequenceNumber - second.sequenceNumber),
+    entries.filter(entry => entry.upload.instance.siteId in sites),
+);
+
+export const selectFailedEntries = createSelector(
+  [selectQueueEntries],
+  entries => entries.filter(isFailedEntry),
 );
 
 export const selectEntriesByStatus = createSelector(

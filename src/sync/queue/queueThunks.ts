@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import type { AppThunk } from '../../store/types';
 import type { QueueEntry } from './queueEntry';
 import { selectEntriesByStatus } from './queueSelectors';
@@ -13,9 +14,9 @@ import {
   writeQueueEntries,
 } from './queueStorage';
 
-export function restoreQueue(): AppThunk {
+export function restoreQueue(storage: KeyValueStorage): AppThunk {
   return async (dispatch, _getState, { services }) => {
-    const { entries, unreadableKeys } = await readQueue(services.storage);
+    const { entries, unreadableKeys } = await readQueue(storage);
     dispatch(entriesStored(entries));
     dispatch(unreadableKeysChanged(unreadableKeys));
     if (unreadableKeys.length > 0) {
