@@ -1,5 +1,6 @@
 import {
   addMinutes,
+  compareInstants,
   type SessionResponse,
   type SsoExchangeRequest,
 } from '@trivet/domain';
@@ -13,6 +14,7 @@ import { runInTransaction } from '../transactions';
 import { decryptClientSecret } from './clientSecrets';
 import { resolveSsoUser } from './identities';
 import { fetchProviderAccount } from './openIdClient';
+import { ATTEMPT_LIFETIME_MINS } from './startAttempt';
 
 const CODE_BYTES = 32;
 const CODE_LIFETIME_MINS = 2;
@@ -23,11 +25,11 @@ async function issueCode(
   callback: { queryString: string; state: string },
 ): Promise<string> {
   const stateHash = computeHash(settings, callback.state);
-  const { orgId, sso, encryptedClientSecret, email } = await database
+  const { orgId, sso, encryptedClientSecret, email, expiresAt } = await database
     .selectFrom('ssoAttempts')
     .innerJoin('ssoConnections', 'ssoConnections.orgId', 'ssoAttempts.orgId')
     .selectAll('ssoConnections')
-    .select('email')
+    .select(['email', 'expiresAt'])
     .where('stateHash', '=', stateHash)
     .where('codeHash', 'is', null)
     .where('expiresAt', '>', clock.getCurrentTime().toISOString())
@@ -40,12 +42,13 @@ async function issueCode(
     orgId,
     encryptedClientSecret,
   );
-  const account = await fetchProviderAccount(
-    settings,
-    sso,
-    clientSecret,
-    callback,
-  );
+  const startedAt = addMinutes(expiresAt, -ATTEMPT_LIFETIME_MINS);
+  const attemptAgeSeconds =
+    Math.max(compareInstants(clock.getCurrentTime(), startedAt), 0) / 1000;
+  const account = await fetchProviderAccount(settings, sso, clientSecret, {
+    ...callback,
+    attemptAgeSeconds,
+  });
   const code = randomBytes(CODE_BYTES).toString('base64url');
   await database
     .updateTable('ssoAttempts')

@@ -3,6 +3,7 @@ import * as openId from 'openid-client';
 import { computeHash } from '../auth/hashing';
 import type { Settings } from '../settings';
 import {
+  canForceLogin,
   getIssuer,
   getPromptParameters,
   isIssuerAllowed,
@@ -67,12 +68,18 @@ export async function buildAuthorizationUrl(
   }).href;
 }
 
+type Callback = {
+  queryString: string;
+  state: string;
+  attemptAgeSeconds: number;
+};
+
 /** Redeems the authorization code in `queryString`, and throws unless the state, nonce and ID token are valid. */
 export async function fetchProviderAccount(
   settings: Settings,
   sso: SsoSettings,
   clientSecret: string,
-  { queryString, state }: { queryString: string; state: string },
+  { queryString, state, attemptAgeSeconds }: Callback,
 ): Promise<ProviderAccount | undefined> {
   const { nonce, codeVerifier } = deriveAttemptSecrets(settings, state);
   const configuration = await discoverProvider(settings, sso, clientSecret);
@@ -83,6 +90,8 @@ export async function fetchProviderAccount(
       expectedState: state,
       expectedNonce: nonce,
       pkceCodeVerifier: codeVerifier,
+      // The browser's user can remove `prompt`, so `auth_time` must show a login during this attempt.
+      maxAge: canForceLogin(sso) ? attemptAgeSeconds : undefined,
     },
   );
   const claims = tokens.claims();

@@ -64,7 +64,10 @@ it.each(['common', 'organizations', `${TENANT_ID}/../common`])(
 
 describe('getPromptParameters', () => {
   it('asks Entra for a new login', () => {
-    expect(getPromptParameters(ENTRA)).toEqual({ prompt: 'login' });
+    expect(getPromptParameters(ENTRA)).toEqual({
+      prompt: 'login',
+      max_age: '0',
+    });
   });
 
   it("asks Google for a choice among the domain's accounts", () => {

@@ -53,7 +53,7 @@ export function canForceLogin(sso: SsoSettings): boolean {
 export function getPromptParameters(sso: SsoSettings): Record<string, string> {
   return sso.provider === 'google'
     ? { prompt: 'select_account', hd: sso.hostedDomain }
-    : { prompt: 'login' };
+    : { prompt: 'login', max_age: '0' };
 }
 
 function toEmailList(...claimValues: unknown[]): string[] {

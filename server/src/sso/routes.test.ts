@@ -104,6 +104,14 @@ describe('GET /auth/sso/callback', () => {
     },
   );
 
+  it('refuses a sign-in from which the demand for a fresh login was removed', async () => {
+    const url = new URL(await client.getAuthorizationUrl(email));
+    url.searchParams.delete('prompt');
+    url.searchParams.delete('max_age');
+
+    expect(await logInAtProvider(url.href, { email })).toMatch(FAILURE_LINK);
+  });
+
   it("refuses another attempt's state", async () => {
     const url = new URL(await client.getAuthorizationUrl(email));
     url.searchParams.set(

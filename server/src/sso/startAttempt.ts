@@ -13,7 +13,7 @@ import { findSsoUser } from './identities';
 import { buildAuthorizationUrl } from './openIdClient';
 import { canForceLogin, getIssuer } from './providerRules';
 
-const ATTEMPT_LIFETIME_MINS = 15;
+export const ATTEMPT_LIFETIME_MINS = 15;
 
 /** An unknown address gets the connection of others at its domain, so that the response does not disclose who has an account. */
 async function findConnectionForEmail(
