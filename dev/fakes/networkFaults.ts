@@ -49,11 +49,6 @@ export function delayRequest(delayMs: number): NetworkFault {
   };
 }
 
-/** Delivers the request and withholds its response until `release` resolves. */
-export function delayResponseUntil(release: Promise<void>): NetworkFault {
-  return (config, send) => send(config).finally(() => release);
-}
-
 function respondWith(
   status: number,
   contentType: string,

@@ -14,6 +14,5 @@ export const errorResponseSchema = z.object({
     fieldErrors: fieldErrorsSchema.optional(),
   }),
 });
-export type ErrorResponse = z.output<typeof errorResponseSchema>;
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };

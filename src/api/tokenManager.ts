@@ -15,8 +15,6 @@ type Dependencies = {
   onSessionEnded: (reason: SessionEndReason) => void;
 };
 
-export type TokenManager = ReturnType<typeof createTokenManager>;
-
 /** React Native's AbortSignal has no `throwIfAborted`. */
 export function throwIfAborted(signal: GenericAbortSignal | undefined): void {
   if (signal?.aborted) {

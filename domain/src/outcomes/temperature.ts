@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { withCode } from '../validation/fieldErrors';
 
-export const MIN_TEMPERATURE_C = -40;
-export const MAX_TEMPERATURE_C = 150;
+const MIN_TEMPERATURE_C = -40;
+const MAX_TEMPERATURE_C = 150;
 
 /** Inclusive. A null limit is unset. */
 export type TemperatureLimits = { minC: number | null; maxC: number | null };

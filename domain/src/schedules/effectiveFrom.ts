@@ -19,7 +19,7 @@ export function isRecordedOrStarted(instance: CheckInstance): boolean {
 }
 
 /** True when changed times must start tomorrow, because today they could repeat one of the schedule's `instances`. */
-export function shouldDeferNewTimes(
+function shouldDeferNewTimes(
   instances: CheckInstance[],
   now: Instant,
   timezone: string,

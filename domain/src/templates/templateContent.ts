@@ -29,7 +29,7 @@ export const TEMPLATE_CATEGORIES = [
 export type TemplateCategory = (typeof TEMPLATE_CATEGORIES)[number];
 
 /** Checklist items or preset actions. A repeated entry gets an error at its index. */
-export const uniqueNamesSchema = buildListSchema(
+const uniqueNamesSchema = buildListSchema(
   nameSchema,
   MAX_TEMPLATE_ITEMS,
 ).superRefine((names, context) => {

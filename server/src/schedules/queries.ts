@@ -7,7 +7,7 @@ import { createNotFoundError } from '../http/errors';
 import { buildPage, PAGE_SIZE } from '../http/pagination';
 import { resolveSiteIds } from '../sites/queries';
 
-export function selectSchedules({ database, user }: UserContext) {
+function selectSchedules({ database, user }: UserContext) {
   return selectInScope(database, user, 'schedules').select(SCHEDULE_COLUMNS);
 }
 
