@@ -37,6 +37,20 @@ describe('GET /overview', () => {
     });
   });
 
+  it('lists more sites than one query counts, in name order', async () => {
+    const sites = await Promise.all(
+      Array.from({ length: 60 }, (_, index) =>
+        createTestSite(kitchen.admin, { name: `Zone ${100 + index}` }),
+      ),
+    );
+
+    const { items } = (await kitchen.admin.get('/overview')).body;
+
+    expect(items.map(({ siteId }) => siteId)).toEqual(
+      [kitchen.site, ...sites].map(({ id }) => id),
+    );
+  });
+
   it('takes today from the site’s timezone', async () => {
     kitchen = await createRecordingKitchen(server, {
       site: { timezone: 'Pacific/Auckland' },

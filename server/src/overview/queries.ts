@@ -11,7 +11,7 @@ import {
   type Counts,
 } from './totals';
 
-type SiteRange = DateRange & { id: string; name: string; today: string };
+type SiteRange = DateRange & { id: string; today: string };
 
 export type OverviewRow = Pick<
   SiteOverview,
@@ -29,7 +29,7 @@ export type OverviewRow = Pick<
   lastMissedAt: string | null;
 };
 
-/** `siteRanges` come from a scoped query. */
+/** `siteRanges` come from a scoped query. Rows are in their order. */
 export async function listOverviewRows(
   database: Database,
   siteRanges: SiteRange[],
@@ -62,8 +62,10 @@ export async function listOverviewRows(
       ) as is_closed_today,
       (select max(last_contact_at) from device_contacts where site_id = site.id
       ) as last_device_contact_at
-    from json_to_recordset(${JSON.stringify(siteRanges)})
-      as site (id uuid, name text, today date, "from" date, "to" date)
+    from rows from (
+      json_to_recordset(${JSON.stringify(siteRanges)})
+        as (id uuid, today date, "from" date, "to" date)
+    ) with ordinality as site
     cross join lateral (
       select json_object_agg(local_date, counts) as counts_by_date,
         max(last_missed_at) as last_missed_at
@@ -79,7 +81,7 @@ export async function listOverviewRows(
       from alerts
       where site_id = site.id and ack_at is null and resolved_at is null
     ) as open_alerts
-    order by lower(site.name), site.id
+    order by site.ordinality
   `.execute(database);
   return rows;
 }

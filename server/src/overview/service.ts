@@ -10,9 +10,14 @@ import {
   type SiteOverview,
 } from '@trivet/domain';
 import type { UserContext } from '../context';
+import { splitIntoBatches } from '../database/batches';
 import { selectInScope } from '../database/scope';
 import { listOverviewRows, type OverviewRow } from './queries';
 import { buildTotals } from './totals';
+
+/** PostgreSQL counts each query on one core, so a large caterer's sites are split between a few. */
+const MAX_QUERY_COUNT = 3;
+const MIN_SITES_PER_QUERY = 50;
 
 function buildSiteOverview(row: OverviewRow, now: string): SiteOverview {
   const { counts, countsByDate, today, lastMissedAt, ...columns } = row;
@@ -39,17 +44,27 @@ export async function getOverview(
 ): Promise<Page<SiteOverview>> {
   const now = clock.getCurrentTime().toISOString();
   const sites = await selectInScope(database, user, 'sites')
-    .select(['id', 'name', 'timezone'])
+    .select(['id', 'timezone'])
+    .orderBy(({ fn }) => fn('lower', ['name']))
+    .orderBy('id')
     .execute();
-  const siteRanges = sites.map(({ id, name, timezone }) => {
+  const siteRanges = sites.map(({ id, timezone }) => {
     const today = getLocalDate(now, timezone);
     const defaultFrom = getTrailingRange(today, dayCount).from;
-    return { id, name, today, from: from ?? defaultFrom, to: to ?? today };
+    return { id, today, from: from ?? defaultFrom, to: to ?? today };
   });
 
-  const rows = await listOverviewRows(database, siteRanges, now);
+  const batchSize = Math.max(
+    Math.ceil(sites.length / MAX_QUERY_COUNT),
+    MIN_SITES_PER_QUERY,
+  );
+  const rowBatches = await Promise.all(
+    splitIntoBatches(siteRanges, batchSize).map(batch =>
+      listOverviewRows(database, batch, now),
+    ),
+  );
   return {
-    items: rows.map(row => buildSiteOverview(row, now)),
+    items: rowBatches.flat().map(row => buildSiteOverview(row, now)),
     nextCursor: null,
   };
 }

@@ -1,4 +1,5 @@
 import { getReportFileName, reportQuerySchema } from '@trivet/domain';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { defineRoute } from '../http/route';
@@ -26,7 +27,8 @@ export const reportRoutes = [
       response.attachment(getReportFileName(report.site.name, query));
       try {
         // A failure destroys the connection, so a partial file never ends like a complete one.
-        await pipeline(chunks, response);
+        // The stream reads ahead, so the next chunk is rendered while the last is compressed.
+        await pipeline(Readable.from(chunks), response);
       } catch (error) {
         if (!clientDisconnectSchema.safeParse(error).success) {
           throw error;

@@ -11,9 +11,10 @@ import {
   loadSiteChanges,
 } from './configurationChanges';
 import type { SyncPosition } from './cursor';
-import { hasChanges } from './hasChanges';
 
-const NO_CHANGES = {
+export type Changes = Awaited<ReturnType<typeof loadChanges>>;
+
+export const NO_CHANGES: Changes = {
   sites: [],
   templates: [],
   templateVersions: [],
@@ -45,9 +46,6 @@ export async function loadChanges(
 ) {
   const { since, paging } = position;
   const siteIds = sites.map(({ id }) => id);
-  if (since !== null && !(await hasChanges(context, siteIds, since))) {
-    return NO_CHANGES;
-  }
 
   // Configuration is not paged: a later page has only what changed after the first.
   const configurationSince = paging?.firstPageSnapshot ?? since;

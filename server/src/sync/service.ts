@@ -1,62 +1,58 @@
-import type { SyncQuery, SyncResponse, User } from '@trivet/domain';
+import type { SyncQuery, SyncResponse } from '@trivet/domain';
 import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { UserContext } from '../context';
-import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
 import { decodeCursor, encodeCursor, type SyncPosition } from './cursor';
 import { saveSyncContact } from './deviceContacts';
-import { loadChanges } from './loadChanges';
+import { hasChanges } from './hasChanges';
+import { type Changes, loadChanges, NO_CHANGES } from './loadChanges';
 
-async function readSnapshot(transaction: Database, { orgId }: User) {
-  const { snapshot, databaseEpoch, ...organisation } = await transaction
+function selectRequestedSites(
+  { database, user }: UserContext,
+  { siteIds }: SyncQuery,
+) {
+  const query = selectInScope(database, user, 'sites').select([
+    'id',
+    'timezone',
+  ]);
+  return siteIds ? query.where('id', '=', matchAny(siteIds)) : query;
+}
+
+/** Reads the current snapshot and the user's scope, and decodes the cursor in that scope. */
+async function readPageStart(context: UserContext, query: SyncQuery) {
+  const { database, user, settings } = context;
+  const { snapshot, databaseEpoch, sites, ...organisation } = await database
     .selectFrom('organisations')
     .select([
       'id',
       'name',
       'createdAt',
+      jsonArrayFrom(selectRequestedSites(context, query)).as('sites'),
       sql<string>`pg_current_snapshot()`.as('snapshot'),
       // A physical restore or a failover changes the start time, and a logical restore the table's oid.
       sql<string>`concat(pg_postmaster_start_time(), tableoid)`.as(
         'databaseEpoch',
       ),
     ])
-    .where('id', '=', orgId)
+    .where('id', '=', user.orgId)
     .executeTakeFirstOrThrow();
-  return { snapshot, databaseEpoch, organisation };
-}
-
-function listRequestedSites(
-  transaction: Database,
-  user: User,
-  siteIds: string[] | undefined,
-) {
-  const query = selectInScope(transaction, user, 'sites').select([
-    'id',
-    'timezone',
-  ]);
-  return (
-    siteIds ? query.where('id', '=', matchAny(siteIds)) : query
-  ).execute();
-}
-
-async function readPage(
-  context: UserContext,
-  query: SyncQuery,
-  now: string,
-): Promise<SyncResponse> {
-  const { database: transaction, user, settings } = context;
-  const { snapshot, databaseEpoch, organisation } = await readSnapshot(
-    transaction,
-    user,
-  );
-  const sites = await listRequestedSites(transaction, user, query.siteIds);
 
   const scope = { user, siteIds: sites.map(({ id }) => id), databaseEpoch };
   const position = decodeCursor(query.since ?? '', scope, settings);
-  const { since = null, paging } = position ?? {};
+  return { snapshot, organisation, sites, scope, position };
+}
 
-  const changes = await loadChanges(context, sites, { since, paging }, now);
+type PageStart = Awaited<ReturnType<typeof readPageStart>>;
+
+function buildSyncPage(
+  { user, settings }: UserContext,
+  { snapshot, organisation, scope, position }: PageStart,
+  changes: Changes,
+  now: string,
+): SyncResponse {
+  const { since = null, paging } = position ?? {};
 
   // The next pull starts from the first page's snapshot, so it includes whatever changed between pages.
   const firstPageSnapshot = paging?.firstPageSnapshot ?? snapshot;
@@ -76,6 +72,17 @@ async function readPage(
   };
 }
 
+async function readPage(
+  context: UserContext,
+  query: SyncQuery,
+  now: string,
+): Promise<SyncResponse> {
+  const start = await readPageStart(context, query);
+  const position = start.position ?? { since: null };
+  const changes = await loadChanges(context, start.sites, position, now);
+  return buildSyncPage(context, start, changes, now);
+}
+
 export async function getSyncPage(
   context: UserContext,
   query: SyncQuery,
@@ -91,6 +98,13 @@ export async function getSyncPage(
       { deviceId, siteId: activeSiteId },
       now,
     );
+  }
+
+  // Most pulls end here. They need no transaction, because `hasChanges` sees at least what the snapshot does.
+  const start = await readPageStart(context, query);
+  const since = start.position?.since;
+  if (since && !(await hasChanges(context, start.scope.siteIds, since))) {
+    return buildSyncPage(context, start, NO_CHANGES, now);
   }
   return database
     .transaction()
