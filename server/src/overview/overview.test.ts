@@ -38,11 +38,11 @@ describe('GET /overview', () => {
   });
 
   it('lists more sites than one query counts, in name order', async () => {
-    const sites = await Promise.all(
-      Array.from({ length: 60 }, (_, index) =>
-        createTestSite(kitchen.admin, { name: `Zone ${100 + index}` }),
-      ),
-    );
+    const sites = [];
+    while (sites.length < 60) {
+      const name = `Zone ${999 - sites.length}`;
+      sites.unshift(await createTestSite(kitchen.admin, { name }));
+    }
 
     const { items } = (await kitchen.admin.get('/overview')).body;
 
