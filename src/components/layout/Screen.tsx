@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, commonStyles } from '../../theme';
+import KeyboardPaddingView from './KeyboardPaddingView';
 
 type Props = {
   children: ReactNode;
@@ -13,8 +13,7 @@ const Screen = ({ children, backgroundColor = colors.page }: Props) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardPaddingView
       // The keyboard covers the bottom inset, so that padding can slide beneath it.
       keyboardVerticalOffset={-insets.bottom}
       style={[
@@ -27,7 +26,7 @@ const Screen = ({ children, backgroundColor = colors.page }: Props) => {
       ]}
     >
       {children}
-    </KeyboardAvoidingView>
+    </KeyboardPaddingView>
   );
 };
 
