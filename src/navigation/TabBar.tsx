@@ -12,7 +12,7 @@ const TabBar = ({
   navigation,
   insets,
 }: BottomTabBarProps) => {
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
   const style = isTablet
     ? [styles.rail, { paddingTop: insets.top, width: sizes.rail + insets.left }]
     : [
@@ -22,7 +22,8 @@ const TabBar = ({
 
   return (
     <View role="tablist" style={[style, { paddingLeft: insets.left }]}>
-      {isTablet && (
+      {/* A phone in landscape has room for the tabs only. */}
+      {isTablet && !isShort && (
         <View style={styles.logo}>
           <Logo size={48} />
         </View>

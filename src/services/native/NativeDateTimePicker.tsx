@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { PlatformColor, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { colors, sizes } from '../../theme';
 import {
   applySelection,
   clampDate,
@@ -52,6 +53,9 @@ const NativeDateTimePicker = (props: DateTimePickerProps) => {
       is24Hour
       locale="en_GB"
       customHeaderIOS={renderHeader}
+      modalStyleIOS={styles.modal}
+      pickerStyleIOS={styles.picker}
+      buttonTextColorIOS={colors.primary}
       confirmTextIOS={props.confirmLabel}
       cancelTextIOS={props.cancelLabel}
       positiveButton={{ label: props.confirmLabel }}
@@ -63,13 +67,16 @@ const NativeDateTimePicker = (props: DateTimePickerProps) => {
 };
 
 const styles = StyleSheet.create({
+  modal: { width: '95%', maxWidth: sizes.narrowColumn, alignSelf: 'center' },
+  // The native picker sets its own width, so it does not stretch.
+  picker: { alignItems: 'center' },
   title: {
     paddingTop: 16,
     paddingHorizontal: 16,
     fontSize: 16,
     fontWeight: '600',
     textAlign: 'center',
-    color: PlatformColor('label'),
+    color: colors.text,
   },
 });
 
