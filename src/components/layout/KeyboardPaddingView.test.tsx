@@ -1,12 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import KeyboardPaddingView from './KeyboardPaddingView';
 
 function renderWithOpenKeyboard(props = {}) {
   jest.replaceProperty(Platform, 'OS', 'android');
-  DeviceEventEmitter.emit('keyboardDidShow', {
-    endCoordinates: { screenY: 500 },
-  });
+  jest.spyOn(Keyboard, 'metrics').mockReturnValue({ screenY: 500 });
   render(<KeyboardPaddingView {...props} />);
   fireEvent(screen.root, 'layout', {
     nativeEvent: { layout: { y: 0, height: 800 } },
@@ -28,6 +26,7 @@ it('adds keyboardVerticalOffset to the padding', () => {
 it('removes the padding when the keyboard hides', () => {
   renderWithOpenKeyboard();
 
+  Keyboard.metrics.mockReturnValue(undefined);
   act(() => DeviceEventEmitter.emit('keyboardDidHide'));
 
   expect(screen.root).toHaveStyle({ paddingBottom: 0 });
