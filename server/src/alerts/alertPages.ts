@@ -46,7 +46,7 @@ function parseCursor<Key>(keySchema: z.ZodType<Key>, cursor?: string) {
 }
 
 function buildAfterKeyCondition(key: OpenKey) {
-  const rowGroup = sql`(site.rank, lower(site.name), site.id, kinds.rank)`;
+  const rowGroup = sql`(site.rank, site.sort_name, site.id, kinds.rank)`;
   const keyGroup = sql`(${key.siteRank}, lower(${key.siteName}), ${key.siteId}, ${key.kindRank})`;
   return sql`${rowGroup} >= ${keyGroup} and (
     ${rowGroup} > ${keyGroup}
@@ -61,16 +61,17 @@ export async function listOpenAlerts(
   { siteCondition, deadlineLimit, cursor }: PageRequest,
 ): Promise<Page<Alert>> {
   const key = parseCursor(openKeySchema, cursor);
+  // Both sorts use the column `sort_name`, which lets PostgreSQL stop after the first few sites.
   const { rows } = await sql<Alert & OpenKey>`
     select alert.*, site.rank as site_rank, site.name as site_name,
       kinds.rank as kind_rank
     from (
-      select id, name, case when exists (
+      select id, name, lower(name) as sort_name, case when exists (
         select from alerts where site_id = sites.id and kind = 'fail'
           and ack_at is null and resolved_at is null
       ) then 1 else 2 end as rank
       from sites where ${siteCondition}
-      order by rank, lower(name), id
+      order by rank, sort_name, id
     ) as site
     cross join unnest(array[${sql.join(ALERT_KINDS.map(sql.lit))}])
       with ordinality as kinds (kind, rank)
@@ -84,7 +85,7 @@ export async function listOpenAlerts(
       limit case when kinds.kind in (${sql.join(DEADLINE_ALERT_KINDS)})
         then ${deadlineLimit ?? ROW_LIMIT} else ${ROW_LIMIT} end
     ) as alert
-    order by site.rank, lower(site.name), site.id, kinds.rank,
+    order by site.rank, site.sort_name, site.id, kinds.rank,
       alert.created_at desc, alert.due_at desc, alert.id desc
     limit ${ROW_LIMIT}
   `.execute(database);
