@@ -1,5 +1,5 @@
 import type { InboxMessage } from '../../dev/inbox/inboxMessage';
-import type { TaskName } from '../../server/src/jobs/tasks';
+import type { TaskName } from '../../server/src/jobs/enqueueJobs';
 
 /** Where a test server's clock starts: a Monday in GMT, two hours before the default schedule is due. */
 export const START_TIME = '2027-01-11T08:00:00.000Z';

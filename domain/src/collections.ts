@@ -19,3 +19,7 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
     ? items.filter(other => other !== item)
     : [...items, item];
 }
+
+export function removeDuplicates<Value>(values: Value[]): Value[] {
+  return [...new Set(values)];
+}

@@ -1,4 +1,4 @@
-// The device's counterpart of GET /history. A property test holds them equal.
+// The device's counterpart of GET /history. A property test asserts that they are equal.
 import { groupBy } from '../collections';
 import type { CheckInstance } from '../instances/instance';
 import { getInstanceStatus } from '../instances/status';
@@ -77,7 +77,7 @@ export function calculateDailyTotals(
 /** `previous` is the instance as the result has counted it, if it has. */
 export type HistoryUpdate = { previous?: CheckInstance; current: HistoryItem };
 
-/** Returns `result` as it would be had it known of `updates`. */
+/** Returns `result` with `updates` applied to its totals and items. */
 export function updateHistory(
   result: HistoryResult,
   updates: HistoryUpdate[],

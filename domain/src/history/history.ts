@@ -46,7 +46,7 @@ export type HistoryItem = InstanceWithStatus & { records: CheckRecord[] };
 
 export type DailyTotals = Totals & { localDate: string };
 
-/** `status` narrows only `items`, so that the totals can act as its switches. */
+/** `status` filters only `items`, so that a screen can show every total beside a filtered list. */
 export type HistoryResult = {
   totals: Totals;
   /** In date order, for the dates that have an instance. */

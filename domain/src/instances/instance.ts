@@ -26,7 +26,7 @@ export type CheckInstance = {
   cancelledAt: string | null;
 } & InstanceResult;
 
-/** What `deriveInstanceResult` concludes from an instance's records. */
+/** The fields that `deriveInstanceResult` computes from an instance's records. */
 export type InstanceResult = {
   completedRecordId: string | null;
   outcome: Outcome | null;

@@ -30,9 +30,11 @@ export function findCoolingFailure(
 
   if (state === 'rewarmed') {
     const { coolingStageC: limitC, coolingStageMins: durationMins } = limits;
-    const coldIndex = timedReadings.findIndex(({ valueC }) => valueC <= limitC);
+    const stageIndex = timedReadings.findIndex(
+      ({ valueC }) => valueC <= limitC,
+    );
     const reading = timedReadings
-      .slice(coldIndex)
+      .slice(stageIndex)
       .find(({ valueC }) => valueC > limitC);
     return { limitC, durationMins, hasRewarmed: true, reading };
   }

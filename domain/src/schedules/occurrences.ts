@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../collections';
 import type { Site } from '../sites/site';
 import {
   countDaysBetween,
@@ -7,7 +8,6 @@ import {
 } from '../time/dates';
 import { addMinutes, isAfter } from '../time/instants';
 import { getLocalDate, toInstant } from '../time/timezones';
-import { removeDuplicates } from '../validation/fields';
 import type { Schedule } from './schedule';
 
 export type Recurrence = Pick<

@@ -67,7 +67,7 @@ function findCancelReason(
   source: GenerationSource,
 ): CancelReason | null {
   const { schedule, site } = source;
-  // Until deferred times start, the stored instances stand for the previous times.
+  // Until deferred times start, the stored instances represent the previous times.
   const isScheduledTime =
     localDate < getLocalDate(schedule.effectiveFrom, site.timezone)
       ? cancelReason !== 'unscheduled'
@@ -105,7 +105,7 @@ function reconcileFutureInstance(
   };
 }
 
-/** An instance past `dueAt` is history, which only adding or removing a closure changes. */
+/** Only adding or removing a closure changes an instance past `dueAt`. */
 function reconcilePastInstance(
   instance: StoredInstance,
   { previousSource, source, now }: ScheduleChange,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removeDuplicates } from '../collections';
 import { MAX_TIMES_PER_DAY } from '../limits';
 import type { Site } from '../sites/site';
 import { addFieldErrors, type FieldErrors } from '../validation/fieldErrors';
@@ -9,7 +10,6 @@ import {
   durationMinsSchema,
   idSchema,
   optionalNameSchema,
-  removeDuplicates,
   timeSchema,
 } from '../validation/fields';
 

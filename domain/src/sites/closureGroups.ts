@@ -29,9 +29,10 @@ export function getPeriodKey({
 /** Groups the closures that are not deleted, in order of start date. */
 export function groupClosures(closures: SiteClosure[]): ClosureGroup[] {
   const groupsByKey = new Map<string, ClosureGroup>();
-  for (const closure of closures.filter(
+  const currentClosures = closures.filter(
     ({ deletedAt }) => deletedAt === null,
-  )) {
+  );
+  for (const closure of currentClosures) {
     const { name, startDate, endDate, siteId } = closure;
     const key = getPeriodKey(closure);
     const group = groupsByKey.get(key) ?? {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { removeDuplicates } from '../collections';
 import { type Schedule, weekdaysSchema } from '../schedules/schedule';
 import { siteInputSchema } from '../sites/site';
 import { withCode } from '../validation/fieldErrors';
-import { idSchema, removeDuplicates, timeSchema } from '../validation/fields';
+import { idSchema, timeSchema } from '../validation/fields';
 import { type StarterKey, STARTERS, starterSelectionSchema } from './library';
 import type { SuggestedTiming } from './starter';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removeDuplicates } from '../collections';
 import { deriveId } from '../ids';
 import type { Template } from '../templates/template';
 import {
@@ -6,7 +7,7 @@ import {
   templateContentSchema,
 } from '../templates/templateContent';
 import { withCode } from '../validation/fieldErrors';
-import { buildListSchema, removeDuplicates } from '../validation/fields';
+import { buildListSchema } from '../validation/fields';
 import { CHECKLIST_STARTERS } from './checklistStarters';
 import { COOLING_STARTERS } from './coolingStarters';
 import type { Starter } from './starter';

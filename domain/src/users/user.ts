@@ -12,7 +12,7 @@ export type User = {
   email: string;
   displayName: string;
   role: Role;
-  /** Ignored for admins, who reach every site of their organisation. */
+  /** Ignored for admins, who can access every site of their organisation. */
   siteIds: string[];
   active: boolean;
   /** The first sign-in; null while the invitation is unaccepted. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removeDuplicates } from '../collections';
 import {
   MAX_DURATION_MINS,
   MAX_NAME_LENGTH,
@@ -44,10 +45,6 @@ export function buildListSchema<Schema extends z.ZodType>(
     .array(z.custom<z.input<Schema>>())
     .max(maxLength)
     .pipe(z.array(elementSchema));
-}
-
-export function removeDuplicates<Value>(values: Value[]): Value[] {
-  return [...new Set(values)];
 }
 
 const shortTextSchema = buildTextSchema(MAX_NAME_LENGTH, 'name_too_long');

@@ -10,8 +10,9 @@ import { isInScope, selectInScope } from '../database/scope';
 import { createNotFoundError } from '../http/errors';
 import { getSite } from '../sites/queries';
 import { auditChanges, runInTransaction } from '../transactions';
+import { IS_ALERT_OPEN } from './queries';
 
-/** The first acknowledgement stands, so this returns only the alerts that had none. */
+/** Never overwrites an acknowledgement, and returns only the alerts that had none. */
 export function acknowledgeAlerts(
   userContext: UserContext,
   ids: string[],
@@ -38,7 +39,7 @@ export function acknowledgeAlerts(
   });
 }
 
-/** Returns the alert with the acknowledgement that stands, which can be another user's. */
+/** Returns the alert with its first acknowledgement, which can be another user's. */
 export async function acknowledgeAlert(
   context: UserContext,
   id: string,
@@ -61,8 +62,7 @@ export async function acknowledgeDeadlineAlerts(
     .select('id')
     .where('siteId', '=', site.id)
     .where('kind', 'in', DEADLINE_ALERT_KINDS)
-    .where('ackAt', 'is', null)
-    .where('resolvedAt', 'is', null)
+    .where(IS_ALERT_OPEN)
     .execute();
   const alerts = await acknowledgeAlerts(
     context,

@@ -5,16 +5,16 @@ import {
   findTemplateVersion,
   getCheckName,
   groupBy,
-  removeDuplicates,
   type Site,
 } from '@trivet/domain';
-import { INSTANCE_COLUMNS, SITE_COLUMNS } from '../database/columns';
+import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { listInstanceRecords } from '../records/queries';
-import { flattenContent } from '../templates/queries';
+import { selectSitesById } from '../sites/queries';
+import { listInstanceTemplateVersions } from '../templates/queries';
 
-/** What a push message needs to describe an alert. */
+/** An alert with the names that its push message includes. */
 type NamedAlert = AlertDetail & { site: Site; checkName: string };
 
 /** `alerts` come from a scoped query, and keep their order. */
@@ -49,20 +49,12 @@ export async function loadNamedAlerts(
     return [];
   }
   const details = await loadAlertDetails(database, alerts);
-  const templateIds = details.flatMap(
-    ({ instance }) => instance.templateId ?? [],
+  const siteIds = alerts.map(({ siteId }) => siteId);
+  const sites = await selectSitesById(database, siteIds).execute();
+  const versions = await listInstanceTemplateVersions(
+    database,
+    details.map(({ instance }) => instance),
   );
-  const sites = await database
-    .selectFrom('sites')
-    .select(SITE_COLUMNS)
-    .where('id', '=', matchAny(alerts.map(({ siteId }) => siteId)))
-    .execute();
-  const versionRows = await database
-    .selectFrom('templateVersions')
-    .selectAll()
-    .where('templateId', '=', matchAny(removeDuplicates(templateIds)))
-    .execute();
-  const versions = versionRows.map(flattenContent);
 
   return details.flatMap(detail => {
     const { siteId, instance, record } = detail;

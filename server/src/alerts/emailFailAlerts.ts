@@ -1,7 +1,7 @@
 import { type Alert, type Site } from '@trivet/domain';
 import { sql } from 'kysely';
 import type { Dependencies } from '../context';
-import { ALERT_COLUMNS, SITE_COLUMNS, USER_COLUMNS } from '../database/columns';
+import { ALERT_COLUMNS, USER_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { enqueueJobs } from '../jobs/enqueueJobs';
@@ -11,6 +11,8 @@ import {
   loadChecks,
   selectInstances,
 } from '../reports/loadChecks';
+import { selectSitesById } from '../sites/queries';
+import { hasSiteAccess } from '../users/queries';
 import { renderFailAlertEmail } from './failAlertEmail';
 
 const BATCH_SIZE = 100;
@@ -28,7 +30,7 @@ async function listRecipients(transaction: Database, site: Site) {
     .selectFrom('users')
     .select(USER_COLUMNS)
     .where('orgId', '=', site.orgId)
-    .where(sql<boolean>`(role = 'admin' or ${site.id} = any(site_ids))`)
+    .where(hasSiteAccess(site.id))
     .where('active', '=', true)
     .execute();
   const managers = users.filter(({ role }) => role === 'manager');
@@ -70,11 +72,8 @@ async function emailAlertBatch(
     .forNoKeyUpdate()
     .skipLocked()
     .execute();
-  const sites = await transaction
-    .selectFrom('sites')
-    .select(SITE_COLUMNS)
-    .where('id', '=', matchAny(alerts.map(({ siteId }) => siteId)))
-    .execute();
+  const siteIds = alerts.map(({ siteId }) => siteId);
+  const sites = await selectSitesById(transaction, siteIds).execute();
 
   for (const site of sites) {
     const siteAlerts = alerts.filter(({ siteId }) => siteId === site.id);

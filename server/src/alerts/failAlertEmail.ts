@@ -3,6 +3,7 @@ import { compileEmail } from '../mail/compileEmail';
 import { EMAIL_COLORS, EMAIL_STYLES } from '../mail/layout';
 import type { Email } from '../mail/mailer';
 import {
+  describeActions,
   describeCoolingReadings,
   describeFindings,
   describeRechecks,
@@ -11,7 +12,7 @@ import {
 import { formatInstant } from '../reports/formatPeriod';
 import type { ReportRecord } from '../reports/loadChecks';
 
-type Fact = { label: string; value: string };
+type Field = { label: string; value: string };
 
 const NEXT_STEP =
   'Open Alerts in the Trivet app to see the full record and acknowledge it.';
@@ -21,7 +22,7 @@ const renderEmail = compileEmail<{
   subject: string;
   heading: string;
   siteName: string;
-  checks: { name: string; facts: Fact[] }[];
+  checks: { name: string; fields: Field[] }[];
 }>({
   subject: '{{subject}}',
   html: `
@@ -31,7 +32,7 @@ const renderEmail = compileEmail<{
 <div style="${EMAIL_STYLES.panel}">
   <h2 style="margin:0 0 8px;font-size:18px">{{name}}</h2>
   <table cellpadding="0" cellspacing="0" style="width:100%;table-layout:fixed;font-size:14px;line-height:20px">
-    {{#each facts}}
+    {{#each fields}}
     <tr valign="top">
       <th scope="row" align="left" style="width:104px;padding:3px 0;font-weight:400;color:${EMAIL_COLORS.secondaryText}">{{label}}</th>
       <td style="padding:3px 0;font-weight:600">{{value}}</td>
@@ -48,7 +49,7 @@ ${NEXT_STEP}
 {{#each checks}}
 
 {{name}}
-{{#each facts}}
+{{#each fields}}
   {{label}}: {{value}}
 {{/each}}
 {{/each}}
@@ -56,20 +57,16 @@ ${NEXT_STEP}
 ${FOOTNOTE}`,
 });
 
-function listRecordFacts(record: ReportRecord, timezone: string): Fact[] {
+function listRecordFields(record: ReportRecord, timezone: string): Field[] {
   const date = getLocalDate(record.deviceTime, timezone);
   const period = { from: date, to: date, timezone };
-  const actions = record.correctiveActions.map(
-    ({ action, responsible }) => `${action} (${responsible})`,
-  );
+  const readings = describeCoolingReadings(record.coolingReadings, period);
   const valuesByLabel = {
     Found: describeFindings(record).join('; '),
     Limits: describeRecordLimits(record),
-    Readings: describeCoolingReadings(record.coolingReadings, period).join(
-      '; ',
-    ),
+    Readings: readings.join('; '),
     'Dish or supplier': record.dishOrSupplier,
-    'Action taken': actions.join('; ') || 'None recorded',
+    'Action taken': describeActions(record).join('; ') || 'None recorded',
     'Re-check': describeRechecks(record, period).join('; '),
     Note: record.note,
     'Recorded by': getRecorderName(record),
@@ -87,7 +84,7 @@ export function renderFailAlertEmail(
 ): Email {
   const checks = failedRecords.map(record => ({
     name: record.checkName,
-    facts: listRecordFacts(record, site.timezone),
+    fields: listRecordFields(record, site.timezone),
   }));
   const onlyCheck = checks.length === 1 ? checks[0] : undefined;
   const heading = onlyCheck

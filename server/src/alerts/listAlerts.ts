@@ -11,6 +11,7 @@ import { isInScope, selectInScope } from '../database/scope';
 import { getSite } from '../sites/queries';
 import { loadAlertDetails } from './alertDetails';
 import { listClosedAlerts, listOpenAlerts } from './alertPages';
+import { IS_ALERT_OPEN } from './queries';
 
 export const alertQuerySchema = alertFilterSchema.extend({
   cursor: z.string().optional(),
@@ -43,8 +44,7 @@ export async function countOpenAlerts({
       'kind',
       fn.countAll<number>().as('alertCount'),
     ])
-    .where('ackAt', 'is', null)
-    .where('resolvedAt', 'is', null)
+    .where(IS_ALERT_OPEN)
     .groupBy(['siteId', 'kind'])
     .orderBy('siteId')
     .orderBy('kind')

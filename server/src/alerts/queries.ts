@@ -6,6 +6,8 @@ import { defineBulkInsert } from '../database/defineBulkInsert';
 import type { Placeholder } from '../database/defineStatement';
 import { matchAny } from '../database/expressions';
 
+export const IS_ALERT_OPEN = sql<boolean>`ack_at is null and resolved_at is null`;
+
 export const alertInsert = defineBulkInsert('alerts', ALERT_COLUMNS);
 
 /** Every alert is created by this query. An alert that exists is left as it is, unless it was resolved, which reopens it. */

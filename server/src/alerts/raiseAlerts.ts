@@ -69,7 +69,7 @@ async function raiseAlertBatch(
   return instances.map(({ siteId }) => siteId);
 }
 
-/** Gives each overdue or missed instance its alert. It keeps no position, so it catches up after downtime. */
+/** Creates the alert of each overdue or missed instance. It stores no cursor, so a run also covers earlier downtime. */
 export async function raiseAlerts({
   database,
   clock,

@@ -4,7 +4,7 @@ import type { Dependencies } from '../context';
 
 const LIFETIME_SECONDS = 15 * 60;
 const ALGORITHM = 'HS256';
-/** Keeps any other token signed with TOKEN_SECRET from passing as an access token. */
+/** Distinguishes an access token from any other token signed with TOKEN_SECRET. */
 const AUDIENCE = 'trivet-api';
 
 const keysBySecret = new Map<string, KeyObject>();

@@ -2,7 +2,7 @@ import helmet from 'helmet';
 
 /**
  * The server sends data and one script-free page, for unsubscribing. Helmet's
- * headers for scripts and obsolete browsers would outweigh a sync's own body.
+ * headers for scripts and obsolete browsers would be larger than a sync's body.
  */
 export const setSecurityHeaders = helmet({
   contentSecurityPolicy: {

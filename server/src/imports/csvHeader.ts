@@ -63,7 +63,7 @@ function requireUniqueHeadings({
   }
 }
 
-/** The header is the first line that has the most known headings, so a title above it is passed over. */
+/** The header is the first line that has the most known headings, so a title above it is skipped. */
 export function findHeader<Column extends string>(
   lines: string[],
   definitions: ColumnDefinition<Column>[],

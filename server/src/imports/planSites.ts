@@ -153,19 +153,14 @@ function planSite(
     timezone:
       findTimezones(row.timezone)[0] ?? (row.timezone || before?.timezone),
   });
-  return input.isValid
-    ? planWrite(
-        label,
-        {
-          before,
-          after: { ...input.value, id: before?.id ?? randomUUID(), orgId },
-        },
-        toCells,
-      )
-    : planRefusal(
-        label,
-        toImportIssues(input.fieldErrors, COLUMN_BY_FIELD, row),
-      );
+  if (!input.isValid) {
+    return planRefusal(
+      label,
+      toImportIssues(input.fieldErrors, COLUMN_BY_FIELD, row),
+    );
+  }
+  const after = { ...input.value, id: before?.id ?? randomUUID(), orgId };
+  return planWrite(label, { before, after }, toCells);
 }
 
 export function planSites(

@@ -23,10 +23,8 @@ export async function generateMissingInstances(
   { database, now }: InTransaction<Dependencies>,
   sources: StoredSource[],
 ): Promise<void> {
-  for (const [timezone, group] of groupBy(
-    sources,
-    ({ site }) => site.timezone,
-  )) {
+  const sourcesByTimezone = groupBy(sources, ({ site }) => site.timezone);
+  for (const [timezone, group] of sourcesByTimezone) {
     const to = getTomorrow(now, timezone);
     const staleSources = group.filter(source => source.generatedThrough !== to);
     const instances = staleSources.flatMap(source => {
@@ -63,7 +61,7 @@ async function listStaleSites({ database, clock }: Dependencies) {
   );
 }
 
-/** Brings every site up to its tomorrow, including the dates that passed during downtime. */
+/** Generates each site's instances up to its next local date, including the dates that passed during downtime. */
 export async function generateAllInstances(
   dependencies: Dependencies,
 ): Promise<void> {

@@ -113,7 +113,7 @@ async function reconcileBatch(
 
 /**
  * Runs `write`, which changes a schedule, site, template or closure, and
- * brings the instances of the `affected` schedules into line with it. Call it
+ * reconciles the instances of the `affected` schedules with it. Call it
  * inside `changeConfiguration`.
  */
 export async function writeAndReconcile<Result>(

@@ -1,11 +1,8 @@
 import { type GenerationSource, groupBy } from '@trivet/domain';
-import {
-  SCHEDULE_COLUMNS,
-  SITE_CLOSURE_COLUMNS,
-  SITE_COLUMNS,
-} from '../database/columns';
+import { SCHEDULE_COLUMNS, SITE_CLOSURE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
+import { selectSitesById } from '../sites/queries';
 
 export type ScheduleFilter =
   { scheduleIds: string[] } | { siteIds: string[] } | { templateId: string };
@@ -36,16 +33,12 @@ export async function loadSources(
 ): Promise<StoredSource[]> {
   const rows = await selectSchedules(database, filter).execute();
   const rowsBySiteId = groupBy(rows, row => row.siteId);
-  const siteIds = matchAny([...rowsBySiteId.keys()]);
-  const sites = await database
-    .selectFrom('sites')
-    .select(SITE_COLUMNS)
-    .where('id', '=', siteIds)
-    .execute();
+  const siteIds = [...rowsBySiteId.keys()];
+  const sites = await selectSitesById(database, siteIds).execute();
   const closures = await database
     .selectFrom('siteClosures')
     .select(SITE_CLOSURE_COLUMNS)
-    .where('siteId', '=', siteIds)
+    .where('siteId', '=', matchAny(siteIds))
     .where('deletedAt', 'is', null)
     .execute();
   const closuresBySiteId = groupBy(closures, closure => closure.siteId);

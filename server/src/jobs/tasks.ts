@@ -4,26 +4,23 @@ import { raiseAlerts } from '../alerts/raiseAlerts';
 import { deleteExpiredCredentials } from '../auth/deleteExpiredCredentials';
 import type { Dependencies } from '../context';
 import { generateAllInstances } from '../instances/generation';
-import type { Email } from '../mail/mailer';
 import { sendDueReports } from '../reportSubscriptions/sendReports';
+import type { TaskName, TaskPayloads } from './enqueueJobs';
+
+type Task<Name extends TaskName> = (
+  dependencies: Dependencies,
+  payload: TaskPayloads[Name],
+) => Promise<void>;
 
 /** A task that throws is retried with backoff, so each must be safe to repeat. */
-export const TASKS = {
+export const TASKS: { [Name in TaskName]: Task<Name> } = {
   deleteExpiredCredentials,
   emailFailAlerts,
   generateInstances: generateAllInstances,
   raiseAlerts,
   sendDueReports,
-  sendEmail: ({ mailer }, email: Email) => mailer.sendEmail(email),
-} satisfies Record<
-  string,
-  (dependencies: Dependencies, payload: never) => Promise<unknown>
->;
-
-export type TaskName = keyof typeof TASKS;
-export type TaskPayload<Name extends TaskName> = Parameters<
-  (typeof TASKS)[Name]
->[1];
+  sendEmail: ({ mailer }, email) => mailer.sendEmail(email),
+};
 
 /** Times are UTC. Each item is enqueued once, however many processes run. */
 export const CRON_ITEMS: (CronItem & { task: TaskName })[] = [

@@ -47,7 +47,7 @@ export function buildWorkerOptions(dependencies: Dependencies): RunnerOptions {
 }
 
 async function startRunner(dependencies: Dependencies): Promise<Runner> {
-  // Catches up on the dates that passed while no worker ran.
+  // Generates the dates that passed while no worker ran.
   await enqueueJobs(dependencies.database, 'generateInstances', [undefined]);
 
   const cronItems = CRON_ITEMS.map(item => ({

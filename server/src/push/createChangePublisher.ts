@@ -1,14 +1,9 @@
 import { enqueueFailAlertJob } from '../alerts/emailFailAlerts';
+import type { ChangePublisher } from '../context';
 import type { Database } from '../database/connection';
 import type { Logger } from '../logger';
 import { notifyOrganisationChanged } from './changeChannel';
 import { createCoalescingQueue } from './createCoalescingQueue';
-
-export type ChangePublisher = {
-  /** Reports that a request may have committed a change to `orgId`. It returns at once. */
-  publishChange(orgId: string): void;
-  stop(): Promise<void>;
-};
 
 /** Starts push messages and fail emails, outside the request and once for a burst of requests. */
 export function createChangePublisher(

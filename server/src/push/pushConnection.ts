@@ -20,7 +20,7 @@ export function sendMessage(socket: WebSocket, message: PushMessage): void {
   socket.send(JSON.stringify(message));
 }
 
-/** Drops a client that answers no ping within an interval, or whose access token has expired. */
+/** Disconnects a client that sends no pong within an interval, or whose access token has expired. */
 export function startHeartbeat(
   socket: WebSocket,
   isTokenValid: () => boolean,

@@ -5,6 +5,7 @@ import {
 } from '@trivet/domain';
 import { sql } from 'kysely';
 import { loadNamedAlerts } from '../alerts/alertDetails';
+import { IS_ALERT_OPEN } from '../alerts/queries';
 import { ALERT_COLUMNS, USER_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
@@ -73,8 +74,7 @@ async function listNewAlerts(
     .where('siteId', '=', matchAny(siteIds))
     .where(isChangedSince('alerts', since))
     .where('kind', 'in', PUSHED_ALERT_KINDS)
-    .where('ackAt', 'is', null)
-    .where('resolvedAt', 'is', null)
+    .where(IS_ALERT_OPEN)
     .execute();
   const namedAlerts = await loadNamedAlerts(transaction, alerts);
   return namedAlerts.map(({ id, kind, refId, site, checkName, record }) => ({

@@ -8,6 +8,7 @@ import {
 } from '@trivet/domain';
 import type { Email } from '../mail/mailer';
 import {
+  describeActions,
   describeFindings,
   describeRechecks,
   describeRecordLimits,
@@ -50,9 +51,7 @@ function describeTotals(totals: Totals): string[] {
 
 function buildFailView(record: ReportRecord, period: ReportPeriod): FailView {
   const limits = describeRecordLimits(record);
-  const actions = record.correctiveActions.map(
-    ({ action, responsible }) => `Action: ${action} (${responsible})`,
-  );
+  const actions = describeActions(record).map(line => `Action: ${line}`);
   return {
     title: `${record.checkName} · ${describeFindings(record).join('; ')}`,
     details: [

@@ -52,6 +52,20 @@ function selectFailedInstanceIds(database: Database, siteIds: string[]) {
     .where('alerts.kind', '=', 'fail');
 }
 
+/** Selects the instances before `firstDate` that have a fail uploaded after `since`. */
+function selectEarlierFails(
+  database: Database,
+  siteIds: string[],
+  firstDate: string,
+  since: string,
+) {
+  const uploadedAfter = addMinutes(since, -UPLOAD_OVERLAP_MINS);
+  const failedIds = selectFailedInstanceIds(database, siteIds);
+  return selectInstances(database)
+    .where('localDate', '<', firstDate)
+    .where('id', 'in', failedIds.where('serverTime', '>', uploadedAfter));
+}
+
 async function loadLastContactTimes(database: Database, siteIds: string[]) {
   const rows = await database
     .selectFrom('deviceContacts')
@@ -86,7 +100,6 @@ export async function loadSiteSummaries(
   const { from, to, timezone, dueAt: now } = period;
   const context = { database, timezone, now };
   const siteIds = sites.map(({ id }) => id);
-  const failedIds = selectFailedInstanceIds(database, siteIds);
   const loadFails = async (query: ReturnType<typeof selectInstances>) =>
     listRecords(await loadChecks(context, await query.execute())).filter(
       isFail,
@@ -103,21 +116,11 @@ export async function loadSiteSummaries(
     selectInstances(database)
       .where('localDate', '>=', from)
       .where('localDate', '<=', to)
-      .where('id', 'in', failedIds),
+      .where('id', 'in', selectFailedInstanceIds(database, siteIds)),
   );
   const earlierFails = earlierFailsSince
     ? await loadFails(
-        selectInstances(database)
-          .where('localDate', '<', from)
-          .where(
-            'id',
-            'in',
-            failedIds.where(
-              'serverTime',
-              '>',
-              addMinutes(earlierFailsSince, -UPLOAD_OVERLAP_MINS),
-            ),
-          ),
+        selectEarlierFails(database, siteIds, from, earlierFailsSince),
       )
     : [];
 

@@ -8,13 +8,13 @@ import {
 } from '@trivet/domain';
 import { sql } from 'kysely';
 import type { UserContext } from '../context';
-import { SITE_COLUMNS, USER_COLUMNS } from '../database/columns';
+import { USER_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
 import { createNotFoundError } from '../http/errors';
 import { buildPage, type NameCursor, paginateByName } from '../http/pagination';
-import { getSite } from '../sites/queries';
+import { getSite, selectSitesById } from '../sites/queries';
 
 export function selectSubscriptions({ database, user }: UserContext) {
   return selectInScope(database, user, 'reportSubscriptions').selectAll();
@@ -42,10 +42,7 @@ export async function loadDeliverableSites(
   const siteIds = removeDuplicates(
     subscriptions.flatMap(subscription => subscription.siteIds),
   );
-  const sites = await database
-    .selectFrom('sites')
-    .select(SITE_COLUMNS)
-    .where('id', '=', matchAny(siteIds))
+  const sites = await selectSitesById(database, siteIds)
     .where('active', '=', true)
     .execute();
   const sitesById = new Map(sites.map(site => [site.id, site]));

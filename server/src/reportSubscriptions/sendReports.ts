@@ -110,7 +110,7 @@ function enqueueReportOnce(
   });
 }
 
-/** Enqueues each subscription's latest due email unless that has been done, so a run after downtime catches up. */
+/** Enqueues each subscription's latest due email once, including one that became due during downtime. */
 export async function sendDueReports(
   dependencies: Dependencies,
 ): Promise<void> {

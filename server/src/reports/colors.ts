@@ -1,6 +1,6 @@
 import { EMAIL_COLORS } from '../mail/layout';
 
-/** Colour only repeats what a word or a shape says, so a black-and-white print loses nothing. */
+/** Each colour duplicates a label or a shape, so a monochrome print loses no information. */
 export const REPORT_COLORS = {
   ...EMAIL_COLORS,
   accent: '#E65C00',

@@ -16,6 +16,7 @@ import {
 import { formatInstant } from './formatPeriod';
 import {
   failsOnlyNewerLimits,
+  getEffectiveTemplate,
   isVoided,
   type ReportRecord,
 } from './loadChecks';
@@ -143,13 +144,20 @@ export function describeCoolingReadings(
   });
 }
 
+/** Returns lines such as "Threw the food away (Sam Carter)". */
+export function describeActions({ correctiveActions }: ReportRecord): string[] {
+  return correctiveActions.map(
+    ({ action, responsible }) => `${action} (${responsible})`,
+  );
+}
+
 /** Returns a line for each re-check that followed `record`, or that was asked for and has no record. */
 export function describeRechecks(
   record: ReportRecord,
   period: ReportPeriod,
 ): string[] {
   const { correctiveActions, recheck, deviceTime } = record;
-  const limits = record.newerTemplate ?? record.template;
+  const limits = getEffectiveTemplate(record);
   const formatTime = (instant: string) =>
     formatInstant(instant, period, getLocalDate(deviceTime, period.timezone));
 

@@ -10,7 +10,6 @@ import {
   groupBy,
   type InstanceCategory,
   isOutsideLimits,
-  removeDuplicates,
   type TemplateVersion,
 } from '@trivet/domain';
 import { splitIntoBatches } from '../database/batches';
@@ -18,7 +17,7 @@ import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { listInstanceRecords } from '../records/queries';
-import { flattenContent } from '../templates/queries';
+import { listInstanceTemplateVersions } from '../templates/queries';
 
 /** Decoding a result blocks other requests, so each one is kept small. */
 const INSTANCES_PER_QUERY = 500;
@@ -66,16 +65,6 @@ export function listInstances(
     .execute();
 }
 
-async function listVersions(database: Database, instances: CheckInstance[]) {
-  const templateIds = instances.flatMap(({ templateId }) => templateId ?? []);
-  const rows = await database
-    .selectFrom('templateVersions')
-    .selectAll()
-    .where('templateId', '=', matchAny(removeDuplicates(templateIds)))
-    .execute();
-  return rows.map(flattenContent);
-}
-
 async function loadRecords(database: Database, instances: CheckInstance[]) {
   const records: CheckRecord[] = [];
   for (const batch of splitIntoBatches(instances, INSTANCES_PER_QUERY)) {
@@ -89,7 +78,7 @@ async function attachRecords(
   { database, timezone, now }: ChecksContext,
   instances: CheckInstance[],
 ): Promise<ReportCheck[]> {
-  const versions = await listVersions(database, instances);
+  const versions = await listInstanceTemplateVersions(database, instances);
   const recordsByInstanceId = await loadRecords(database, instances);
 
   return instances.map(instance => {
@@ -143,6 +132,14 @@ export async function loadChecks(
 
 export function listRecords(checks: ReportCheck[]): ReportRecord[] {
   return checks.flatMap(({ records }) => records);
+}
+
+/** Returns the version whose limits apply to the record's re-checks and trend. */
+export function getEffectiveTemplate({
+  template,
+  newerTemplate,
+}: ReportRecord): TemplateVersion | undefined {
+  return newerTemplate ?? template;
 }
 
 /** True for a reading that passed on the device but is outside the limits that were in force. */

@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import type { UserContext } from '../context';
 import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
+import { getOrganisation } from '../organisation/service';
 import { selectSiteClosures } from '../siteClosures/queries';
 import { getSite } from '../sites/queries';
 import {
@@ -19,7 +20,7 @@ import {
   type ReportCheck,
 } from './loadChecks';
 
-/** What dates and times are written relative to. */
+/** The range and timezone against which dates and times are formatted. */
 export type ReportPeriod = DateRange & { timezone: string };
 
 export type Report = {
@@ -71,11 +72,7 @@ async function readReport(
   const now = clock.getCurrentTime().toISOString();
   const site = await getSite(context, query.siteId);
   const { timezone } = site;
-  const organisation = await database
-    .selectFrom('organisations')
-    .select('name')
-    .where('id', '=', site.orgId)
-    .executeTakeFirstOrThrow();
+  const organisation = await getOrganisation(context);
   const checks = await loadChecks(
     { database, timezone, now },
     await listInstances(database, [site.id], query),

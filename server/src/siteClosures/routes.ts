@@ -53,7 +53,7 @@ export const siteClosureRoutes = [
     method: 'get',
     path: '/site-closures/groups',
     permission: 'manageClosures',
-    handle: context => listClosureGroups(context),
+    handle: listClosureGroups,
   }),
   defineRoute({
     method: 'post',

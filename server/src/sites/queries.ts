@@ -1,6 +1,7 @@
 import type { Page, Site } from '@trivet/domain';
 import type { UserContext } from '../context';
 import { SITE_COLUMNS } from '../database/columns';
+import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
 import { createNotFoundError } from '../http/errors';
@@ -13,6 +14,14 @@ export function toSiteRow(site: Site) {
 
 export function selectSites({ database, user }: UserContext) {
   return selectInScope(database, user, 'sites').select(SITE_COLUMNS);
+}
+
+/** Has no scope, so `ids` must come from a job or from a scoped query. */
+export function selectSitesById(database: Database, ids: string[]) {
+  return database
+    .selectFrom('sites')
+    .select(SITE_COLUMNS)
+    .where('id', '=', matchAny(ids));
 }
 
 export async function listSites(

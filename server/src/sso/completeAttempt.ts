@@ -80,7 +80,7 @@ export async function handleCallback(
   return `${settings.appRedirectUrl}?${query}`;
 }
 
-/** The first request spends the code, even when its verifier is wrong. */
+/** The first request consumes the code, even when its verifier is wrong. */
 export async function exchangeCode(
   dependencies: Dependencies,
   { code, codeVerifier }: SsoExchangeRequest,

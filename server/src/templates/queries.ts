@@ -1,12 +1,16 @@
 import {
+  type CheckInstance,
   hasPermission,
   type Page,
+  removeDuplicates,
   type Template,
   type TemplateContent,
   type TemplateVersion,
 } from '@trivet/domain';
 import { sql } from 'kysely';
 import type { UserContext } from '../context';
+import type { Database } from '../database/connection';
+import { matchAny } from '../database/expressions';
 import { selectInScope } from '../database/scope';
 import { createNotFoundError } from '../http/errors';
 import {
@@ -113,4 +117,18 @@ export async function listTemplateVersions(
     .limit(PAGE_SIZE + 1)
     .execute();
   return buildPage(rows.map(flattenContent), ({ version }) => version);
+}
+
+/** Lists every version of the templates that `instances` use. */
+export async function listInstanceTemplateVersions(
+  database: Database,
+  instances: CheckInstance[],
+): Promise<TemplateVersion[]> {
+  const templateIds = instances.flatMap(({ templateId }) => templateId ?? []);
+  const rows = await database
+    .selectFrom('templateVersions')
+    .selectAll()
+    .where('templateId', '=', matchAny(removeDuplicates(templateIds)))
+    .execute();
+  return rows.map(flattenContent);
 }

@@ -20,6 +20,11 @@ const STATUS_CONDITIONS = {
   deactivated: sql<boolean>`not active`,
 };
 
+/** A condition on the rows of `users` in the site's organisation. */
+export function hasSiteAccess(siteId: string) {
+  return sql<boolean>`(role = 'admin' or ${siteId} = any(site_ids))`;
+}
+
 export function selectUsers({ database, user }: UserContext) {
   return selectInScope(database, user, 'users').select(USER_COLUMNS);
 }
@@ -34,9 +39,7 @@ export async function listUsers(
   }
   if (siteId) {
     await getSite(context, siteId);
-    query = query.where(
-      sql<boolean>`(role = 'admin' or ${siteId} = any(site_ids))`,
-    );
+    query = query.where(hasSiteAccess(siteId));
   }
   const users = await paginateByName(query, 'displayName', cursor)
     .where(matchSearch(['displayName', 'email'], search))

@@ -51,14 +51,14 @@ async function isEmailReserved(
   { database }: UserContext,
   email: string,
 ): Promise<boolean> {
-  const holder = await database
+  const acceptedUser = await database
     .selectFrom('users')
     .select('id')
     .where('email', '=', email)
     .where('active', '=', true)
     .where('acceptedAt', 'is not', null)
     .executeTakeFirst();
-  return holder !== undefined;
+  return acceptedUser !== undefined;
 }
 
 export function createUser(

@@ -2,6 +2,7 @@ import {
   type BarInterval,
   buildCompletionBars,
   calculateDailyTotals,
+  type CompletionBar,
   formatDate,
   formatPercent,
   listDates,
@@ -69,44 +70,38 @@ export function* buildCompletionChart(
   const labelHeight = getLineHeight(style);
   const baselineOffset = labelHeight + LABEL_GAP + MAX_BAR_HEIGHT;
 
+  function drawLabel(texts: string[], x: number, top: number): void {
+    const lines = texts.map(text => ({ text, style }));
+    drawLines(canvas, lines, x, top, 'center');
+  }
+
+  function drawBar(bar: CompletionBar, x: number, baseline: number): void {
+    const { firstDate, completionPercent: percent, isClosed } = bar;
+    const height = Math.max(
+      MIN_BAR_HEIGHT,
+      ((percent ?? 0) / 100) * MAX_BAR_HEIGHT,
+    );
+    const barTop = baseline - height;
+    const radius = Math.min(barWidth / 5, height / 2);
+    canvas.pdf
+      .roundedRect(x - barWidth / 2, barTop, barWidth, height, radius)
+      .fill(BAR_COLORS[rateCompletion(percent)]);
+
+    const valueLabel = isClosed && isWide ? 'Closed' : formatPercent(percent);
+    drawLabel([valueLabel], x, barTop - LABEL_GAP - labelHeight);
+
+    const dateLabel = formatDate(firstDate, dateStyle);
+    const dateLines = isWide ? [dateLabel] : dateLabel.split(' ');
+    drawLabel(dateLines, x, baseline + LABEL_GAP);
+  }
+
   yield {
     height: baselineOffset + LABEL_GAP + labelHeight * (isWide ? 1 : 2),
     draw(top) {
-      const baseline = top + baselineOffset;
-      bars.forEach(
-        ({ firstDate, completionPercent: percent, isClosed }, index) => {
-          const label = formatDate(firstDate, dateStyle);
-          const x = PAGE_MARGIN + (index + 0.5) * slotWidth;
-          const drawLabel = (texts: string[], y: number) =>
-            drawLines(
-              canvas,
-              texts.map(text => ({ text, style })),
-              x,
-              y,
-              'center',
-            );
-
-          const height = Math.max(
-            MIN_BAR_HEIGHT,
-            ((percent ?? 0) / 100) * MAX_BAR_HEIGHT,
-          );
-          const radius = Math.min(barWidth / 5, height / 2);
-          canvas.pdf
-            .roundedRect(
-              x - barWidth / 2,
-              baseline - height,
-              barWidth,
-              height,
-              radius,
-            )
-            .fill(BAR_COLORS[rateCompletion(percent)]);
-          drawLabel(
-            [isClosed && isWide ? 'Closed' : formatPercent(percent)],
-            baseline - height - LABEL_GAP - labelHeight,
-          );
-          drawLabel(isWide ? [label] : label.split(' '), baseline + LABEL_GAP);
-        },
-      );
+      bars.forEach((bar, index) => {
+        const x = PAGE_MARGIN + (index + 0.5) * slotWidth;
+        drawBar(bar, x, top + baselineOffset);
+      });
     },
   };
 }

@@ -2,6 +2,7 @@ import { formatDate, getRecorderName, isScheduled } from '@trivet/domain';
 import { listRecordChanges } from '../../describeChanges';
 import {
   CATEGORY_LABELS,
+  describeActions,
   describeFindings,
   describeLimits,
   describeRechecks,
@@ -45,9 +46,7 @@ function listNotes(
     Passed: !record.template && listItems('pass'),
     'Not applicable': listItems('na'),
     Note: record.note,
-    Action: record.correctiveActions
-      .map(({ action, responsible }) => `${action} (${responsible})`)
-      .join('; '),
+    Action: describeActions(record).join('; '),
     'Re-check': describeRechecks(record, report.period).join('; '),
     'Uploaded by': record.uploadedBy !== record.userId && record.uploadedByName,
   };

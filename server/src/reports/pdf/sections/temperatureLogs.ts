@@ -7,7 +7,11 @@ import {
 import { splitIntoBatches } from '../../../database/batches';
 import { CATEGORY_LABELS, describeResult } from '../../describeRecord';
 import { formatDay } from '../../formatPeriod';
-import type { ReportCheck, ReportRecord } from '../../loadChecks';
+import {
+  getEffectiveTemplate,
+  type ReportCheck,
+  type ReportRecord,
+} from '../../loadChecks';
 import type { Report, ReportPeriod } from '../../loadReport';
 import type { Block } from '../blocks';
 import type { Canvas } from '../canvas';
@@ -48,7 +52,7 @@ function listUnits(checks: ReportCheck[]): Unit[] {
 
 /** A linked re-check is a check of its own, but one taken at once belongs to a corrective action. */
 function describeImmediateRechecks(record: ReportRecord): Paragraph[] {
-  const limits = record.newerTemplate ?? record.template;
+  const limits = getEffectiveTemplate(record);
   return record.correctiveActions
     .flatMap(({ recheckValueC }) => recheckValueC ?? [])
     .map(valueC =>

@@ -1,5 +1,6 @@
 import { removeDuplicates, type TemperatureLimits } from '@trivet/domain';
 import {
+  getEffectiveTemplate,
   isFail,
   isVoided,
   listRecords,
@@ -25,8 +26,7 @@ export function listPoints(checksByDay: ReportCheck[][]): Point[] {
   return checksByDay.flatMap((checks, dayIndex) => {
     const readings = listRecords(checks).flatMap(record => {
       const { valueC } = record;
-      const { minC = null, maxC = null } =
-        record.newerTemplate ?? record.template ?? {};
+      const { minC = null, maxC = null } = getEffectiveTemplate(record) ?? {};
       return valueC === null || isVoided(record)
         ? []
         : { valueC, minC, maxC, isFail: isFail(record) };
