@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { Client, escapeIdentifier } from 'pg';
 import { describeError } from '../server/src/logger';
 
@@ -27,6 +28,12 @@ export function replaceDatabaseName(
   }
   return new URL(`/${databaseName}${new URL(databaseUrl).search}`, databaseUrl)
     .href;
+}
+
+/** Returns a unique name and its URL on the server in DATABASE_URL, without creating the database. */
+export function generateDatabaseAddress(purpose: string) {
+  const name = `trivet_${purpose}_${randomBytes(8).toString('hex')}`;
+  return { name, url: replaceDatabaseName(getDatabaseUrl(), name) };
 }
 
 function getDatabaseName(databaseUrl: string): string {

@@ -58,7 +58,7 @@ it('omits site B from History’s kitchen filter', async () => {
   expect(screen.queryByRole('radio', { name: 'Site B' })).toBeNull();
 });
 
-it('answers a request for site B’s History with 404', async () => {
+it('responds to a request for site B’s History with 404', async () => {
   expect((await staff.get(`/history?siteId=${kitchenB.site.id}`)).status).toBe(
     404,
   );

@@ -25,7 +25,7 @@ import { waitForStoredRecord } from '../support/waitForStoredRecord';
 
 const { server, setTime, createSignedInDevice, startStore } = setUpAppTest();
 let kitchen: TestKitchen;
-let colleague: SessionClient;
+let otherUser: SessionClient;
 let device: FakeServices;
 
 async function changeUser(client: SessionClient) {
@@ -37,7 +37,7 @@ async function changeUser(client: SessionClient) {
 
 beforeEach(async () => {
   kitchen = await createCoolingKitchen(server);
-  colleague = await createTestUser(server, kitchen.admin, {
+  otherUser = await createTestUser(server, kitchen.admin, {
     siteIds: [kitchen.site.id],
   });
   await setTime('2027-01-11T10:00:00Z');
@@ -133,15 +133,15 @@ it('uploads a photo that was added before a restart', async () => {
   );
 });
 
-it('keeps the author when a colleague finishes the batch', async () => {
+it('keeps the author when another user finishes the batch', async () => {
   await setTime('2027-01-11T11:20:00Z');
-  await changeUser(colleague);
+  await changeUser(otherUser);
   await pressRow('Beef chilli');
   await saveDecidingReading('4');
 
   expect(await waitForStoredRecord(server, kitchen.site.id)).toMatchObject({
     userId: kitchen.admin.user.id,
-    uploadedBy: colleague.user.id,
+    uploadedBy: otherUser.user.id,
   });
 });
 
@@ -177,7 +177,7 @@ it('shows the check as in progress on another device once the start has synced',
     expect(instance.startedAt).not.toBeNull();
   });
 
-  await restartApp(await createSignedInDevice(colleague));
+  await restartApp(await createSignedInDevice(otherUser));
 
   expect(
     await screen.findByLabelText(/^Cooling cooked food.*In progress$/),

@@ -26,7 +26,7 @@ async function requestCode(): Promise<string> {
   return server.getSignInCode(email);
 }
 
-async function inviteTo(organisationName: string) {
+async function createInvitingOrganisation(organisationName: string) {
   await inviteTestUser(
     await createTestOrganisation(server, { organisationName }),
     { email },
@@ -43,8 +43,8 @@ it('says that a code is wrong and clears it', async () => {
 });
 
 it('joins the organisation chosen from several invitations', async () => {
-  await inviteTo('Larkspur Meals');
-  await inviteTo('Wrenfield Catering');
+  await createInvitingOrganisation('Larkspur Meals');
+  await createInvitingOrganisation('Wrenfield Catering');
   await fillField('Six-digit code', await requestCode());
 
   await pressControl('radio', 'Wrenfield Catering');
@@ -64,7 +64,7 @@ it('keeps the address when a code is requested offline', async () => {
 });
 
 it('accepts a code typed offline after reconnecting', async () => {
-  await inviteTo('Wrenfield Catering');
+  await createInvitingOrganisation('Wrenfield Catering');
   const code = await requestCode();
   await setOnline(device, false);
   await fillField('Six-digit code', code);

@@ -116,7 +116,7 @@ it('keeps the form when the user declines to discard it', async () => {
 });
 
 describe('when another admin saves first', () => {
-  async function saveIntoConflict() {
+  async function saveConflictingEdit() {
     const editor = await openEditor();
     await fillField('Highest', '4');
     await editor.patchTemplate({ maxC: 8 });
@@ -126,14 +126,14 @@ describe('when another admin saves first', () => {
   }
 
   it('shows their change and stores nothing', async () => {
-    const { getTemplate } = await saveIntoConflict();
+    const { getTemplate } = await saveConflictingEdit();
 
     expect(screen.getByText('Highest: 5 °C → 8 °C')).toBeOnTheScreen();
     expect((await getTemplate()).maxC).toBe(8);
   });
 
   it('overwrites their change on request', async () => {
-    const { getTemplate } = await saveIntoConflict();
+    const { getTemplate } = await saveConflictingEdit();
 
     await pressButton('Replace theirs with mine');
 
@@ -142,7 +142,7 @@ describe('when another admin saves first', () => {
   });
 
   it('loads their change on request', async () => {
-    await saveIntoConflict();
+    await saveConflictingEdit();
 
     await pressButton('Discard mine and use theirs');
 

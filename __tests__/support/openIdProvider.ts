@@ -1,7 +1,11 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import path from 'node:path';
+import {
+  disconnectChild,
+  forkModule,
+  waitForFirstMessage,
+} from '../../dev/childProcesses';
 import { requireStatus } from './apiClient';
 import { createTestOrganisation, inviteTestUser } from './factories';
 import type { ServerControls } from './serverControls';
@@ -21,17 +25,12 @@ export function setUpOpenIdProvider(server: ServerControls) {
   let child: ChildProcess;
 
   beforeAll(async () => {
-    child = fork(
-      path.join(__dirname, 'openIdProviderMain.ts'),
-      [`${server.url}/auth/sso/callback`],
-      { execArgv: ['--import', 'tsx'] },
-    );
-    Object.assign(sso, (await once(child, 'message'))[0]);
+    child = forkModule(path.join(__dirname, 'openIdProviderMain.ts'), {
+      callbackUrl: `${server.url}/auth/sso/callback`,
+    });
+    Object.assign(sso, await waitForFirstMessage(child));
   });
-  afterAll(() => {
-    child.disconnect();
-    return once(child, 'exit');
-  });
+  afterAll(() => disconnectChild(child));
   return sso;
 }
 
@@ -68,7 +67,9 @@ export async function logInAtProvider(
     });
     const body = await response.text();
     if (response.status >= 400) {
-      throw new Error(`${url} answered ${response.status}: ${body}`);
+      throw new Error(
+        `${url} responded with status ${response.status}: ${body}`,
+      );
     }
     for (const cookie of response.headers.getSetCookie()) {
       cookies.set(cookie.split('=')[0], cookie.split(';')[0]);

@@ -2,4 +2,5 @@
 import { startOpenIdProvider } from '../../dev/sso/startOpenIdProvider';
 
 process.on('disconnect', () => process.exit());
-startOpenIdProvider(process.argv[2]).then(({ sso }) => process.send!(sso));
+const { callbackUrl } = JSON.parse(process.argv[2]);
+startOpenIdProvider(callbackUrl).then(({ sso }) => process.send!(sso));

@@ -16,7 +16,7 @@ export function testSimulation(options: SimulationOptions): Report {
   it('stores every saved record exactly once', () => {
     expect(report).toMatchObject({
       totals: { storedCount: options.recordCount },
-      defects: { lostCount: 0, doubledCount: 0 },
+      defects: { lostCount: 0, duplicatedCount: 0 },
     });
   });
 
@@ -30,11 +30,11 @@ export function testSimulation(options: SimulationOptions): Report {
 
   it('raises one alert for each fail', () => {
     expect(report.totals.failCount).toBeGreaterThan(0);
-    expect(report.defects.wrongAlertCount).toBe(0);
+    expect(report.defects.alertMismatchCount).toBe(0);
   });
 
   it('leaves every device with the same rows as the server', () => {
-    expect(report.defects.disagreeingDeviceCount).toBe(0);
+    expect(report.defects.outOfSyncDeviceCount).toBe(0);
   });
 
   it('causes no unexpected error in the app', () => {

@@ -1,9 +1,7 @@
-import { randomBytes } from 'node:crypto';
 import {
   createDatabaseIfMissing,
   dropDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
+  generateDatabaseAddress,
 } from '../databases';
 import { seedDemo } from '../demo/seedDemo';
 import { createFakeClock } from '../fakes/createFakeClock';
@@ -19,14 +17,9 @@ export type DemoDeployment = Awaited<
   ReturnType<DemoEnvironment['startDeployment']>
 >;
 
-function allocateDatabase() {
-  const name = `trivet_demo_${randomBytes(8).toString('hex')}`;
-  return { name, url: replaceDatabaseName(getDatabaseUrl(), name) };
-}
-
 /** Builds the preview and seeds the demo once. Each deployment gets its own copy of the database. */
 export async function startDemoEnvironment() {
-  const template = allocateDatabase();
+  const template = generateDatabaseAddress('demo');
   const seededServer = await startDevServer({
     databaseUrl: template.url,
     clock: createFakeClock(DEMO_TIME),
@@ -38,7 +31,7 @@ export async function startDemoEnvironment() {
 
   return {
     async startDeployment() {
-      const databaseUrl = allocateDatabase().url;
+      const databaseUrl = generateDatabaseAddress('demo').url;
       await createDatabaseIfMissing(databaseUrl, template.name);
       const clock = createFakeClock(DEMO_TIME);
       const server = await startDevServer({ databaseUrl, clock });

@@ -1,14 +1,14 @@
 import { addDays, addMinutes } from '@trivet/domain';
 import { editRecord } from '../../server/src/records/detail/editRecord';
 import { voidRecord } from '../../server/src/records/detail/voidRecord';
-import { fixClock } from './fixClock';
-import { HOME_KITCHEN } from './kitchens';
+import { freezeClock } from './freezeClock';
+import { PRIMARY_KITCHEN } from './kitchens';
 import type { Caterer } from './loadCaterer';
 import { getDeviceId } from './recordKitchenDay';
 
 const REVIEW_DELAY_MINS = 95;
 
-/** Edits one scripted record of the home kitchen and voids another, so that audit trails and reports have an example of each. */
+/** Edits one scripted record of the primary kitchen and voids another, so that audit trails and reports have an example of each. */
 export async function amendRecords(
   { adminContext, manager }: Caterer,
   today: string,
@@ -22,7 +22,7 @@ export async function amendRecords(
       .selectFrom('records')
       .innerJoin('instances', 'instances.id', 'records.instanceId')
       .select(['records.id', 'deviceTime'])
-      .where('deviceId', '=', getDeviceId(HOME_KITCHEN))
+      .where('deviceId', '=', getDeviceId(PRIMARY_KITCHEN))
       .where('instances.localDate', '=', addDays(today, -daysAgo))
       .where('unitLabel', '=', unitLabel)
       .where('localTime', '=', localTime)
@@ -32,7 +32,7 @@ export async function amendRecords(
   const fail = await findLatestRecord(1, 'Dairy fridge', '08:00');
   if (fail) {
     await editRecord(
-      fixClock(
+      freezeClock(
         { ...adminContext, user: manager },
         addMinutes(fail.deviceTime, REVIEW_DELAY_MINS),
       ),
@@ -44,7 +44,7 @@ export async function amendRecords(
   const duplicate = await findLatestRecord(3, 'Salad fridge', '14:00');
   if (duplicate) {
     await voidRecord(
-      fixClock(
+      freezeClock(
         adminContext,
         addMinutes(duplicate.deviceTime, REVIEW_DELAY_MINS),
       ),

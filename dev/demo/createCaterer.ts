@@ -2,7 +2,9 @@ import {
   addDays,
   type Frequency,
   getWeekStart,
+  ISO_WEEKDAYS,
   scheduleInputSchema,
+  SCHOOL_WEEKDAYS,
   siteInputSchema,
   templateContentSchema,
   type UserInput,
@@ -24,7 +26,7 @@ import {
 } from '../../server/src/transactions';
 import { createUser } from '../../server/src/users/service';
 import { DEMO_ACCOUNTS } from './accounts';
-import { HOME_KITCHEN, type Kitchen, KITCHENS } from './kitchens';
+import { PRIMARY_KITCHEN, type Kitchen, KITCHENS } from './kitchens';
 import { GRACE_MINS, SCHEDULE_PLANS, type SchedulePlan } from './schedules';
 import { DEMO_TEMPLATES, FRIDGE_VERSION_1 } from './templates';
 
@@ -32,10 +34,8 @@ async function createTemplates(
   context: UserContext,
 ): Promise<Map<string, string>> {
   const idsByKey = new Map<string, string>();
-  for (const [key, content] of Object.entries({
-    ...DEMO_TEMPLATES,
-    fridge: FRIDGE_VERSION_1,
-  })) {
+  const firstVersions = { ...DEMO_TEMPLATES, fridge: FRIDGE_VERSION_1 };
+  for (const [key, content] of Object.entries(firstVersions)) {
     const { id } = await createTemplate(
       context,
       templateContentSchema.parse(content),
@@ -63,8 +63,8 @@ function getRecurrence(
   if (weekday) {
     return { frequency: 'weekly', weekdays: [weekday] };
   }
-  const isOpenDaily = kitchen === HOME_KITCHEN;
-  const weekdays = isOpenDaily ? [1, 2, 3, 4, 5, 6, 7] : [1, 2, 3, 4, 5];
+  const isOpenDaily = kitchen === PRIMARY_KITCHEN;
+  const weekdays = isOpenDaily ? [...ISO_WEEKDAYS] : SCHOOL_WEEKDAYS;
   if (times.length === 0) {
     return { frequency: 'per_service', weekdays };
   }

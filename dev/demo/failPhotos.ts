@@ -1,7 +1,7 @@
 import type { RecordUploadInput } from '@trivet/domain';
 import sharp from 'sharp';
 
-function drawThermometer(valueC: number): string {
+function buildThermometerSvg(valueC: number): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">
   <defs>
     <linearGradient id="steel" x2="1" y2="1">
@@ -30,7 +30,7 @@ export async function attachFailPhoto(
   if (typeof valueC !== 'number' || !correctiveAction) {
     return upload;
   }
-  const photo = await sharp(Buffer.from(drawThermometer(valueC)))
+  const photo = await sharp(Buffer.from(buildThermometerSvg(valueC)))
     .jpeg()
     .toBuffer();
   return { ...upload, photoBase64: photo.toString('base64') };

@@ -11,7 +11,7 @@ export type Kitchen = {
 };
 
 /** The demo cook's kitchen. It opens every day, so that Today is never empty. */
-export const HOME_KITCHEN: Kitchen = {
+export const PRIMARY_KITCHEN: Kitchen = {
   name: 'Oakfield School',
   externalId: 'HW-101',
   cook: DEMO_ACCOUNTS.cook,
@@ -29,7 +29,7 @@ export const SILENT_KITCHEN: Kitchen = {
 };
 
 export const KITCHENS: Kitchen[] = [
-  HOME_KITCHEN,
+  PRIMARY_KITCHEN,
   {
     name: 'St Bride’s Primary',
     externalId: 'HW-102',

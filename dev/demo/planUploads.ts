@@ -12,10 +12,10 @@ import {
   toInstant,
 } from '@trivet/domain';
 import { randomUUID } from 'node:crypto';
-import { HOME_KITCHEN } from './kitchens';
+import { createRandom, type Random } from '../random';
+import { PRIMARY_KITCHEN } from './kitchens';
 import type { StoredKitchen } from './loadCaterer';
-import { createRandom, type Random } from './random';
-import { drawReadings } from './readings';
+import { generateReadings } from './readings';
 
 type Behaviour = 'pass' | 'fail' | 'late' | 'missed' | 'skipped' | 'conflict';
 
@@ -29,7 +29,7 @@ const INCIDENTS: Behaviour[] = ['missed', 'missed', 'missed', 'late', 'fail'];
 const SKIP_RATE = 0.06;
 const DELIVERY_WEEKDAYS = [1, 4];
 
-/** The home kitchen always has a recent example of each, keyed by days ago, check and time. */
+/** The primary kitchen always has a recent example of each, keyed by days ago, check and time. */
 const SCRIPTED_BEHAVIOURS: Record<string, Behaviour> = {
   '1 Dairy fridge 08:00': 'fail',
   '1 Dishwasher rinse 13:30': 'missed',
@@ -39,13 +39,13 @@ const SCRIPTED_BEHAVIOURS: Record<string, Behaviour> = {
   '4 Hot counter 12:15': 'skipped',
 };
 
-function drawBehaviour(
+function generateBehaviour(
   { kitchen, daysAgo }: KitchenDay,
   checkLabel: string,
   template: TemplateVersion,
   random: Random,
 ): Behaviour {
-  if (kitchen === HOME_KITCHEN) {
+  if (kitchen === PRIMARY_KITCHEN) {
     const behaviour =
       daysAgo === 0 ? 'pass' : SCRIPTED_BEHAVIOURS[`${daysAgo} ${checkLabel}`];
     if (behaviour) {
@@ -62,7 +62,7 @@ function drawBehaviour(
   return (hasIncident && random.drawItem(INCIDENTS)) || 'pass';
 }
 
-function drawDeviceTime(
+function generateDeviceTime(
   { dueAt, graceMins, localTime }: CheckInstance,
   behaviour: Behaviour,
   random: Random,
@@ -95,12 +95,12 @@ export function planUploads(
     behaviour: Behaviour,
   ): RecordUploadInput => {
     const teamMember = random.drawItem([...day.team, undefined]);
-    const deviceTime = drawDeviceTime(target, behaviour, random);
+    const deviceTime = generateDeviceTime(target, behaviour, random);
     const recorderName = (teamMember ?? day.cook).displayName;
     const readings =
       behaviour === 'skipped'
         ? { skipReason: 'Cold lunch today' }
-        : drawReadings(
+        : generateReadings(
             {
               template,
               deviceTime,
@@ -119,7 +119,7 @@ export function planUploads(
     };
   };
 
-  const behaviour = drawBehaviour(day, checkLabel, template, random);
+  const behaviour = generateBehaviour(day, checkLabel, template, random);
   if (behaviour === 'missed') {
     return [];
   }

@@ -5,7 +5,7 @@ import {
   type TemplateCategory,
   type TemplateContent,
 } from '@trivet/domain';
-import type { Random } from './random';
+import type { Random } from '../random';
 
 const DISHES = [
   'Cottage pie',
@@ -16,7 +16,7 @@ const DISHES = [
   'Bean chilli',
 ];
 
-const SUBJECTS: Partial<Record<TemplateCategory, string[]>> = {
+const DISHES_OR_SUPPLIERS: Partial<Record<TemplateCategory, string[]>> = {
   cooking: DISHES,
   hot_holding: DISHES,
   delivery: ['Fernley Dairy', 'Ashby & Sons Butchers', 'Greenacre Produce'],
@@ -39,7 +39,7 @@ type ReadingOptions = {
   recorderName: string;
 };
 
-function drawTemperature(
+function generateTemperature(
   { minC, maxC }: TemplateContent,
   isFail: boolean,
   random: Random,
@@ -55,11 +55,11 @@ function drawTemperature(
   return Math.round(tenths) / 10;
 }
 
-function drawValues(
+function generateValues(
   { template, deviceTime, isFail }: ReadingOptions,
   random: Random,
 ): Partial<RecordUploadInput> {
-  const drawReading = (minutes: number, minC: number, maxC: number) => ({
+  const generateReading = (minutes: number, minC: number, maxC: number) => ({
     at: addMinutes(deviceTime, minutes),
     enteredAt: addMinutes(deviceTime, minutes),
     valueC: random.drawInteger(minC * 10, maxC * 10) / 10,
@@ -67,7 +67,7 @@ function drawValues(
 
   switch (template.type) {
     case 'temperature':
-      return { valueC: drawTemperature(template, isFail, random) };
+      return { valueC: generateTemperature(template, isFail, random) };
     case 'passfail':
       return {
         itemResults: template.items.map((item, index) => ({
@@ -78,17 +78,17 @@ function drawValues(
     case 'cooling':
       return {
         coolingReadings: isFail
-          ? [drawReading(0, 74, 82), drawReading(90, 24, 29)]
+          ? [generateReading(0, 74, 82), generateReading(90, 24, 29)]
           : [
-              drawReading(0, 74, 82),
-              drawReading(85, 14, 20),
-              drawReading(190, 3, 5),
+              generateReading(0, 74, 82),
+              generateReading(85, 14, 20),
+              generateReading(190, 3, 5),
             ],
       };
   }
 }
 
-function drawCorrectiveAction(
+function generateCorrectiveAction(
   { template, deviceTime, recorderName }: ReadingOptions,
   random: Random,
 ): RecordUploadInput['correctiveAction'] {
@@ -107,24 +107,24 @@ function drawCorrectiveAction(
       }
     : {
         ...correctiveAction,
-        recheckValueC: drawTemperature(template, false, random),
+        recheckValueC: generateTemperature(template, false, random),
       };
 }
 
-/** Draws everything that a cook enters on the form. */
-export function drawReadings(
+/** Generates every value that a cook enters on the form. */
+export function generateReadings(
   options: ReadingOptions,
   random: Random,
 ): Partial<RecordUploadInput> {
   const { category } = options.template;
-  const dishOrSupplier = random.drawItem(SUBJECTS[category] ?? []);
+  const dishOrSupplier = random.drawItem(DISHES_OR_SUPPLIERS[category] ?? []);
   return {
-    ...drawValues(options, random),
+    ...generateValues(options, random),
     dishOrSupplier,
     probe: dishOrSupplier && random.drawItem(['Blue probe', 'Red probe']),
     ...(options.isFail && {
       note: random.drawItem(FAIL_NOTES[category] ?? []),
-      correctiveAction: drawCorrectiveAction(options, random),
+      correctiveAction: generateCorrectiveAction(options, random),
     }),
   };
 }

@@ -12,13 +12,13 @@ import { selectInScope } from '../../server/src/database/scope';
 import { startCooling } from '../../server/src/records/startCooling';
 import { uploadRecords } from '../../server/src/records/upload/uploadRecords';
 import { attachFailPhoto } from './failPhotos';
-import { fixClock } from './fixClock';
-import { HOME_KITCHEN, type Kitchen } from './kitchens';
+import { freezeClock } from './freezeClock';
+import { PRIMARY_KITCHEN, type Kitchen } from './kitchens';
 import type { Caterer } from './loadCaterer';
 import { type KitchenDay, listDeliveries, planUploads } from './planUploads';
 import { GRACE_MINS } from './schedules';
 
-/** The home kitchen's older days and the other kitchens' go in one request each, which keeps seeding quick. */
+/** The primary kitchen's older days and the other kitchens' go in one request each, which keeps seeding quick. */
 const HOURLY_UPLOAD_DAY_COUNT = 14;
 const PHOTO_DAY_COUNT = 7;
 
@@ -33,12 +33,12 @@ function isSimulated(
   now: Date,
 ): boolean {
   const plan = day.schedules.find(({ id }) => id === instance.scheduleId)?.plan;
-  const isLeftForCook =
-    day.kitchen === HOME_KITCHEN &&
+  const isReservedForCook =
+    day.kitchen === PRIMARY_KITCHEN &&
     plan?.todayOffsetMins !== undefined &&
     plan.todayOffsetMins > -GRACE_MINS &&
     !isPastDeadline(instance, now);
-  return plan !== undefined && !isLeftForCook;
+  return plan !== undefined && !isReservedForCook;
 }
 
 async function listInstancesToRecord(
@@ -96,13 +96,13 @@ export async function recordKitchenDay(
     !isAfter(getSavedAt(upload), now);
 
   const requests = groupBy(uploads.filter(isSaved), upload =>
-    day.kitchen === HOME_KITCHEN && day.daysAgo < HOURLY_UPLOAD_DAY_COUNT
+    day.kitchen === PRIMARY_KITCHEN && day.daysAgo < HOURLY_UPLOAD_DAY_COUNT
       ? new Date(getSavedAt(upload)).getUTCHours()
       : 0,
   );
   for (const records of requests.values()) {
     const sentAt = records.map(getSavedAt).at(-1) ?? now.toISOString();
-    await uploadRecords(fixClock(context, sentAt), {
+    await uploadRecords(freezeClock(context, sentAt), {
       deviceId: getDeviceId(day.kitchen),
       sentAt,
       records:

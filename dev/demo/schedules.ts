@@ -7,7 +7,7 @@ export type SchedulePlan = {
   times: string[];
   /** Makes the check weekly. */
   weekday?: number;
-  /** At the home kitchen, how long after seeding today's check is due. These fill Today's groups at any hour. */
+  /** At the primary kitchen, how long after seeding today's check is due. These fill Today's groups at any hour. */
   todayOffsetMins?: number;
 };
 

@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-async function seedAt(time) {
+async function seedDemoAt(time) {
   await server.setTime(time);
   await seedDemo(server.dependencies, HISTORY_DAY_COUNT);
 }
@@ -38,40 +38,40 @@ describe('seedDemo', () => {
     '2027-06-15T12:20:00Z',
     '2027-01-13T23:30:00Z',
   ])('fills all four groups of the cook’s Today at %s', async time => {
-    await seedAt(time);
+    await seedDemoAt(time);
 
     expect(await getCookStatuses(time.slice(0, 10))).toEqual(ALL_GROUPS);
   });
 
   it('records the dates since it last ran', async () => {
-    await seedAt('2027-01-09T00:40:00Z');
+    await seedDemoAt('2027-01-09T00:40:00Z');
 
-    await seedAt('2027-01-13T09:00:00Z');
+    await seedDemoAt('2027-01-13T09:00:00Z');
 
     expect(await getCookStatuses('2027-01-11')).toContain('completed');
     expect(await getCookStatuses('2027-01-13')).toEqual(ALL_GROUPS);
   });
 
   it('changes nothing when it runs again at once', async () => {
-    await seedAt('2027-01-11T09:00:00Z');
+    await seedDemoAt('2027-01-11T09:00:00Z');
     const admin = await signIn(server, DEMO_ACCOUNTS.admin.email);
     const { cursor } = await pullChanges(admin);
 
-    await seedAt('2027-01-11T09:00:00Z');
+    await seedDemoAt('2027-01-11T09:00:00Z');
 
     expect((await pullChanges(admin, { since: cursor })).instances).toEqual([]);
   });
 
   it('leaves the cook no missed check when it runs again hours later', async () => {
-    await seedAt('2027-01-11T09:00:00Z');
+    await seedDemoAt('2027-01-11T09:00:00Z');
 
-    await seedAt('2027-01-11T14:30:00Z');
+    await seedDemoAt('2027-01-11T14:30:00Z');
 
     expect(await getCookStatuses('2027-01-11')).not.toContain('missed');
   });
 
   it('includes an edited record with a photo, and a voided record', async () => {
-    await seedAt('2027-01-11T09:00:00Z');
+    await seedDemoAt('2027-01-11T09:00:00Z');
 
     const { records } = await pullChanges(
       await signIn(server, DEMO_ACCOUNTS.cook.email),

@@ -8,6 +8,7 @@ import {
   toInstant,
 } from '@trivet/domain';
 import { acknowledgeAlerts } from '../../server/src/alerts/acknowledgeAlerts';
+import { IS_ALERT_OPEN } from '../../server/src/alerts/queries';
 import { raiseAlerts } from '../../server/src/alerts/raiseAlerts';
 import type { Dependencies } from '../../server/src/context';
 import { matchAny } from '../../server/src/database/expressions';
@@ -22,8 +23,8 @@ import {
 } from '../../server/src/templates/service';
 import { amendRecords } from './amendRecords';
 import { createCaterer } from './createCaterer';
-import { fixClock } from './fixClock';
-import { HOME_KITCHEN, KITCHENS, SILENT_KITCHEN } from './kitchens';
+import { freezeClock } from './freezeClock';
+import { PRIMARY_KITCHEN, KITCHENS, SILENT_KITCHEN } from './kitchens';
 import { type Caterer, loadCaterer, selectDemoAdmin } from './loadCaterer';
 import { getDeviceId, recordKitchenDay } from './recordKitchenDay';
 import { getTodayTimes, type SchedulePlan } from './schedules';
@@ -51,18 +52,20 @@ async function findLastSeededDate({
   return contact && getLocalDate(contact.lastContactAt, DEFAULT_TIMEZONE);
 }
 
-/** Edits the home kitchen's schedules on the evening before `firstDate`, so that the times apply to all of it. */
-async function setHomeTimes(
+/** Edits the primary kitchen's schedules on the evening before `firstDate`, so that the times apply to all of it. */
+async function setPrimaryKitchenTimes(
   { adminContext, kitchens }: Caterer,
   firstDate: string,
   getTimes: (plan: SchedulePlan) => string[],
 ): Promise<void> {
-  const context = fixClock(
+  const context = freezeClock(
     adminContext,
     toDemoInstant(addDays(firstDate, -1), '23:59'),
   );
-  const home = kitchens.find(({ kitchen }) => kitchen === HOME_KITCHEN);
-  for (const { id, plan } of home?.schedules ?? []) {
+  const primaryKitchen = kitchens.find(
+    ({ kitchen }) => kitchen === PRIMARY_KITCHEN,
+  );
+  for (const { id, plan } of primaryKitchen?.schedules ?? []) {
     if (plan.todayOffsetMins !== undefined) {
       await updateSchedule(context, id, { times: getTimes(plan) });
     }
@@ -73,7 +76,7 @@ async function publishFridgeVersion2(
   caterer: Caterer,
   time: string,
 ): Promise<void> {
-  const context = fixClock(caterer.adminContext, time);
+  const context = freezeClock(caterer.adminContext, time);
   const id = caterer.findTemplateId('fridge');
   if (id) {
     await updateTemplate(context, id, DEMO_TEMPLATES.fridge);
@@ -85,14 +88,13 @@ async function acknowledgeOpenAlerts(
   { adminContext, manager }: Caterer,
   localDate: string,
 ): Promise<void> {
-  const context = fixClock(
+  const context = freezeClock(
     { ...adminContext, user: manager },
     toDemoInstant(localDate, '17:30'),
   );
   const alerts = await selectInScope(context.database, manager, 'alerts')
     .select('id')
-    .where('ackAt', 'is', null)
-    .where('resolvedAt', 'is', null)
+    .where(IS_ALERT_OPEN)
     .execute();
   await acknowledgeAlerts(
     context,
@@ -107,7 +109,7 @@ async function simulateDate(
 ): Promise<void> {
   const { adminContext, kitchens } = caterer;
   await generateAllInstances(
-    fixClock(adminContext, toDemoInstant(localDate, '00:00')),
+    freezeClock(adminContext, toDemoInstant(localDate, '00:00')),
   );
 
   const { templateVersions } = await loadOrganisationChanges(
@@ -130,7 +132,7 @@ async function simulateDate(
 
   const closingTime = toDemoInstant(localDate, '16:01');
   await raiseAlerts(
-    daysAgo === 0 ? adminContext : fixClock(adminContext, closingTime),
+    daysAgo === 0 ? adminContext : freezeClock(adminContext, closingTime),
   );
   if (daysAgo >= OPEN_ALERT_DAY_COUNT) {
     await acknowledgeOpenAlerts(caterer, localDate);
@@ -146,7 +148,11 @@ async function simulatePastDates(
   today: string,
 ): Promise<void> {
   // Undoes the times that an earlier run set for `firstDate`.
-  await setHomeTimes(caterer, addDays(firstDate, 1), ({ times }) => times);
+  await setPrimaryKitchenTimes(
+    caterer,
+    addDays(firstDate, 1),
+    ({ times }) => times,
+  );
   for (const date of listDates({ from: firstDate, to: addDays(today, -1) })) {
     await simulateDate(caterer, date, countDaysBetween(date, today));
   }
@@ -185,15 +191,15 @@ export async function seedDemo(
   const isNew = !(await selectDemoAdmin(dependencies).executeTakeFirst());
   if (isNew) {
     await createCaterer(
-      fixClock(dependencies, toDemoInstant(firstDate, '06:00')),
+      freezeClock(dependencies, toDemoInstant(firstDate, '06:00')),
       firstDate,
     );
   }
-  const caterer = await loadCaterer(fixClock(dependencies, now));
+  const caterer = await loadCaterer(freezeClock(dependencies, now));
 
   if (firstDate < today) {
     await simulatePastDates(caterer, firstDate, today);
-    await setHomeTimes(caterer, today, plan =>
+    await setPrimaryKitchenTimes(caterer, today, plan =>
       getTodayTimes(plan, getLocalTime(now, DEFAULT_TIMEZONE)),
     );
   }

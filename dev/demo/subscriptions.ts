@@ -1,7 +1,7 @@
 import type { ReportSubscriptionInput } from '@trivet/domain';
 import { createSubscription } from '../../server/src/reportSubscriptions/service';
 import { DEMO_ACCOUNTS } from './accounts';
-import { HOME_KITCHEN } from './kitchens';
+import { PRIMARY_KITCHEN } from './kitchens';
 import type { Caterer } from './loadCaterer';
 
 export async function createDemoSubscriptions({
@@ -9,8 +9,8 @@ export async function createDemoSubscriptions({
   kitchens,
 }: Caterer): Promise<void> {
   const siteIds = kitchens.map(({ site }) => site.id);
-  const homeSiteIds = kitchens
-    .filter(({ kitchen }) => kitchen === HOME_KITCHEN)
+  const primarySiteIds = kitchens
+    .filter(({ kitchen }) => kitchen === PRIMARY_KITCHEN)
     .map(({ site }) => site.id);
   const { admin, manager } = DEMO_ACCOUNTS;
   const inputs: ReportSubscriptionInput[] = [
@@ -19,7 +19,7 @@ export async function createDemoSubscriptions({
     {
       email: 'head@oakfield.example',
       frequency: 'weekly',
-      siteIds: homeSiteIds,
+      siteIds: primarySiteIds,
       active: false,
     },
   ];

@@ -8,7 +8,7 @@ export interface FakePushGateway extends PushGateway {
   fireMessage(message: PushMessage): void;
 }
 
-/** Delivers the messages fired by hand, and those of `realGateway` if there is one. */
+/** Delivers the messages passed to `fireMessage`, and those of `realGateway` if there is one. */
 export function createFakePushGateway(
   realGateway?: PushGateway,
 ): FakePushGateway {

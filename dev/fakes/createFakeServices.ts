@@ -24,7 +24,7 @@ import {
 interface FakeServicesOptions {
   apiUrl: string;
   deviceId?: string;
-  /** Pass one clock to several devices and the server to keep them in step. */
+  /** Pass one clock to several devices and the server to keep them synchronised. */
   clock?: FakeClock;
   /** Receives the requests that the fake network delivers. The default is real HTTP. */
   httpAdapter?: AxiosAdapter;

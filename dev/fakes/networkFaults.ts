@@ -16,7 +16,7 @@ export const dropRequest: NetworkFault = async config => {
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {});
 };
 
-/** The server handles the request, but the device never learns that. */
+/** The server handles the request, but the device receives no response. */
 export const dropResponse: NetworkFault = async (config, send) => {
   await Promise.allSettled([send(config)]);
   return dropRequest(config, send);

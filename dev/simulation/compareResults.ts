@@ -88,9 +88,9 @@ export async function compareResults(simulation: Simulation) {
     await server.database.query<StoredRecord>(STORED_RECORDS_SQL);
   const storedIds = new Set(rows.map(({ id }) => id));
   const savedById = new Map(savedRecords.map(record => [record.id, record]));
-  const agreements: boolean[] = [];
+  const syncResults: boolean[] = [];
   for (const device of devices) {
-    agreements.push(await isDeviceInSync(simulation, device));
+    syncResults.push(await isDeviceInSync(simulation, device));
   }
 
   return {
@@ -103,7 +103,7 @@ export async function compareResults(simulation: Simulation) {
     },
     defects: {
       lostCount: countMatches(savedRecords, ({ id }) => !storedIds.has(id)),
-      doubledCount: countMatches(
+      duplicatedCount: countMatches(
         rows,
         row =>
           !savedById.has(row.id) ||
@@ -127,8 +127,8 @@ export async function compareResults(simulation: Simulation) {
           row.creationCount === 0 ||
           (row.outcome === 'fail' && row.actionCount === 0),
       ),
-      wrongAlertCount: countMatches(rows, row => !hasExpectedAlerts(row)),
-      disagreeingDeviceCount: countMatches(agreements, isInSync => !isInSync),
+      alertMismatchCount: countMatches(rows, row => !hasExpectedAlerts(row)),
+      outOfSyncDeviceCount: countMatches(syncResults, isInSync => !isInSync),
     },
     appErrors: devices
       .flatMap(({ services }) => services.crashReporter.recordedErrors)

@@ -1,14 +1,13 @@
-import { type ChildProcess, fork } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { Client } from 'pg';
+import { forkModule, waitForFirstMessage } from '../childProcesses';
 import {
   createDatabaseIfMissing,
   dropDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
+  generateDatabaseAddress,
 } from '../databases';
 import { createFakeClock } from '../fakes/createFakeClock';
 import { startSmtpInbox } from '../inbox/startSmtpInbox';
@@ -17,21 +16,9 @@ const START_TIME = '2027-01-11T06:00:00.000Z';
 
 export type SimulatedServer = Awaited<ReturnType<typeof createSimulatedServer>>;
 
-function waitForUrl(child: ChildProcess): Promise<string> {
-  return new Promise((resolve, reject) => {
-    child.once('message', resolve);
-    child.once('exit', exitCode =>
-      reject(new Error(`The server exited with code ${exitCode}`)),
-    );
-  });
-}
-
 /** Creates a temporary database. `startProcess` serves the real routes on it. */
 export async function createSimulatedServer() {
-  const databaseUrl = replaceDatabaseName(
-    getDatabaseUrl(),
-    `trivet_simulation_${randomBytes(8).toString('hex')}`,
-  );
+  const databaseUrl = generateDatabaseAddress('simulation').url;
   await createDatabaseIfMissing(databaseUrl);
   const database = new Client(databaseUrl);
   await database.connect();
@@ -56,16 +43,15 @@ export async function createSimulatedServer() {
     errorCounts,
 
     async startProcess() {
-      const settings = { variables, time: clock.getCurrentTime() };
-      child = fork(path.join(__dirname, 'serverMain.ts'), {
-        execArgv: ['--import', 'tsx'],
-        stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
-        env: { ...process.env, SIMULATION_SETTINGS: JSON.stringify(settings) },
-      });
+      child = forkModule(
+        path.join(__dirname, 'serverMain.ts'),
+        { variables, time: clock.getCurrentTime() },
+        { stdio: ['ignore', 'pipe', 'inherit', 'ipc'] },
+      );
       if (child.stdout) {
         createInterface(child.stdout).on('line', countLoggedError);
       }
-      server.url = await waitForUrl(child);
+      server.url = await waitForFirstMessage(child);
     },
 
     async killProcess() {

@@ -1,5 +1,4 @@
 import axios, { type AxiosAdapter } from 'axios';
-import type { Random } from '../demo/random';
 import {
   delayRequest,
   dropRequest,
@@ -9,6 +8,7 @@ import {
   respondWithHtml,
   timeOutRequest,
 } from '../fakes/networkFaults';
+import type { Random } from '../random';
 import type { SimulatedServer } from './createSimulatedServer';
 
 const FAULT_PROBABILITY = 0.35;
@@ -16,7 +16,7 @@ const MAX_DELAY_MS = 200;
 
 export type UnreliableNetwork = ReturnType<typeof createUnreliableNetwork>;
 
-/** Carries the devices' requests to the current server process, with random faults. */
+/** Forwards the devices' requests to the current server process, with random faults. */
 export function createUnreliableNetwork(
   server: SimulatedServer,
   random: Random,

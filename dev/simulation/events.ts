@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { signOutUser, startSession } from '../../src/auth/sessionThunks';
-import type { Random } from '../demo/random';
+import type { Random } from '../random';
 import type { SimulatedCaterer } from './createSimulatedCaterer';
 import type { SimulatedServer } from './createSimulatedServer';
 import type { UnreliableNetwork } from './createUnreliableNetwork';

@@ -1,7 +1,7 @@
 import { startSession } from '../../src/auth/sessionThunks';
 import '../../src/i18n';
 import { selectIsSiteCached } from '../../src/sync/cache/cacheSelectors';
-import { createRandom, type Random } from '../demo/random';
+import { createRandom, type Random } from '../random';
 import { compareResults } from './compareResults';
 import { createSimulatedCaterer } from './createSimulatedCaterer';
 import { createSimulatedServer } from './createSimulatedServer';
@@ -97,7 +97,7 @@ async function drainQueue(device: SimulatedDevice): Promise<void> {
   );
 }
 
-/** Has several devices record through random faults, lets them sync without faults, and compares the results. */
+/** Saves records on several devices under random faults, syncs them without faults, and compares the results. */
 export async function runSimulation(options: SimulationOptions) {
   const { seed, siteCount, recordCount } = options;
   const server = await createSimulatedServer();

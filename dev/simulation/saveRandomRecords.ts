@@ -14,7 +14,7 @@ import {
   selectTemplateVersions,
 } from '../../src/sync/cache/cacheSelectors';
 import { selectTodayChecks } from '../../src/today/todaySelectors';
-import type { Random } from '../demo/random';
+import type { Random } from '../random';
 import type { SimulatedDevice } from './startSimulatedDevice';
 
 const PHOTO_PROBABILITY = 0.04;

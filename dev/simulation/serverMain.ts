@@ -5,7 +5,7 @@ import { runCommand } from '../runCommand';
 import { startLocalApi } from '../startLocalApi';
 
 runCommand(async () => {
-  const { variables, time } = JSON.parse(process.env.SIMULATION_SETTINGS ?? '');
+  const { variables, time } = JSON.parse(process.argv[2] ?? '');
   const clock = createFakeClock(time);
   process.on('message', (nextTime: string) => clock.setTime(nextTime));
   process.on('disconnect', () => process.exit());

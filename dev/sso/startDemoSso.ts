@@ -4,7 +4,7 @@ import { getCallbackUrl } from '../../server/src/sso/openIdClient';
 import { selectDemoAdmin } from '../demo/loadCaterer';
 import { startOpenIdProvider } from './startOpenIdProvider';
 
-/** Connects the demo caterer to a local provider, and has the server send sign-ins back to the preview. */
+/** Connects the demo caterer to a local provider, and redirects completed sign-ins to the preview. */
 export async function startDemoSso(
   dependencies: Dependencies,
   previewUrl: string,

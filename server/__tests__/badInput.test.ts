@@ -64,7 +64,7 @@ async function createValues(template: RequestTemplate) {
 const templates = [...PUBLIC_REQUESTS, ...SIGNED_IN_REQUESTS, SSO_REQUEST];
 
 it.each(templates.filter(({ input }) => input))(
-  'answers each mutation of $route below 500',
+  'returns a status below 500 for each mutation of $route',
   async template => {
     const { route, input, status = 200, isSingleUse } = template;
     let values = await createValues(template);
@@ -110,7 +110,7 @@ describe('with the accepted mutations stored', () => {
   });
 
   it.each(['/sync', '/alerts', '/history', '/overview'])(
-    'answers GET %s',
+    'responds to GET %s',
     async path => {
       expect((await admin.get(path)).status).toBe(200);
     },

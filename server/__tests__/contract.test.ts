@@ -95,7 +95,7 @@ describe('with every optional field omitted', () => {
     ['POST /imports/sites', 200, { file: SITES_FILE }],
     ['POST /imports/users', 200, { file: USERS_FILE }],
     ['POST /imports/site-closures', 200, { file: CALENDAR_FILE }],
-  ])('answers %s with %i', async (route, status, input) => {
+  ])('responds to %s with %i', async (route, status, input) => {
     expect(await sendTemplate(admin, { route, input }, ids)).toMatchObject({
       status,
     });

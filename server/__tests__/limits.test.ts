@@ -127,7 +127,7 @@ describe.each([
     expect((await sendRequest(limit)).status).toBeLessThan(300);
   });
 
-  it('refuses one more, naming the limit', async () => {
+  it('refuses a value just over the limit, and names the limit', async () => {
     const { status, body } = await sendRequest(limit + 1);
 
     expect([413, 422]).toContain(status);
@@ -205,7 +205,7 @@ it.each([
   ['/reports', 422],
   ['/history', 200],
   ['/overview', 200],
-])('answers GET %s for the widest range with %i', async (path, status) => {
+])('responds to GET %s for the widest range with %i', async (path, status) => {
   const response = await admin.get(
     `${path}?siteId=${siteId}&from=1900-01-01&to=2999-12-31`,
   );

@@ -73,7 +73,7 @@ describe.each(SIGNED_IN_REQUESTS)('$route', template => {
     expect(response).toMatchObject({ status, body: { error: { code } } });
   });
 
-  it.each(ROLES.slice(roleIndex))('admits %s', async role => {
+  it.each(ROLES.slice(roleIndex))('allows %s', async role => {
     const isWrite = !template.route.startsWith('GET');
 
     const response = await sendTemplate(clients[role], template, ids);
@@ -95,7 +95,7 @@ describe('WebSocket /push', () => {
     return JSON.parse(String(data));
   }
 
-  it.each(ROLES)('admits %s', async role => {
+  it.each(ROLES)('allows %s', async role => {
     expect(await readFirstMessage(clients[role].accessToken)).toEqual({
       type: 'ready',
     });

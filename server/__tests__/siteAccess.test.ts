@@ -17,7 +17,7 @@ import { setUpTestServer } from '../../__tests__/support/startTestServer';
 // The staff member and the manager work at another site of the foreign site's
 // organisation. The admin belongs to another organisation.
 const server = setUpTestServer();
-const outsiders = {};
+const callersByRole = {};
 let foreignIds;
 let tableNames: string[];
 
@@ -30,10 +30,13 @@ beforeAll(async () => {
       role,
       siteIds: [ids.siteId],
     });
-    outsiders[role] = { client, ids };
+    callersByRole[role] = { client, ids };
   }
   const client = await createTestOrganisation(server);
-  outsiders.admin = { client, ids: await createSiteEntities(server, client) };
+  callersByRole.admin = {
+    client,
+    ids: await createSiteEntities(server, client),
+  };
 
   const tables = await server.queryRows(
     "select tablename from pg_tables where schemaname = 'public'",
@@ -65,7 +68,7 @@ async function sendWithForeignIds(
   role: string,
   placeholders: string[],
 ) {
-  const { client, ids } = outsiders[role];
+  const { client, ids } = callersByRole[role];
   const protectedIds = Object.keys(foreignIds)
     .filter(placeholder => isOutOfScope(placeholder, role))
     .map(placeholder => foreignIds[placeholder]);

@@ -2,16 +2,9 @@ import { sql } from 'kysely';
 import { createTestKitchen } from '../../__tests__/support/factories';
 import { setUpTestServer } from '../../__tests__/support/startTestServer';
 import { listStoredInstances } from '../../__tests__/support/storedRows';
-import { waitUntil } from '../../__tests__/support/waitUntil';
+import { waitForBlockedQuery } from '../../__tests__/support/waitForBlockedQuery';
 
 const server = setUpTestServer();
-
-async function hasBlockedQuery() {
-  const rows = await server.queryRows(`
-    select pid from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`);
-  return rows.length > 0;
-}
 
 function lockInstance(transaction, id: string) {
   return sql`select from instances where id = ${id} for update`.execute(
@@ -29,7 +22,7 @@ it('repeats a configuration change that PostgreSQL aborts as a deadlock', async 
   await lockInstance(transaction, secondId);
 
   const response = admin.patch(`/schedules/${schedule.id}`, { graceMins: 45 });
-  await waitUntil(hasBlockedQuery);
+  await waitForBlockedQuery(server);
   // PostgreSQL aborts the request, which has waited longer, unless this line is over a second late.
   await Promise.allSettled([lockInstance(transaction, firstId)]);
   await transaction.rollback().execute();

@@ -158,18 +158,18 @@ describe('when the user is deactivated with a record pending', () => {
     expect(await app.device.secureStorage.getItem('refreshToken')).toBeNull();
   });
 
-  it("uploads the record and photo under the author's name when a colleague signs in", async () => {
-    const colleague = await createTestUser(server, kitchen.admin, {
+  it("uploads the record and photo under the author's name when another user signs in", async () => {
+    const otherUser = await createTestUser(server, kitchen.admin, {
       siteIds: [kitchen.site.id],
     });
 
-    await app.signInAs(colleague);
+    await app.signInAs(otherUser);
 
     expect(await listServerRecords()).toMatchObject([
       {
         id: recordId,
         userId: kitchen.cook.user.id,
-        uploadedBy: colleague.user.id,
+        uploadedBy: otherUser.user.id,
         photoUri: `/records/${recordId}/photo`,
       },
     ]);
@@ -187,7 +187,7 @@ describe('when the user is deactivated with a record pending', () => {
   });
 });
 
-it('lets a colleague upload a record whose author lost the site', async () => {
+it('lets another user upload a record whose author lost the site', async () => {
   const { app, recordId } = await openAppWithPendingRecord();
   await updateCook({ siteIds: [] });
   await app.runSync();

@@ -17,7 +17,7 @@ async function findKey(id: string) {
   return (await app.device.storage.getAllKeys()).find(key => key.endsWith(id));
 }
 
-async function syncAt(time: string) {
+async function runSyncAt(time: string) {
   await app.runSync();
   await setTime(time);
   await app.runSync();
@@ -27,7 +27,7 @@ describe('eviction', () => {
   it('keeps a record on its 28th day', async () => {
     const recordId = await app.saveReading();
 
-    await syncAt('2027-02-07T23:59:00.000Z');
+    await runSyncAt('2027-02-07T23:59:00.000Z');
 
     expect(await findKey(recordId)).toBeDefined();
   });
@@ -36,7 +36,7 @@ describe('eviction', () => {
     const { instance } = app.findCheck();
     const recordId = await app.saveReading();
 
-    await syncAt('2027-02-08T00:00:00.000Z');
+    await runSyncAt('2027-02-08T00:00:00.000Z');
 
     expect([await findKey(recordId), await findKey(instance.id)]).toEqual([
       undefined,
@@ -48,7 +48,7 @@ describe('eviction', () => {
   it('keeps an old record whose alert is open', async () => {
     const recordId = await app.saveReading('Dairy fridge', FAILED_READING);
 
-    await syncAt('2027-03-01T09:00:00.000Z');
+    await runSyncAt('2027-03-01T09:00:00.000Z');
 
     expect(await findKey(recordId)).toBeDefined();
   });
@@ -56,7 +56,7 @@ describe('eviction', () => {
   it('keeps an old record that the server has not acknowledged', async () => {
     app.network.setOnline(false);
     const recordId = await app.saveReading();
-    await syncAt('2027-03-01T09:00:00.000Z');
+    await runSyncAt('2027-03-01T09:00:00.000Z');
 
     app.network.setOnline(true);
     await app.restartStore();

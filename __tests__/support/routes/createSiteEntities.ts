@@ -1,8 +1,7 @@
 import { getAlertId, getScheduledInstanceId } from '@trivet/domain';
-import { requireStatus, type SessionClient } from '../apiClient';
+import { type SessionClient } from '../apiClient';
 import { DEFAULT_DATE } from '../builders';
 import {
-  createEmailAddress,
   createTestClosure,
   createTestSchedule,
   createTestSite,
@@ -11,6 +10,7 @@ import {
   inviteTestUser,
 } from '../factories';
 import { FAILED_READING } from '../recordingKitchen';
+import { createTestSubscription } from '../reportingKitchen';
 import type { ServerControls } from '../serverControls';
 import { uploadTestRecord } from '../uploadTestRecord';
 
@@ -50,10 +50,8 @@ export async function createSiteEntities(
   const closure = await createTestClosure(admin, { siteId, ...CLOSURE_PERIOD });
   const teamMember = await createTestTeamMember(admin, { siteId });
   const user = await inviteTestUser(admin, { siteIds: [siteId] });
-  const subscriptionResponse = await admin.post('/report-subscriptions', {
-    email: createEmailAddress(),
+  const subscription = await createTestSubscription(admin, {
     siteIds: [siteId],
-    frequency: 'daily',
   });
   const recordId = await uploadTestRecord(
     server,
@@ -76,7 +74,7 @@ export async function createSiteEntities(
     closureId: closure.id,
     teamMemberId: teamMember.id,
     userId: user.id,
-    subscriptionId: requireStatus(subscriptionResponse, 201).id,
+    subscriptionId: subscription.id,
     recordId,
     alertId: getAlertId('fail', recordId),
   };

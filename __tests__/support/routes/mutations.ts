@@ -73,7 +73,7 @@ const WRONG_TYPES = [
   { length: 2 ** 32 },
 ];
 
-/** Values of the same kind as `value`, which are the likeliest to get past a schema. */
+/** Values of the same kind as `value`, which are the likeliest to pass schema validation. */
 function listSimilarValues(value: unknown): unknown[] {
   if (Array.isArray(value)) {
     return [[], [...value, ...value], Array(101).fill(value[0])];

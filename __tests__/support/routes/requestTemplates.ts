@@ -15,14 +15,14 @@ export type RequestInput = {
 
 export type RequestTemplate = {
   route: string;
-  /** The least role. */
+  /** The minimum role. */
   role: Role | 'none';
   input?: RequestInput;
   /** The status of a success; 200 by default. */
   status?: number;
   /** The status for an id outside the user's scope, by placeholder; 404 by default. */
   foreignStatuses?: Record<string, number>;
-  /** A success uses up the entity, so a repeat needs new values. */
+  /** A success consumes the entity, so a repeat needs new values. */
   isSingleUse?: boolean;
 };
 

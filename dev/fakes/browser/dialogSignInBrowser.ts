@@ -3,7 +3,7 @@ import type { SignInBrowser } from '../../../src/services/SignInBrowser';
 /** A page cannot observe a redirect to the app's scheme, so the session ends on this origin. */
 const redirectUrl = `${window.location.origin}/sso-complete`;
 
-/** Uses a frame, because the API's Cross-Origin-Opener-Policy would detach a popup from this page. */
+/** Shows the provider in a frame, and resolves when that frame loads `redirectUrl`. */
 export const dialogSignInBrowser: SignInBrowser = {
   redirectUrl,
   isEphemeral: false,

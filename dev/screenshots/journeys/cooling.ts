@@ -2,7 +2,7 @@ import type { Journey } from '../Journey';
 
 const captureCooling: Journey = async (device, captureScreen) => {
   /** Each step is longer than the idle timeout, so the app asks who is recording. */
-  async function advanceTo(localTime: string) {
+  async function advanceClockTo(localTime: string) {
     await device.setTime(`2027-01-12T${localTime}:00.000Z`);
     await device.pressButton('Priya Shah');
   }
@@ -20,7 +20,7 @@ const captureCooling: Journey = async (device, captureScreen) => {
 
   await device.signInAs('cook');
   await device.pressRow('Cooling cooked food');
-  await advanceTo('11:40');
+  await advanceClockTo('11:40');
   await device.fillField('What’s cooling?', 'Beef chilli');
   await captureScreen('dish');
   await device.pressButton('Take the temperature');
@@ -28,7 +28,7 @@ const captureCooling: Journey = async (device, captureScreen) => {
   await captureScreen('start-temperature');
   await device.pressButton('Start cooling');
 
-  await advanceTo('12:25');
+  await advanceClockTo('12:25');
   await enterReading('38.2');
   await captureScreen('still-cooling');
   await device.pressButton('Save reading');
@@ -38,14 +38,14 @@ const captureCooling: Journey = async (device, captureScreen) => {
   await device.typeOnKeypad('81');
   await device.pressButton('Start cooling');
 
-  await advanceTo('13:02');
+  await advanceClockTo('13:02');
   await showToday();
   await device.page.getByText('Cooling now').scrollIntoViewIfNeeded();
   await captureScreen('today');
   await device.pressRow('Beef chilli');
   await captureScreen('timer');
 
-  await advanceTo('13:25');
+  await advanceClockTo('13:25');
   await captureScreen('overdue');
   await enterReading('24');
   await device.pressButton(/^Taken now/);

@@ -110,7 +110,7 @@ describe('GET /alerts', () => {
   );
 
   it.each(['cursor=invalid', 'status=all', 'deadlineLimit=-1'])(
-    'answers 422 to %s',
+    'returns 422 to %s',
     async query => {
       expect((await kitchen.admin.get(`/alerts?${query}`)).status).toBe(422);
     },
@@ -156,7 +156,7 @@ describe('POST /alerts/:id/ack', () => {
     });
   });
 
-  it('answers 403 to staff', async () => {
+  it('returns 403 to staff', async () => {
     const staff = await createTestUser(server, kitchen.admin, {
       siteIds: [kitchen.site.id],
     });

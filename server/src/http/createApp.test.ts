@@ -15,7 +15,7 @@ beforeAll(async () => {
 });
 
 describe('createApp', () => {
-  it.each(['GET', 'HEAD'])('answers %s /health with 204', async method => {
+  it.each(['GET', 'HEAD'])('responds to %s /health with 204', async method => {
     const response = await createApiClient(server.url).sendRequest(
       method,
       '/health',
@@ -48,7 +48,7 @@ describe('createApp', () => {
     ['/sites?cursor=abc', 422, 'validation_failed'],
     ['/sites?search=a&search=b', 422, 'validation_failed'],
     ['/sites?search=%00', 422, 'validation_failed'],
-  ])('answers GET %s with %i %s', async (path, status, code) => {
+  ])('responds to GET %s with %i %s', async (path, status, code) => {
     expect(await admin.get(path)).toMatchObject({
       status,
       body: { error: { code } },
@@ -60,7 +60,7 @@ describe('createApp', () => {
     ['null', 400, 'invalid_json'],
     ['[]', 422, 'validation_failed'],
     ['', 422, 'validation_failed'],
-  ])('answers the body "%s" with %i %s', async (text, status, code) => {
+  ])('responds to the body "%s" with %i %s', async (text, status, code) => {
     const response = await admin.post('/sites', Buffer.from(text));
 
     expect(response).toMatchObject({ status, body: { error: { code } } });
@@ -81,7 +81,7 @@ describe('createApp', () => {
     ['/sites', MAX_REQUEST_BYTES],
     ['/auth/request-code', 16_384],
   ])(
-    'answers a body for %s over %i bytes with a 413 that names the limit',
+    'responds to a body for %s over %i bytes with a 413 that names the limit',
     async (path, limit) => {
       const response = await admin.post(path, { name: 'x'.repeat(limit) });
 

@@ -6,16 +6,9 @@ import {
 } from '../../../__tests__/support/factories';
 import { setUpTestServer } from '../../../__tests__/support/startTestServer';
 import { listStoredInstances } from '../../../__tests__/support/storedRows';
-import { waitUntil } from '../../../__tests__/support/waitUntil';
+import { waitForBlockedQuery } from '../../../__tests__/support/waitForBlockedQuery';
 
 const server = setUpTestServer();
-
-async function isQueryBlocked(): Promise<boolean> {
-  const rows = await server.queryRows(
-    "select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rows.length > 0;
-}
 
 describe('writeAndReconcile', () => {
   it('does not cancel an instance that a concurrent transaction records', async () => {
@@ -31,7 +24,7 @@ describe('writeAndReconcile', () => {
       .execute();
 
     const closureRequest = createTestClosure(admin, { siteId: site.id });
-    await waitUntil(isQueryBlocked);
+    await waitForBlockedQuery(server);
     await upload.commit().execute();
     await closureRequest;
 

@@ -36,10 +36,10 @@ it.each([
   ['a shorter grace period', () => editSchedule({ graceMins: 5 })],
   ['the removal of its time', () => editSchedule({ times: ['11:00'] })],
   ['a closure', closeSite],
-])('keeps a started instance unchanged by %s', async (_change, makeChange) => {
+])('keeps a started instance unchanged by %s', async (_change, applyChange) => {
   const { body: startedInstance } = await startCooling();
 
-  await makeChange();
+  await applyChange();
 
   expect(await kitchen.findInstance()).toEqual(startedInstance);
 });

@@ -22,7 +22,7 @@ function advanceHeartbeats(intervalCount: number) {
 }
 
 describe('startHeartbeat', () => {
-  it('sends a heartbeat each interval to a client that answers pings', async () => {
+  it('sends a heartbeat each interval to a client that sends pongs', async () => {
     const socket = startSocket();
 
     await advanceHeartbeats(3);
@@ -31,7 +31,7 @@ describe('startHeartbeat', () => {
     expect(socket.terminate).not.toHaveBeenCalled();
   });
 
-  it('terminates a client that answers no ping', async () => {
+  it('terminates a client that sends no pong', async () => {
     const socket = startSocket({ isResponsive: false });
 
     await advanceHeartbeats(2);

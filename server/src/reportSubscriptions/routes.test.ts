@@ -134,7 +134,7 @@ describe('POST /report-subscriptions/{id}/send', () => {
     ]);
   });
 
-  it('answers 422 when the recipient can access none of the sites', async () => {
+  it('returns 422 when the recipient can access none of the sites', async () => {
     const { email } = await inviteTestUser(kitchen.admin);
     const { id } = await kitchen.createSubscription({ email });
 
@@ -144,12 +144,12 @@ describe('POST /report-subscriptions/{id}/send', () => {
     });
   });
 
-  it('answers the sixth request in 15 minutes with 429', async () => {
+  it('responds to the sixth request in 15 minutes with 429', async () => {
     const { id } = await kitchen.createSubscription();
-    const sendNow = () => kitchen.admin.post(`${PATH}/${id}/send`);
-    await Promise.all(Array.from({ length: 5 }, sendNow));
+    const sendReport = () => kitchen.admin.post(`${PATH}/${id}/send`);
+    await Promise.all(Array.from({ length: 5 }, sendReport));
 
-    expect((await sendNow()).status).toBe(429);
+    expect((await sendReport()).status).toBe(429);
   });
 });
 
@@ -191,7 +191,7 @@ describe('the unsubscribe link', () => {
     ]);
   });
 
-  it('answers a wrong token with 404', async () => {
+  it('responds to a wrong token with 404', async () => {
     expect((await fetch(`${url}x`, { method: 'POST' })).status).toBe(404);
   });
 

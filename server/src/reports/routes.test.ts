@@ -41,21 +41,21 @@ describe('GET /reports', () => {
     });
   });
 
-  it('answers staff with 403', async () => {
+  it('responds to staff with 403', async () => {
     const { admin, site, requestReport } = await createReportingKitchen(server);
     const staff = await createTestUser(server, admin, { siteIds: [site.id] });
 
     expect((await requestReport({}, staff)).status).toBe(403);
   });
 
-  it('answers a manager without the site with 404', async () => {
+  it('responds to a manager without the site with 404', async () => {
     const { admin, requestReport } = await createReportingKitchen(server);
     const manager = await createTestUser(server, admin, { role: 'manager' });
 
     expect((await requestReport({}, manager)).status).toBe(404);
   });
 
-  it("answers another organisation's admin with 404", async () => {
+  it("responds to another organisation's admin with 404", async () => {
     const { requestReport } = await createReportingKitchen(server);
     const otherAdmin = await createTestOrganisation(server);
 

@@ -148,7 +148,7 @@ describe('POST /schedules/copy', () => {
   });
 
   it.each(['site', 'target'] as const)(
-    'answers 404 to a manager whose only site is the %s',
+    'returns 404 to a manager whose only site is the %s',
     async siteName => {
       const kitchen = await createSourceAndTarget();
       const manager = await createTestUser(server, kitchen.admin, {

@@ -124,7 +124,7 @@ describe('POST /schedules/kitchen-setup', () => {
     expect(response.body.error.fieldErrors).toEqual(expected);
   });
 
-  it('answers a manager with 403', async () => {
+  it('responds to a manager with 403', async () => {
     const { admin, site, setUpKitchen } = await createEmptyKitchen();
     const manager = await createTestUser(server, admin, {
       role: 'manager',
@@ -134,7 +134,7 @@ describe('POST /schedules/kitchen-setup', () => {
     expect((await setUpKitchen({}, manager)).status).toBe(403);
   });
 
-  it("answers another organisation's admin with 404", async () => {
+  it("responds to another organisation's admin with 404", async () => {
     const { setUpKitchen } = await createEmptyKitchen();
     const otherAdmin = await createTestOrganisation(server);
 

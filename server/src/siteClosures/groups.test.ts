@@ -59,16 +59,19 @@ it('restores the instances that a shortened group no longer covers', async () =>
 });
 
 it('merges a group into the one whose name and dates it is given', async () => {
-  const floodPeriod = { ...period, name: 'Flood' };
-  await createTestClosure(admin, { ...floodPeriod, siteId: group.siteIds[0] });
+  const renamedPeriod = { ...period, name: 'Flood' };
+  await createTestClosure(admin, {
+    ...renamedPeriod,
+    siteId: group.siteIds[0],
+  });
 
   await admin.post('/site-closures/groups/update', {
     group,
-    period: floodPeriod,
+    period: renamedPeriod,
   });
 
   expect(await listGroups()).toEqual([
-    { ...floodPeriod, siteIds: [expect.any(String), expect.any(String)] },
+    { ...renamedPeriod, siteIds: [expect.any(String), expect.any(String)] },
   ]);
 });
 
@@ -91,7 +94,7 @@ it('deletes the closure only at the named sites', async () => {
   ]);
 });
 
-it('answers 404 for a group that has been changed since it was listed', async () => {
+it('returns 404 for a group that has been changed since it was listed', async () => {
   const response = await admin.post('/site-closures/groups/delete', {
     ...group,
     name: 'Flood',

@@ -113,7 +113,7 @@ describe('PATCH /sites/:id', () => {
     [{ mealServices }, 200],
     [{ mealServices, name: 'Elm Road' }, 403],
     [{ active: false }, 403],
-  ])("answers a manager's %j with %i", async (patch, expected) => {
+  ])("responds to a manager's %j with %i", async (patch, expected) => {
     const { admin, site } = await createTestKitchen(server);
     const manager = await createTestUser(server, admin, {
       role: 'manager',

@@ -64,7 +64,7 @@ describe('the first sign-in', () => {
     );
   });
 
-  it("refuses a colleague's provider account", async () => {
+  it("refuses another user's provider account", async () => {
     expect(
       await client.signIn(organisation.admin.user.email, { email }),
     ).toMatchObject(REFUSAL);
@@ -114,7 +114,7 @@ describe('a later sign-in', () => {
 });
 
 describe("another organisation's provider", () => {
-  it("cannot answer this organisation's attempt", async () => {
+  it("cannot complete this organisation's attempt", async () => {
     await createSsoOrganisation(server, otherSso);
     const url = await client.getAuthorizationUrl(email);
 

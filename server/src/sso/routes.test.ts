@@ -31,7 +31,7 @@ beforeEach(async () => {
 });
 
 describe('POST /auth/sso/start', () => {
-  it('answers 404 for a domain without single sign-on', async () => {
+  it('returns 404 for a domain without single sign-on', async () => {
     const response = await client.startAttempt('sam@unconfigured.example');
 
     expect(response).toMatchObject({

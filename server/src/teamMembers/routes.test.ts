@@ -37,7 +37,7 @@ describe('/team-members', () => {
     [true, 422],
     [false, 201],
   ])(
-    'answers the name of a member whose active is %s with %i',
+    'responds to the name of a member whose active is %s with %i',
     async (active, expected) => {
       const { admin, siteId, member } = await createTeam();
       await admin.patch(`/team-members/${member.id}`, { active });

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../server/src/context';
 
 /** Returns a copy of `context` in which services run at `time`. */
-export function fixClock<Context extends Dependencies>(
+export function freezeClock<Context extends Dependencies>(
   context: Context,
   time: string,
 ): Context {
