@@ -1,6 +1,5 @@
 import { type AlertDetail, getRecorderName } from '@trivet/domain';
 import { t } from 'i18next';
-import { joinDetails } from '../i18n/formatters';
 
 type FormatTime = (instant: string) => string;
 
@@ -10,7 +9,7 @@ export function describeAlertOrigin(
   formatTime: FormatTime,
 ): string {
   return kind === 'fail' && record
-    ? joinDetails(getRecorderName(record), formatTime(record.deviceTime))
+    ? `${getRecorderName(record)}, ${formatTime(record.deviceTime)}`
     : t('alerts.dueAt', { time: formatTime(instance.dueAt) });
 }
 

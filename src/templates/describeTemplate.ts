@@ -8,6 +8,7 @@ import {
   type TemplateStatus,
 } from '@trivet/domain';
 import { t } from 'i18next';
+import { describeDuration } from '../checks/describeCoolingFailure';
 import type { BadgeProps } from '../components/Badge';
 import type { Option } from '../components/form/Option';
 import { describeLimits } from '../i18n/formatters';
@@ -36,8 +37,11 @@ export function hasTwoStages(limits: CoolingLimits): boolean {
   );
 }
 
-function describeStage(limitC: number, minutes: number): string {
-  return t('templates.coolingStage', { limit: formatLimit(limitC), minutes });
+function describeStage(limitC: number, durationMins: number): string {
+  return t('templates.coolingStage', {
+    limit: formatLimit(limitC),
+    duration: describeDuration(durationMins),
+  });
 }
 
 /** `firstStage` is undefined for a template with one stage. */
@@ -51,7 +55,7 @@ export function describeCoolingStages(content: TemplateContent) {
   };
 }
 
-/** Returns what counts as a pass: "0 to 5 °C", "6 items" or "5 °C within 240 min". */
+/** Returns what counts as a pass: "0 to 5 °C", "6 items" or "5 °C within 4 hours". */
 export function summariseContent(content: TemplateContent): string {
   const { minC, maxC } = content;
   switch (content.type) {

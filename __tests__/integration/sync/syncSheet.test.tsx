@@ -65,7 +65,7 @@ describe('with a rejected record', () => {
 
   async function openCorrection() {
     await pressButton(/1 check needs attention/);
-    await pressButton('Correct');
+    await pressButton('Put it right');
     await screen.findByText('Correct this check');
   }
 

@@ -64,12 +64,12 @@ const captureSync: Journey = async (device, captureScreen) => {
   await captureScreen('rows');
 
   await device.pressButton(/3 checks need attention/);
-  await device.pressButton('Correct');
+  await device.pressButton('Put it right');
   await captureScreen('correct-photo');
   await device.pressButton('Save and send');
 
   await device.pressButton(/2 checks need attention/);
-  await device.pressButton('Correct');
+  await device.pressButton('Put it right');
   await device.fillField('Temperature', '7.2');
   await device.pressButton('Save and send');
   await captureScreen('correct-details');
@@ -77,7 +77,7 @@ const captureSync: Journey = async (device, captureScreen) => {
   await device.pressButton('Save and send');
 
   await device.pressButton(/1 check needs attention/);
-  await device.pressButton('Correct');
+  await device.pressButton('Put it right');
   await captureScreen('correct-team-member');
   await device.pressButton('Save and send');
   await device.pressButton(/recorded twice\./);

@@ -10,13 +10,10 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenList from '../../components/layout/ScreenList';
 import MenuRow from '../../components/MenuRow';
 import NoSearchResults from '../../components/states/NoSearchResults';
-import {
-  compareNames,
-  describeLimits,
-  joinDetails,
-} from '../../i18n/formatters';
+import { compareNames, joinDetails } from '../../i18n/formatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectTemplates } from '../../sync/cache/cacheSelectors';
+import { summariseContent } from '../../templates/describeTemplate';
 import type { MainScreenProps } from '../../types/navigation';
 
 const MAX_TEMPLATES_WITHOUT_SEARCH = 8;
@@ -73,7 +70,7 @@ const AdhocChoiceScreen = ({
             title={template.name}
             subtitle={joinDetails(
               t(`checks.types.${template.type}`),
-              template.type === 'temperature' && describeLimits(template),
+              summariseContent(template),
             )}
             onPress={() => openDetails(template)}
           />

@@ -1,7 +1,7 @@
 export const adhoc = {
   addCheck: 'Add check',
   title: 'Add a check',
-  search: 'Search checks',
+  search: 'Find a check',
   custom: {
     title: 'Custom pass/fail',
     subtitle: 'Write your own items',

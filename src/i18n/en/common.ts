@@ -19,7 +19,8 @@ export const common = {
   offlineTitle: 'No connection',
   errorTitle: 'That didn’t load',
   noResultsTitle: 'Nothing found',
-  noResultsMessage: 'Nothing matches “{{searchText}}”. Try fewer words.',
+  noResultsMessage:
+    'Nothing matches “{{searchText}}”. Check the spelling, or type less of it.',
   discard: {
     title: 'Discard your changes?',
     message: 'What you’ve entered here hasn’t been saved.',

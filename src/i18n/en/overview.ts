@@ -1,7 +1,7 @@
 export const overview = {
   kitchenCount_one: '1 kitchen',
   kitchenCount_other: '{{count}} kitchens',
-  attentionCount_zero: 'all on track',
+  attentionCount_zero: 'none need attention',
   attentionCount_one: '1 needs attention',
   attentionCount_other: '{{count}} need attention',
   period_one: 'Today',
@@ -32,7 +32,7 @@ export const overview = {
     silent: 'Not syncing',
     closed: 'Closed today',
     noChecks: 'No checks today',
-    onTrack: 'On track',
+    onTrack: 'On track today',
   },
   dayIncidents: '{{date}}: {{missedCount}} missed and {{failedCount}} failed',
   alertCount_zero: 'No open alerts',
@@ -54,7 +54,8 @@ export const overview = {
     'The overview gathers every kitchen’s checks, so it needs a connection.',
   empty: {
     title: 'No kitchens to compare',
-    message: 'Each of your kitchens will appear here, the worst first.',
+    message:
+      'Your kitchens will appear here, starting with any that need attention.',
     action: 'Add a site',
   },
 } as const;

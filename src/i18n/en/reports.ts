@@ -66,7 +66,7 @@ export const reports = {
     sitesHint: 'Several kitchens arrive in one email, worst first.',
     frequency: 'How often',
     active: 'Send these emails',
-    activeHint: 'Turn off to pause them',
+    activeHint: 'Switch off to pause them',
     add: 'Add recipient',
     added: '{{email}} added',
     save: 'Save changes',

@@ -48,7 +48,7 @@ export const schedules = {
     hours_other: '{{count}} hours',
     runsWhenClosedHint: 'Keeps it due on holidays and other closed days',
     active: 'Active',
-    activeHint: 'Switch off to pause it. Past records are kept',
+    activeHint: 'Switch off to pause it. Past records are kept.',
     nextDue: 'Next due',
     nextDueIncomplete: 'Choose the days and times to see when it’s due.',
     nextDuePaused: 'Nothing is due while this is paused.',
@@ -67,7 +67,7 @@ export const schedules = {
     from: 'From {{name}}',
     targets: 'Copy to',
     targetsHint:
-      'Checks that a kitchen already has are left as they are. A kitchen with no service times gets this one’s.',
+      'Checks that a kitchen already has stay as they are. Service times are copied to kitchens that have none.',
     included: 'What is copied',
     confirm_zero: 'Copy schedules',
     confirm_one: 'Copy to 1 kitchen',

@@ -42,7 +42,7 @@ export const sync = {
     conflict:
       'Both are kept and your manager has been told. If either is a fail, the check counts as a fail.',
     more: 'And {{count}} more',
-    correct: 'Correct',
+    correct: 'Put it right',
   },
   unreadable: {
     title_one: '1 saved check can’t be read',

@@ -2,7 +2,7 @@ export const team = {
   whoIsRecording: 'Who’s recording?',
   switchRecorder: 'Recording as {{name}}. Switch person',
   accountHolder: 'Signed in on this device',
-  missingName: 'Name not here? A manager can add it in More, Kitchen team.',
+  missingName: 'Name not here? A manager can add you to the kitchen team.',
   explanation:
     'People on this list tap their name on the shared tablet. They don’t need an email or an account.',
   emptyTitle: 'Who works here?',

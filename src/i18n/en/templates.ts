@@ -20,7 +20,7 @@ export const templates = {
   unpublishedChanges: 'Unpublished changes',
   version: 'Version {{version}}',
   temperature: '{{limit}} °C',
-  coolingStage: '{{limit}} °C within {{minutes}} min',
+  coolingStage: '{{limit}} °C within {{duration}}',
   range: '{{min}} to {{max}} °C',
   noLimit: 'No limit',
   fields: {
@@ -39,7 +39,7 @@ export const templates = {
     'A template says what to check and what counts as a pass. Start from ours, or write your own.',
   emptyReadOnlyMessage: 'Templates appear here once your admin publishes them.',
   noMatchesTitle: 'No templates match',
-  noMatchesMessage: 'Try fewer words, or another category or status.',
+  noMatchesMessage: 'Try another name, category or status.',
   clearFilters: 'Show all templates',
   needsConnection: 'You need a connection to see and edit templates.',
   cachedNotice: 'Showing the copy on this device. Editing needs a connection.',
