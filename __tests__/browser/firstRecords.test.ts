@@ -80,8 +80,8 @@ it("delivers a new organisation's offline records to a second device after a res
   const { database } = deployment.server.dependencies;
 
   expect((await doneRows.allTextContents()).sort()).toEqual([
-    expect.stringMatching(/Dairy fridge · 3\.0\s°C.*Pass/),
-    expect.stringMatching(/Meat fridge · 7\.2\s°C.*Fail/),
+    expect.stringMatching(/Dairy fridge\s*3\.0\s°C.*Pass/),
+    expect.stringMatching(/Meat fridge\s*7\.2\s°C.*Fail/),
   ]);
   expect(await database.selectFrom('alerts').select('kind').execute()).toEqual([
     { kind: 'fail' },

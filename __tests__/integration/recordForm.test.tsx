@@ -36,9 +36,11 @@ it.each(['phone', 'tablet'] as const)(
     await typeOnKeypad('3.3');
     await pressButton('Save check');
 
-    expect(await screen.findByText('Fridge 1 · 3.1 °C')).toBeOnTheScreen();
-    expect(screen.getByText('Fridge 2 · 3.2 °C')).toBeOnTheScreen();
-    expect(screen.getByText('Fridge 10 · 3.3 °C')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Fridge 1 · 3.1 °C/),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Fridge 2 · 3.2 °C/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Fridge 10 · 3.3 °C/)).toBeOnTheScreen();
   },
 );
 

@@ -50,7 +50,7 @@ it("lists the site's day in time order", async () => {
 
   await screen.findByText('08:30');
   expect(
-    screen.getAllByText(/^\d\d:\d\d$/).map(text => text.props.children),
+    screen.getAllByText(/^\d\d:\d\d$/).map(text => text.children.join('')),
   ).toEqual(['08:30', '10:00', '14:00']);
 });
 

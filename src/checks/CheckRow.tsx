@@ -49,6 +49,7 @@ const CheckRow = ({
     ),
   );
   const record = findOutcomeRecord(check);
+  const valueC = record?.valueC ?? null;
   const syncTags = useSyncTags(records);
   const { badge, tags } = getRowBadges(check, {
     now,
@@ -67,13 +68,8 @@ const CheckRow = ({
   return (
     <WorkCard
       icon={getCheckIcon(check.template)}
-      title={joinDetails(
-        check.name,
-        // A no-break space keeps the unit on the same line as its value.
-        record &&
-          record.valueC !== null &&
-          formatTemperature(record.valueC).replace(' ', '\u00a0'),
-      )}
+      title={check.name}
+      reading={valueC !== null && formatTemperature(valueC)}
       subtitle={siteName ? `${siteName}\n${summary}` : summary}
       badge={badge}
       tags={[...tags, ...syncTags]}

@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors, type TextVariant, typography } from '../theme';
 
@@ -6,13 +7,21 @@ type Props = TextProps & {
   color?: string;
 };
 
+/** A no-break space keeps a temperature and its unit on one line. */
+function preventUnitWrap(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? child.replace(/ °C/g, '\u00A0°C') : child;
+}
+
 const AppText = ({
   variant = 'body',
   color = colors.text,
   style,
+  children,
   ...textProps
 }: Props) => (
-  <Text {...textProps} style={[typography[variant], { color }, style]} />
+  <Text {...textProps} style={[typography[variant], { color }, style]}>
+    {Children.map(children, preventUnitWrap)}
+  </Text>
 );
 
 export default AppText;

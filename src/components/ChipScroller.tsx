@@ -2,16 +2,20 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 
-type Props = { children: ReactNode };
+type Props = {
+  /** Wraps instead of scrolling. Changing it does not remount `children`. */
+  isWrapping?: boolean;
+  children: ReactNode;
+};
 
 /** One scrolling row of chips that extends through its parent's gutters. */
-const ChipScroller = ({ children }: Props) => (
+const ChipScroller = ({ isWrapping = false, children }: Props) => (
   <ScrollView
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
     style={styles.scroller}
-    contentContainerStyle={styles.content}
+    contentContainerStyle={[styles.content, isWrapping && styles.wrapping]}
   >
     {children}
   </ScrollView>
@@ -24,6 +28,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 2,
   },
+  wrapping: { width: '100%', flexWrap: 'wrap' },
 });
 
 export default ChipScroller;

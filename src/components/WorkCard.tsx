@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinLabels } from '../i18n/formatters';
+import { joinDetails, joinLabels } from '../i18n/formatters';
 import {
   colors,
   commonStyles,
@@ -18,6 +18,7 @@ import Touchable from './Touchable';
 type Props = {
   icon: IconName;
   title: string;
+  reading?: string | false;
   subtitle: string;
   /** Its tone also colours the card's left edge. */
   badge: BadgeProps;
@@ -32,6 +33,7 @@ type Props = {
 const WorkCard = ({
   icon,
   title,
+  reading,
   subtitle,
   badge,
   tags = [],
@@ -55,7 +57,7 @@ const WorkCard = ({
       />
       <Touchable
         aria-label={joinLabels(
-          title,
+          joinDetails(title, reading),
           subtitle,
           badge.label,
           ...tags.map(tag => tag.label),
@@ -67,7 +69,7 @@ const WorkCard = ({
       >
         <View style={commonStyles.row}>
           <IconTile icon={icon} />
-          <TitleBlock title={title} subtitle={subtitle} />
+          <TitleBlock title={title} reading={reading} subtitle={subtitle} />
           {!hasLargeText && <Badge {...badge} />}
         </View>
         {lowerBadges.length > 0 && (

@@ -19,6 +19,7 @@ export const commonStyles = StyleSheet.create({
     maxWidth: sizes.narrowColumn,
     alignSelf: 'center',
   },
+  fullWidth: { maxWidth: '100%' },
   card: {
     backgroundColor: colors.surface,
     borderRadius: radii.card,

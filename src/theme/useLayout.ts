@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { breakpoints } from './metrics';
 
 const SHORT_WINDOW_HEIGHT = 760;
+const TALL_WINDOW_HEIGHT = 1000;
 const LARGE_FONT_SCALE = 1.3;
 
 export function useLayout() {
@@ -10,6 +11,7 @@ export function useLayout() {
     isTablet: width >= breakpoints.tablet,
     isSplitView: width >= breakpoints.splitView,
     isShort: height < SHORT_WINDOW_HEIGHT,
+    isTall: height >= TALL_WINDOW_HEIGHT,
     hasLargeText: fontScale > LARGE_FONT_SCALE,
   };
 }

@@ -68,12 +68,12 @@ const AdhocDetailsScreen = ({
         subtitle={t('adhoc.title')}
         onBack={navigation.goBack}
       />
-      <FormScrollView submitCount={submitCount} isNarrow>
+      <FormScrollView submitCount={submitCount}>
         {!template && <CustomCheckFields control={control} />}
         <SuggestedTextField control={control} name="adhocReason" />
         <SuggestedTextField control={control} name="location" />
       </FormScrollView>
-      <ActionBar isNarrow>
+      <ActionBar>
         <Button
           label={t('adhoc.start')}
           trailingIcon="arrow-forward"

@@ -12,7 +12,7 @@ import { getCheckIcon } from '../../checks/checkIcons';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import WorkCard from '../../components/WorkCard';
-import { formatRecentTime, joinDetails } from '../../i18n/formatters';
+import { formatRecentTime } from '../../i18n/formatters';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectTemplateVersions } from '../../sync/cache/cacheSelectors';
@@ -54,10 +54,8 @@ const AlertCard = ({
   return (
     <WorkCard
       icon={getCheckIcon(check.template)}
-      title={joinDetails(
-        check.name,
-        failedValueC !== null && formatTemperature(failedValueC),
-      )}
+      title={check.name}
+      reading={failedValueC !== null && formatTemperature(failedValueC)}
       subtitle={showsSiteName ? `${site.name}\n${origin}` : origin}
       badge={getBadge(alert.kind)}
       onPress={record || instance.cancelledAt === null ? openAlert : undefined}

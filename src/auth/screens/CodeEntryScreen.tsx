@@ -66,7 +66,11 @@ const CodeEntryScreen = ({
 
   return (
     <Screen backgroundColor={colors.surface}>
-      <ScreenHeader title={t('auth.code.title')} onBack={navigation.goBack} />
+      <ScreenHeader
+        title={t('auth.code.title')}
+        onBack={navigation.goBack}
+        isNarrow
+      />
       <ScreenScrollView isNarrow>
         <Stack gap="xs">
           <AppText color={colors.secondaryText}>

@@ -51,7 +51,11 @@ const OrganisationSetupScreen = ({
 
   return (
     <Screen>
-      <ScreenHeader title={t('auth.signUpTitle')} onBack={navigation.goBack} />
+      <ScreenHeader
+        title={t('auth.signUpTitle')}
+        onBack={navigation.goBack}
+        isNarrow
+      />
       <ScreenScrollView isNarrow>
         <AppText color={colors.secondaryText}>
           {t('auth.organisation.message', { email })}

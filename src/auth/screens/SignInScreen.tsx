@@ -10,7 +10,7 @@ import { showSubmitFailure } from '../../components/form/showSubmitFailure';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import Stack from '../../components/layout/Stack';
 import { useAppDispatch } from '../../store/hooks';
-import { colors, commonStyles } from '../../theme';
+import { colors, commonStyles, spacing } from '../../theme';
 import type { SignInScreenProps } from '../../types/navigation';
 import SignedOutNotices from '../components/SignedOutNotices';
 import SignInLayout from '../components/SignInLayout';
@@ -36,7 +36,7 @@ const SignInScreen = ({ navigation }: SignInScreenProps<'SignIn'>) => {
 
   return (
     <SignInLayout>
-      <Stack gap="xs">
+      <Stack gap="xs" style={styles.heading}>
         <AppText variant="headline" role="heading">
           {t(isSignUp ? 'auth.signUpTitle' : 'auth.signInTitle')}
         </AppText>
@@ -91,6 +91,7 @@ const SignInScreen = ({ navigation }: SignInScreenProps<'SignIn'>) => {
 };
 
 const styles = StyleSheet.create({
+  heading: { marginBottom: spacing.sm },
   footer: { justifyContent: 'center', gap: 0 },
 });
 

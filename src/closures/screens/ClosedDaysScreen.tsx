@@ -6,6 +6,7 @@ import Chip from '../../components/Chip';
 import ChipScroller from '../../components/ChipScroller';
 import FloatingButton from '../../components/FloatingButton';
 import ChoiceChips from '../../components/form/ChoiceChips';
+import ListNotices from '../../components/layout/ListNotices';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenList from '../../components/layout/ScreenList';
@@ -83,13 +84,17 @@ const ClosedDaysScreen = ({ navigation }: MainScreenProps<'ClosedDays'>) => {
           />
           <SiteFilterChip siteId={siteId} onChange={setSiteId} />
         </ChipScroller>
-        <ConnectionNotice message={t('closures.cachedOnly')} />
       </ScreenHeader>
       <ScreenList
         data={isPast ? groups.reverse() : groups}
         keyExtractor={getPeriodKey}
         hasFloatingButton
         refreshControl={refreshControl}
+        ListHeaderComponent={
+          <ListNotices>
+            <ConnectionNotice message={t('closures.cachedOnly')} />
+          </ListNotices>
+        }
         ListEmptyComponent={renderEmptyList()}
         renderItem={({ item: group }) => (
           <ClosureRow

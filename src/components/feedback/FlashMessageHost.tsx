@@ -12,6 +12,7 @@ import {
   sizes,
   spacing,
   tones,
+  useLayout,
 } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -20,6 +21,7 @@ import { useEntranceOffset } from '../useEntranceOffset';
 
 const MessageCard = ({ message: { message, type } }: MessageComponentProps) => {
   const insets = useSafeAreaInsets();
+  const { isTablet } = useLayout();
   const translateY = useEntranceOffset(-spacing.xxl);
   const isError = type === 'danger';
 
@@ -35,7 +37,12 @@ const MessageCard = ({ message: { message, type } }: MessageComponentProps) => {
         role="alert"
         aria-label={message}
         onPress={() => hideMessage()}
-        style={[commonStyles.row, styles.card, isError && styles.error]}
+        style={[
+          commonStyles.row,
+          styles.card,
+          isTablet && styles.compact,
+          isError && styles.error,
+        ]}
       >
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}
@@ -45,7 +52,7 @@ const MessageCard = ({ message: { message, type } }: MessageComponentProps) => {
         <AppText
           variant="bodyStrong"
           color={colors.inverseText}
-          style={commonStyles.fill}
+          style={commonStyles.shrink}
         >
           {message}
         </AppText>
@@ -64,7 +71,7 @@ const FlashMessageHost = () => (
 );
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.md },
+  container: { paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   card: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
@@ -73,6 +80,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     boxShadow: shadows.raised,
   },
+  compact: { alignSelf: 'center', maxWidth: '100%' },
   error: { backgroundColor: tones.fail.text },
 });
 

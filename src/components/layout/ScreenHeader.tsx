@@ -27,6 +27,8 @@ type Props = {
   trailing?: ReactNode;
   /** Spans the window instead of lining up with the content column. */
   isFullWidth?: boolean;
+  /** Lines up with a narrow content column. */
+  isNarrow?: boolean;
   /** Filters or a search field beneath the title. */
   children?: ReactNode;
 };
@@ -39,20 +41,33 @@ const ScreenHeader = ({
   icon,
   trailing,
   isFullWidth = false,
+  isNarrow = false,
   children,
 }: Props) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const padding = useLayout().isShort ? spacing.xs : spacing.md;
+  const { isShort } = useLayout();
+  const gap = isShort ? spacing.sm : spacing.md;
+  const padding = isShort ? spacing.xs : spacing.md;
 
   return (
     <View
       style={[
         styles.header,
-        { paddingTop: insets.top + padding, paddingBottom: padding },
+        {
+          paddingTop: insets.top + padding,
+          paddingBottom: children ? gap : padding,
+        },
       ]}
     >
-      <View style={[styles.content, !isFullWidth && commonStyles.column]}>
+      <View
+        style={[
+          styles.content,
+          { gap },
+          !isFullWidth && commonStyles.column,
+          isNarrow && commonStyles.narrowColumn,
+        ]}
+      >
         <View style={[commonStyles.row, styles.titleRow]}>
           {onBack && (
             <IconButton
@@ -100,7 +115,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   titleRow: { minHeight: sizes.touchTarget },
 });

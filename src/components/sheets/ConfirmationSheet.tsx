@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { colors } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Sheet from './Sheet';
@@ -28,7 +29,9 @@ const ConfirmationSheet = ({
   return (
     <Sheet title={title} onClose={() => onResult(false)}>
       <SheetScrollView>
-        <AppText color={colors.secondaryText}>{message}</AppText>
+        <AppText color={colors.secondaryText} style={styles.message}>
+          {message}
+        </AppText>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
@@ -43,5 +46,9 @@ const ConfirmationSheet = ({
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+});
 
 export default ConfirmationSheet;

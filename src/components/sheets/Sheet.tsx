@@ -39,7 +39,7 @@ const Sheet = ({ title, onClose, children }: Props) => {
   const insets = useWindowInsets();
   const { isTablet } = useLayout();
   const translateY = useEntranceOffset(ENTRANCE_OFFSET);
-  const paddingBottom = spacing.lg + (isTablet ? 0 : insets.bottom);
+  const paddingBottom = isTablet ? spacing.xxl : spacing.lg + insets.bottom;
 
   return (
     <Modal
@@ -114,7 +114,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  dialog: { borderRadius: radii.sheet, marginBottom: spacing.xxl * 2 },
+  dialog: {
+    paddingHorizontal: spacing.xxl,
+    borderRadius: radii.sheet,
+    marginBottom: spacing.xxl * 2,
+  },
   handle: {
     position: 'absolute',
     top: spacing.sm,

@@ -7,7 +7,8 @@ import type { IconName } from '../Icon';
 import Illustration from './Illustration';
 
 type Props = {
-  icon: IconName;
+  /** Without it there is no illustration, for a state that shares its screen. */
+  icon?: IconName;
   tone?: Tone;
   title: string;
   message: string;
@@ -24,7 +25,7 @@ const EmptyState = ({
   children,
 }: Props) => (
   <View style={styles.container}>
-    <Illustration icon={icon} tone={tone} />
+    {icon && <Illustration icon={icon} tone={tone} />}
     <AppText variant="title" role="heading" style={commonStyles.centeredText}>
       {title}
     </AppText>

@@ -18,7 +18,7 @@ import { selectRecentLabels } from '../../recording/details/recordDetails';
 import { useTimingWarning } from '../../recording/useTimingWarning';
 import { useAppSelector } from '../../store/hooks';
 import { selectInstanceRecords } from '../../sync/localDataSelectors';
-import { commonStyles } from '../../theme';
+import { commonStyles, useLayout } from '../../theme';
 import CoolingPlanCard from './CoolingPlanCard';
 
 type Props = {
@@ -41,6 +41,7 @@ const DishStep = ({
   onBack,
 }: Props) => {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const { instance, template } = check;
   const { field } = useController({ control, name: 'dish' });
   const timingWarning = useTimingWarning(instance);
@@ -65,7 +66,7 @@ const DishStep = ({
         {instance.startedAt !== null && !hasRecords && (
           <Notice
             tone="warning"
-            icon="tablet-portrait-outline"
+            icon="warning-outline"
             message={t('cooling.start.startedElsewhere', {
               time: getLocalTime(instance.startedAt, timezone),
             })}
@@ -84,7 +85,7 @@ const DishStep = ({
           onSubmitEditing={() => onSubmit()}
         />
         {recentDishes.length > 0 && (
-          <ChipScroller>
+          <ChipScroller isWrapping={isTablet}>
             {recentDishes.map(dish => (
               <Chip
                 key={dish}

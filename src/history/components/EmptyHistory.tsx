@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/states/EmptyState';
+import { useLayout } from '../../theme';
 import { DEFAULT_CHOICES, type HistoryFilters } from '../useHistoryFilters';
 
 type Props = { filters: HistoryFilters };
 
 const EmptyHistory = ({ filters: { choices, changeChoices } }: Props) => {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const { status, templateId } = DEFAULT_CHOICES;
 
   return choices.status === status && choices.templateId === templateId ? (
@@ -16,7 +18,8 @@ const EmptyHistory = ({ filters: { choices, changeChoices } }: Props) => {
     />
   ) : (
     <EmptyState
-      icon="search-outline"
+      // On a phone the totals leave no room for an illustration.
+      icon={isTablet ? 'search-outline' : undefined}
       tone="neutral"
       title={t('history.noMatches.title')}
       message={t('history.noMatches.message')}

@@ -81,7 +81,7 @@ const CalendarPreviewStep = ({
   );
 
   const listHeader = (
-    <Stack>
+    <Stack gap="md">
       {omittedNames.length > 0 && (
         <Notice
           tone="warning"
@@ -92,7 +92,7 @@ const CalendarPreviewStep = ({
         />
       )}
       {events.length > 0 && (
-        <ListSectionHeader title={t('imports.calendar.events')} />
+        <ListSectionHeader title={t('imports.calendar.events')} isFirst />
       )}
     </Stack>
   );

@@ -9,11 +9,10 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ChoiceChips from '../../components/form/ChoiceChips';
 import ActionBar from '../../components/layout/ActionBar';
-import ListSeparator from '../../components/layout/ListSeparator';
+import ListNotices from '../../components/layout/ListNotices';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScreenList from '../../components/layout/ScreenList';
-import Stack from '../../components/layout/Stack';
 import Notice from '../../components/Notice';
 import { joinDetails } from '../../i18n/formatters';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
@@ -86,7 +85,7 @@ const CsvPreviewStep = ({
         keyExtractor={row => String(row.rowNumber)}
         renderItem={({ item }) => <ImportRowCard row={item} />}
         ListHeaderComponent={
-          <Stack>
+          <ListNotices>
             {renderNotice()}
             <ChoiceChips
               options={statuses.map(status => ({
@@ -99,8 +98,7 @@ const CsvPreviewStep = ({
               value={listedStatus}
               onChange={setChosenStatus}
             />
-            <ListSeparator />
-          </Stack>
+          </ListNotices>
         }
       />
       <ActionBar>

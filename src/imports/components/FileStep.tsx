@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -52,11 +53,14 @@ const FileStep = ({ kind, isReading, errorMessage, pickFile }: Props) => {
           message={errorMessage}
         />
       )}
-      <EmptyState
-        icon={KIND_ICONS[kind]}
-        title={t(`imports.${kind}.heading`)}
-        message={t(`imports.${kind}.message`)}
-      />
+      {/* The wrapper stops EmptyState from growing and pushing the card away. */}
+      <View>
+        <EmptyState
+          icon={KIND_ICONS[kind]}
+          title={t(`imports.${kind}.heading`)}
+          message={t(`imports.${kind}.message`)}
+        />
+      </View>
       <Card title={t('imports.formatTitle')}>
         <AppText variant="detail">
           {t(`imports.${kind}.format`)} {t('imports.limits')}

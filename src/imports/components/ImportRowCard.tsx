@@ -7,7 +7,7 @@ import IconTile from '../../components/IconTile';
 import TitleBlock from '../../components/TitleBlock';
 import { describeFieldError } from '../../i18n/errorMessages';
 import { joinDetails } from '../../i18n/formatters';
-import { commonStyles, spacing, tones } from '../../theme';
+import { commonStyles, sizes, spacing, tones } from '../../theme';
 
 const STATUS_TILES = {
   refused: { tone: 'fail', icon: 'alert-circle-outline' },
@@ -50,7 +50,7 @@ const ImportRowCard = ({ row }: Props) => {
         />
       </View>
       {row.issues.map(({ column, code, value }) => (
-        <View key={column + value}>
+        <View key={column + value} style={styles.detail}>
           <AppText variant="label" color={tones.fail.text} numberOfLines={3}>
             {describeCell(column, value)}
           </AppText>
@@ -58,7 +58,7 @@ const ImportRowCard = ({ row }: Props) => {
         </View>
       ))}
       {listedChanges.map(({ column, before, after }) => (
-        <AppText key={column} variant="detail">
+        <AppText key={column} variant="detail" style={styles.detail}>
           {describeCell(
             column,
             before ? t('imports.change', { before, after }) : after,
@@ -66,7 +66,7 @@ const ImportRowCard = ({ row }: Props) => {
         </AppText>
       ))}
       {row.skipReason && (
-        <AppText variant="detail">
+        <AppText variant="detail" style={styles.detail}>
           {t(`imports.skipReasons.${row.skipReason}`)}
         </AppText>
       )}
@@ -76,6 +76,7 @@ const ImportRowCard = ({ row }: Props) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
+  detail: { marginLeft: sizes.iconTile + spacing.md },
 });
 
 export default ImportRowCard;

@@ -68,7 +68,7 @@ const SsoEditorScreen = ({ route }: MainScreenProps<'SsoEditor'>) => {
       {provider === 'google' && (
         <Notice
           tone="info"
-          icon="tablet-landscape-outline"
+          icon="information-circle-outline"
           message={t('organisation.sso.google.platformNotice')}
         />
       )}

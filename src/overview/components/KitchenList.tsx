@@ -12,7 +12,7 @@ import { useScrollProps } from '../../components/layout/useScrollProps';
 import NoSearchResults from '../../components/states/NoSearchResults';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { useNow } from '../../sync/useNow';
-import { spacing, useLayout } from '../../theme';
+import { commonStyles, spacing, useLayout } from '../../theme';
 import type { Kitchen } from '../rankKitchens';
 import KitchenCard from './KitchenCard';
 import KitchenTableHeader from './KitchenTableHeader';
@@ -69,7 +69,7 @@ const KitchenList = ({
       keyExtractor={({ siteId }) => siteId}
       contentContainerStyle={[
         contentContainerStyle,
-        isSplitView && styles.fullWidth,
+        isSplitView && commonStyles.fullWidth,
       ]}
       refreshControl={refreshControl}
       ItemSeparatorComponent={isTable ? null : ListSeparator}
@@ -106,7 +106,6 @@ const KitchenList = ({
 };
 
 const styles = StyleSheet.create({
-  fullWidth: { maxWidth: '100%' },
   cardsHeader: { paddingBottom: spacing.md },
 });
 

@@ -8,6 +8,7 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import PendingState from '../../components/states/PendingState';
 import { useAppSelector } from '../../store/hooks';
 import StaleDataNotice from '../../sync/components/StaleDataNotice';
+import { commonStyles, useLayout } from '../../theme';
 import EmptyOverview from '../components/EmptyOverview';
 import KitchenList from '../components/KitchenList';
 import OverviewHeader from '../components/OverviewHeader';
@@ -17,6 +18,7 @@ const DEFAULT_DAY_COUNT = 7;
 
 const OverviewScreen = () => {
   const { t } = useTranslation();
+  const { isSplitView } = useLayout();
   const sitesById = useAppSelector(state => state.cache.sites);
   const hasSynced = useAppSelector(state => state.cache.metadata !== null);
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
@@ -53,7 +55,9 @@ const OverviewScreen = () => {
           onRefresh={query.refetch}
         />
       ) : (
-        <ScreenScrollView>
+        <ScreenScrollView
+          contentContainerStyle={isSplitView && commonStyles.fullWidth}
+        >
           {hasNoKitchens ? (
             <EmptyOverview />
           ) : (

@@ -43,9 +43,10 @@ const TemperatureEntry = ({
 }: Props) => {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const { isShort, isTall, hasLargeText } = useLayout();
   const isStacked = height >= MIN_STACKED_HEIGHT;
-  const shortGap = height < MIN_SPACED_HEIGHT ? spacing.xs : spacing.sm;
-  const gap = useLayout().isShort ? shortGap : spacing.md;
+  const gap = height < MIN_SPACED_HEIGHT ? spacing.xs : spacing.sm;
+  const padding = isShort ? gap : spacing.md;
   const { valueC } = parseTemperature(valueText);
 
   const pressKey = (key: KeypadKey) => onChange(applyKey(valueText, key));
@@ -55,13 +56,14 @@ const TemperatureEntry = ({
       style={[
         commonStyles.fill,
         isStacked ? commonStyles.narrowColumn : styles.sideBySide,
+        isTall && !hasLargeText && styles.centered,
       ]}
     >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={commonStyles.fill}
-        contentContainerStyle={[styles.section, { gap, paddingVertical: gap }]}
+        contentContainerStyle={[styles.section, { gap, paddingTop: padding }]}
       >
         <ReadingCard
           valueText={valueText}
@@ -84,7 +86,9 @@ const TemperatureEntry = ({
       <View
         style={[
           styles.section,
-          isStacked ? { paddingBottom: gap } : styles.sideKeypad,
+          isStacked
+            ? { paddingTop: gap, paddingBottom: padding }
+            : styles.sideKeypad,
         ]}
       >
         <Keypad onKeyPress={pressKey} />
@@ -95,6 +99,7 @@ const TemperatureEntry = ({
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: spacing.gutter },
+  centered: { maxHeight: 700, marginVertical: 'auto' },
   sideBySide: { flexDirection: 'row' },
   sideKeypad: { flex: 1, justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import Chip from '../../components/Chip';
 import ChipScroller from '../../components/ChipScroller';
 import type { IconName } from '../../components/Icon';
 import { joinLabels } from '../../i18n/formatters';
-import { commonStyles } from '../../theme';
+import { commonStyles, useLayout } from '../../theme';
 import DetailTextSheet from './DetailTextSheet';
 import PhotoChip from './PhotoChip';
 import {
@@ -28,7 +28,7 @@ type Props = Pick<PhotoField, 'onBeforeCamera' | 'onCameraCancelled'> & {
   details: RecordDetails;
   /** If it returns a promise, a replaced photo is deleted only after that resolves. */
   onChange: (changes: Partial<RecordDetails>) => unknown;
-  /** Scrolls sideways instead of wrapping. */
+  /** Scrolls sideways instead of wrapping, except in a tall window. */
   isSingleRow?: boolean;
   /** Chips shown before the others. */
   children?: ReactNode;
@@ -44,6 +44,7 @@ const DetailChips = ({
   ...cameraCallbacks
 }: Props) => {
   const { t } = useTranslation();
+  const { isTall } = useLayout();
   const [openKind, setOpenKind] = useState<TextKind | null>(null);
 
   const renderTextChip = (kind: TextKind) => {
@@ -76,7 +77,7 @@ const DetailChips = ({
   return (
     <>
       {isSingleRow ? (
-        <ChipScroller>{chips}</ChipScroller>
+        <ChipScroller isWrapping={isTall}>{chips}</ChipScroller>
       ) : (
         <View style={commonStyles.wrappingRow}>{chips}</View>
       )}

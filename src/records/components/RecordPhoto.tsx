@@ -62,7 +62,8 @@ const RecordPhoto = ({ record }: Props) => {
 
 const styles = StyleSheet.create({
   thumbnail: {
-    height: 220,
+    width: '100%',
+    aspectRatio: 3 / 2,
     borderRadius: radii.control,
     backgroundColor: colors.control,
   },

@@ -19,7 +19,6 @@ import SelectField from '../../components/form/SelectField';
 import ActionBar from '../../components/layout/ActionBar';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import MenuRow from '../../components/MenuRow';
-import { joinDetails } from '../../i18n/formatters';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import type { LocalFile } from '../../services/Files';
 import { toSiteOption } from '../../sites/siteOptions';
@@ -105,10 +104,7 @@ const ReportForm = ({ sites, initialSite, initialRange }: Props) => {
           <MenuRow
             icon="document-text-outline"
             title={t('reports.form.lastReport')}
-            subtitle={joinDetails(
-              lastReportDetails.title,
-              lastReportDetails.dates,
-            )}
+            subtitle={`${lastReportDetails.title}\n${lastReportDetails.dates}`}
             onPress={() => openReport(lastReport)}
           />
         )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import Chip from '../../components/Chip';
 import FloatingButton from '../../components/FloatingButton';
+import ListNotices from '../../components/layout/ListNotices';
 import ListSectionHeader from '../../components/layout/ListSectionHeader';
 import ListSeparator from '../../components/layout/ListSeparator';
 import Screen from '../../components/layout/Screen';
@@ -73,7 +74,13 @@ const ScheduleList = ({
         initialNumToRender={INITIAL_CELL_COUNT}
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
-        ListHeaderComponent={entries && <ConnectionNotice />}
+        ListHeaderComponent={
+          entries && (
+            <ListNotices>
+              <ConnectionNotice />
+            </ListNotices>
+          )
+        }
         ListEmptyComponent={
           entries ? (
             <NoSchedules site={site} onCreate={onOpen} />
@@ -90,7 +97,10 @@ const ScheduleList = ({
         }
         ItemSeparatorComponent={ListSeparator}
         renderSectionHeader={({ section }) => (
-          <ListSectionHeader title={section.title} />
+          <ListSectionHeader
+            title={section.title}
+            isFirst={section === sections[0]}
+          />
         )}
         renderItem={({ item: entry }) => (
           <ScheduleRow

@@ -31,10 +31,8 @@ const RecordSummary = ({ check, record, timezone }: Props) => {
     <View accessible style={commonStyles.row}>
       {!hasLargeText && <IconTile icon={getCheckIcon(check.template)} />}
       <TitleBlock
-        title={joinDetails(
-          check.name,
-          record.valueC !== null && formatTemperature(record.valueC),
-        )}
+        title={check.name}
+        reading={record.valueC !== null && formatTemperature(record.valueC)}
         subtitle={joinDetails(
           otherSiteName,
           getRecorderName(record),

@@ -44,57 +44,60 @@ const TodayHeader = ({
   const gap = isShort ? spacing.sm : spacing.lg;
 
   return (
-    <View style={[styles.header, { gap, paddingTop: insets.top + gap }]}>
+    <View style={[styles.header, { paddingTop: insets.top + gap }]}>
       {/* On a tablet the status bar also spans the white rail and detail pane. */}
       {!isTablet && <LightStatusBar />}
       <BrandGradient />
-      <View style={commonStyles.row}>
-        <Touchable
-          role={onSwitchSite ? 'button' : 'heading'}
-          aria-label={joinLabels(
-            title,
-            subtitle,
-            onSwitchSite && t('today.switchSite'),
-          )}
-          disabled={!onSwitchSite}
-          onPress={onSwitchSite}
-          style={styles.site}
-        >
-          <View style={styles.siteName}>
-            <AppText
-              variant="title"
-              color={colors.inverseText}
-              numberOfLines={2}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              style={commonStyles.shrink}
-            >
-              {title}
-            </AppText>
-            {onSwitchSite && (
-              <Icon name="chevron-down" color={colors.inverseText} />
+      <View style={[commonStyles.column, styles.content, { gap }]}>
+        <View style={commonStyles.row}>
+          <Touchable
+            role={onSwitchSite ? 'button' : 'heading'}
+            aria-label={joinLabels(
+              title,
+              subtitle,
+              onSwitchSite && t('today.switchSite'),
             )}
-          </View>
-          <AppText
-            variant="detail"
-            color={colors.inverseText}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            disabled={!onSwitchSite}
+            onPress={onSwitchSite}
+            style={styles.site}
           >
-            {subtitle}
-          </AppText>
-        </Touchable>
-        {siteId ? (
-          <RecorderSwitch siteId={siteId} backgroundColor={colors.surface} />
-        ) : (
-          <Avatar name={user.displayName} backgroundColor={colors.surface} />
-        )}
+            <View style={styles.siteName}>
+              <AppText
+                variant="title"
+                color={colors.inverseText}
+                numberOfLines={2}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                style={commonStyles.shrink}
+              >
+                {title}
+              </AppText>
+              {onSwitchSite && (
+                <Icon name="chevron-down" color={colors.inverseText} />
+              )}
+            </View>
+            <AppText
+              variant="detail"
+              color={colors.inverseText}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          </Touchable>
+          {siteId ? (
+            <RecorderSwitch siteId={siteId} backgroundColor={colors.surface} />
+          ) : (
+            <Avatar name={user.displayName} backgroundColor={colors.surface} />
+          )}
+        </View>
+        {checks.length > 0 && <DayProgress checks={checks} />}
       </View>
-      {checks.length > 0 && <DayProgress checks={checks} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  header: { padding: spacing.gutter },
+  header: { paddingBottom: spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter },
   site: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   siteName: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -46,13 +46,14 @@ const TodayList = ({
   const reminderLeadMins = useAppSelector(
     state => state.preferences.reminderLeadMins,
   );
+  const sections = groupChecks(checks, now, reminderLeadMins);
   const scrollProps = useScrollProps({ hasFloatingButton: true });
   const refreshControl = useRefreshControl(() => dispatch(requestSync()));
 
   return (
     <SectionList
       {...scrollProps}
-      sections={groupChecks(checks, now, reminderLeadMins)}
+      sections={sections}
       keyExtractor={check => check.instance.id}
       initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}
@@ -67,6 +68,7 @@ const TodayList = ({
           title={t(`today.groups.${section.key}`)}
           count={section.data.length}
           tone={GROUP_TONES[section.key]}
+          isFirst={section.key === sections[0]?.key}
         />
       )}
       renderItem={({ item: check }) =>

@@ -1,6 +1,6 @@
 import type { Site } from '@trivet/domain';
 import ClosedNotice from '../../closures/components/ClosedNotice';
-import Stack from '../../components/layout/Stack';
+import ListNotices from '../../components/layout/ListNotices';
 import ReminderPermissionNotice from '../../notification/components/ReminderPermissionNotice';
 import ClockNotice from '../../sync/components/ClockNotice';
 import SyncBanner from '../../sync/components/SyncBanner';
@@ -8,12 +8,12 @@ import SyncBanner from '../../sync/components/SyncBanner';
 type Props = { site: Site; hasChecks: boolean };
 
 const TodayNotices = ({ site, hasChecks }: Props) => (
-  <Stack>
+  <ListNotices>
     <SyncBanner />
     {hasChecks && <ClosedNotice site={site} />}
     <ClockNotice />
     <ReminderPermissionNotice />
-  </Stack>
+  </ListNotices>
 );
 
 export default TodayNotices;
