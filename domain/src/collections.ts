@@ -23,3 +23,17 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
 export function removeDuplicates<Value>(values: Value[]): Value[] {
   return [...new Set(values)];
 }
+
+/** Returns the fields of `input` that differ from `original`. As a PATCH body, it keeps concurrent changes to other fields. */
+export function pickChangedFields<Input extends object>(
+  original: NoInfer<Input>,
+  input: Input,
+): Partial<Input> {
+  const changedFields: Partial<Input> = {};
+  for (const field in input) {
+    if (JSON.stringify(input[field]) !== JSON.stringify(original[field])) {
+      changedFields[field] = input[field];
+    }
+  }
+  return changedFields;
+}

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 type FormatTime = (instant: string) => string;
 
-/** Says when the fail was recorded and by whom, or when the check was due. */
+/** Describes when the fail was recorded and by whom, or when the check was due. */
 export function describeAlertOrigin(
   { kind, record, instance }: AlertDetail,
   formatTime: FormatTime,
@@ -13,7 +13,7 @@ export function describeAlertOrigin(
     : t('alerts.dueAt', { time: formatTime(instance.dueAt) });
 }
 
-/** Says what has been done about the alert so far. */
+/** Describes what has been done about the alert so far. */
 export function describeAlertProgress(
   { kind, record, ackAt, ackByName, resolvedAt }: AlertDetail,
   formatTime: FormatTime,

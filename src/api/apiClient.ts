@@ -18,7 +18,7 @@ export const TRANSFER_TIMEOUT_MS = 120_000;
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
-/** A captive portal answers 200 with HTML, which must not pass for success. */
+/** A captive portal responds 200 with HTML, which must not count as a success. */
 function requireJsonBody(response: AxiosResponse): AxiosResponse {
   const isJson = typeof response.data === 'object' && response.data !== null;
   if (response.status !== 204 && !isJson) {

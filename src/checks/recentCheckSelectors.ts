@@ -11,7 +11,7 @@ import {
 } from '../sync/localDataSelectors';
 import {
   applyLocalRecords,
-  groupRecordsOf,
+  groupInstanceRecords,
   mergeInstances,
 } from '../sync/mergeLocalData';
 import { buildCheck, type Check } from './Check';
@@ -36,7 +36,7 @@ export const selectRecentChecks = createSelector(
     const isRecent = (instance: CheckInstance) =>
       instance.localDate >= firstDate && instance.siteId === siteId;
     const instances = mergeInstances(instanceSources, isRecent);
-    const recordsByInstanceId = groupRecordsOf(
+    const recordsByInstanceId = groupInstanceRecords(
       instances.map(({ id }) => id),
       recordSources,
     );

@@ -9,7 +9,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectSiteClosures } from '../sync/cache/cacheSelectors';
 import { useNow } from '../sync/useNow';
 
-/** Says why `site` is closed today and until when. Returns undefined when it is open. */
+/** Describes why `site` is closed today and until when. Returns undefined when it is open. */
 export function useClosureMessage(site: Site): string | undefined {
   const { t } = useTranslation();
   const today = getLocalDate(useNow(), site.timezone);

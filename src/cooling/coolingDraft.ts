@@ -15,7 +15,7 @@ import type { NewRecord } from '../recording/saveRecord';
 /** How long before each stage's deadline its reading is due. */
 export const COOLING_LEAD_MINS = 10;
 
-/** A batch that is cooling. It stands alone, because it outlives the cache and the session. */
+/** A batch that is cooling. It is self-contained, because it outlives the cache and the session. */
 export type CoolingDraft = {
   /** Fixed at the start, so that closing the batch twice gives one record. */
   recordId: string;

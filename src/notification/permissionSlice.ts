@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { NotificationPermission } from '../services/Notifications';
 
-/** Assumed granted until the system has answered, so that no notice precedes its prompt. */
+/** Assumed granted until the permission is read, so that no notice precedes its prompt. */
 const initialState: NotificationPermission = {
   isGranted: true,
   canScheduleExactAlarms: true,

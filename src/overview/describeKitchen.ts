@@ -1,9 +1,9 @@
 import {
   countDaysBetween,
+  countProblems,
   countWholeMinutes,
   formatDate,
   getLocalDate,
-  measureProblems,
   MINUTES_PER_HOUR,
   type SiteOverview,
 } from '@trivet/domain';
@@ -32,7 +32,7 @@ function getDefaultBadge(overview: SiteOverview): BadgeProps {
 
 /** Returns a badge for each problem, or one that says why there is none. */
 export function listStatusBadges(overview: SiteOverview): BadgeProps[] {
-  const badges = measureProblems(overview)
+  const badges = countProblems(overview)
     .filter(({ count }) => count > 0)
     .map(({ name, count }) => ({
       tone: PROBLEM_TONES[name],

@@ -8,7 +8,7 @@ import {
 } from '@trivet/domain';
 import type { Check } from '../checks/Check';
 
-/** A unit that was read this recently has had its turn in the round. */
+/** A unit that was read this recently counts as read in the current round. */
 const ROUND_DURATION_MINS = 15;
 
 function getUnitKey({ instance }: Check): string {

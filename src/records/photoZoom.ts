@@ -35,10 +35,10 @@ export function scaleZoom(
   size: Size,
 ): Zoom {
   const scale = clampValue(zoom.scale * factor, 1, MAX_SCALE);
-  const growth = scale / zoom.scale - 1;
+  const scaleIncrease = scale / zoom.scale - 1;
   const offset = {
-    x: (size.width / 2 + zoom.x - focus.x) * growth,
-    y: (size.height / 2 + zoom.y - focus.y) * growth,
+    x: (size.width / 2 + zoom.x - focus.x) * scaleIncrease,
+    y: (size.height / 2 + zoom.y - focus.y) * scaleIncrease,
   };
   return panZoom({ ...zoom, scale }, offset, size);
 }

@@ -23,7 +23,7 @@ export function useRecordDetail(recordId: string, now: string) {
     }
   }, [isQueued, refetch]);
 
-  // Only the device knows of a re-check or a second record that it has not uploaded.
+  // Only the device holds a re-check or a second record that it has not uploaded.
   const hasUnsyncedLinks = [
     ...(localRecord?.otherRecords ?? []),
     ...(localRecord?.recheck?.records ?? []),

@@ -1,9 +1,9 @@
 import {
+  pickChangedFields,
   type ReportSubscription,
   reportSubscriptionInputSchema,
 } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
-import { pickChangedFields } from '../api/pickChangedFields';
 import {
   useCreateSubscriptionMutation,
   useUpdateSubscriptionMutation,

@@ -1,6 +1,10 @@
-import { DEFAULT_TIMEZONE, type Site, siteInputSchema } from '@trivet/domain';
+import {
+  DEFAULT_TIMEZONE,
+  pickChangedFields,
+  type Site,
+  siteInputSchema,
+} from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
-import { pickChangedFields } from '../api/pickChangedFields';
 import { useCreateSiteMutation, useUpdateSiteMutation } from '../api/sitesApi';
 import { useSchemaForm } from '../components/form/useSchemaForm';
 import { useSaveAndClose } from '../navigation/useSaveAndClose';

@@ -8,7 +8,7 @@ import { selectAlertRecords, selectAlerts } from './localDataSelectors';
 
 export type Conflict = { check: Check; timezone: string; raisedAt: string };
 
-/** The current site's checks that were recorded twice and that no manager has dealt with. */
+/** The current site's checks that were recorded twice and that no manager has acknowledged. */
 export const selectConflicts = createSelector(
   [
     selectCurrentSite,

@@ -21,7 +21,7 @@ import {
 } from './cache/cacheSelectors';
 import {
   applyLocalRecords,
-  groupRecordsOf,
+  groupInstanceRecords,
   mergeById,
   mergeInstances,
   mergeRecords,
@@ -58,7 +58,7 @@ export function selectInstanceRecords(
   state: RootState,
   instanceId: string,
 ): CheckRecord[] {
-  const groups = groupRecordsOf([instanceId], selectRecordSources(state));
+  const groups = groupInstanceRecords([instanceId], selectRecordSources(state));
   return groups.get(instanceId) ?? [];
 }
 
@@ -75,7 +75,7 @@ export const selectAlerts = createSelector(
 export const selectAlertRecords = createSelector(
   [selectAlerts, selectRecordSources],
   (alerts, sources) =>
-    groupRecordsOf(
+    groupInstanceRecords(
       alerts.map(alert => alert.instanceId),
       sources,
     ),

@@ -5,7 +5,7 @@ import {
   buildRecordUpload,
   createId,
 } from '../../__tests__/support/builders';
-import { groupRecordsOf, mergeInstances } from './mergeLocalData';
+import { groupInstanceRecords, mergeInstances } from './mergeLocalData';
 
 function buildEntry(outcome, uploadFields = {}) {
   return {
@@ -41,7 +41,7 @@ it('groups the cached and queued records of only the given instances', () => {
   const { id } = buildInstance();
   const otherInstance = buildInstance({ id: createId() });
 
-  const groups = groupRecordsOf([id], {
+  const groups = groupInstanceRecords([id], {
     cachedRecords: [buildCheckRecord({ outcome: 'fail' })],
     entries: [
       buildEntry('pass'),

@@ -48,7 +48,7 @@ export function mergeRecords({
 }
 
 /** Merges only the records of `instanceIds`. */
-export function groupRecordsOf(
+export function groupInstanceRecords(
   instanceIds: string[],
   { cachedRecords, entries }: RecordSources,
 ): Map<string, CheckRecord[]> {

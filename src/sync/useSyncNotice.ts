@@ -12,7 +12,7 @@ import { selectIsOffline } from './syncSlice';
 import { useIsUploadDelayed } from './useIsUploadDelayed';
 import { useNow } from './useNow';
 
-/** Returns the most pressing thing to say about sync, or null when there is nothing. */
+/** Returns the highest-priority sync notice, or null when there is none. */
 export function useSyncNotice(): ComponentProps<typeof Notice> | null {
   const { t } = useTranslation();
   const now = useNow();

@@ -1,6 +1,5 @@
-import { type User, userInputSchema } from '@trivet/domain';
+import { pickChangedFields, type User, userInputSchema } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
-import { pickChangedFields } from '../api/pickChangedFields';
 import { useInviteUserMutation, useUpdateUserMutation } from '../api/usersApi';
 import { useSchemaForm } from '../components/form/useSchemaForm';
 import { useSaveAndClose } from '../navigation/useSaveAndClose';

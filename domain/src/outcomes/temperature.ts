@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { withCode } from '../validation/fieldErrors';
+import { reportCode } from '../validation/fieldErrors';
 
 const MIN_TEMPERATURE_C = -40;
 const MAX_TEMPERATURE_C = 150;
@@ -15,11 +15,11 @@ function roundToTenth(value: number): number {
 
 export const temperatureSchema = z
   .number()
-  .min(MIN_TEMPERATURE_C, withCode('temperature_out_of_range'))
-  .max(MAX_TEMPERATURE_C, withCode('temperature_out_of_range'))
+  .min(MIN_TEMPERATURE_C, reportCode('temperature_out_of_range'))
+  .max(MAX_TEMPERATURE_C, reportCode('temperature_out_of_range'))
   .refine(
     valueC => valueC === roundToTenth(valueC),
-    withCode('too_many_decimals'),
+    reportCode('too_many_decimals'),
   )
   // Adding 0 converts -0 to 0.
   .transform(valueC => valueC + 0);
@@ -29,9 +29,9 @@ export const temperatureTextSchema = z
   .string()
   .trim()
   .overwrite(text => text.replace(',', '.').replace('−', '-'))
-  .min(1, withCode('required'))
-  .regex(/^-?(\d+(\.\d+)?|\.\d+)$/, withCode('invalid_number'))
-  .refine(text => !/\.\d\d/.test(text), withCode('too_many_decimals'))
+  .min(1, reportCode('required'))
+  .regex(/^-?(\d+(\.\d+)?|\.\d+)$/, reportCode('invalid_number'))
+  .refine(text => !/\.\d\d/.test(text), reportCode('too_many_decimals'))
   .transform(Number)
   .pipe(temperatureSchema);
 

@@ -43,7 +43,7 @@ export function rateDay(day: RecentDay): Rating {
 }
 
 /** Counts each kind of problem that needs attention, the most serious first. */
-export function measureProblems(site: SiteOverview) {
+export function countProblems(site: SiteOverview) {
   const isOftenMissed =
     rateCompletion(site.totals.completionPercent) === 'poor';
   return [
@@ -56,12 +56,12 @@ export function measureProblems(site: SiteOverview) {
 }
 
 export function needsAttention(site: SiteOverview): boolean {
-  return measureProblems(site).some(({ count }) => count > 0);
+  return countProblems(site).some(({ count }) => count > 0);
 }
 
 function buildSeverityKey(site: SiteOverview): number[] {
   const missedPercent = 100 - (site.totals.completionPercent ?? 100);
-  const problemCounts = measureProblems(site).map(({ count }) => count);
+  const problemCounts = countProblems(site).map(({ count }) => count);
   return [...problemCounts, missedPercent, site.totals.failedCount];
 }
 

@@ -18,18 +18,6 @@ export type RecordEdit = z.output<typeof recordEditSchema>;
 
 const EDITABLE_RECORD_FIELDS = recordEditSchema.keyof().options;
 
-/** Returns the editable fields of `values` that differ from those of `reference`. */
-export function pickChangedFields(
-  values: RecordEdit,
-  reference: RecordEdit,
-): Partial<RecordEdit> {
-  return Object.fromEntries(
-    EDITABLE_RECORD_FIELDS.filter(
-      field => values[field] !== reference[field],
-    ).map(field => [field, values[field]]),
-  );
-}
-
 /** Returns the editable fields that an audit entry changed. An empty value is null. */
 export function listFieldChanges({ before, after }: AuditEntry) {
   const toText = (value: unknown) => (typeof value === 'string' ? value : null);

@@ -8,7 +8,7 @@ import {
 import { coolingReadingSchema } from '../outcomes/cooling';
 import { itemResultSchema } from '../outcomes/passFail';
 import { temperatureSchema } from '../outcomes/temperature';
-import { addFieldErrors, withCode } from '../validation/fieldErrors';
+import { addFieldErrors, reportCode } from '../validation/fieldErrors';
 import {
   allowOmitted,
   buildListSchema,
@@ -70,7 +70,7 @@ export const startRequestSchema = z.object({
   instance: allowOmitted(
     // A re-check is always a temperature check.
     instanceUploadSchema.refine(instance => !instance.recheckOfRecordId, {
-      ...withCode('not_allowed'),
+      ...reportCode('not_allowed'),
       path: ['recheckOfRecordId'],
     }),
   ),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_CLOSURE_PERIODS, MAX_CLOSURES_PER_REQUEST } from '../limits';
 import { countDaysBetween } from '../time/dates';
-import { withCode } from '../validation/fieldErrors';
+import { reportCode } from '../validation/fieldErrors';
 import {
   buildListSchema,
   dateSchema,
@@ -18,7 +18,7 @@ export const closurePeriodSchema = z
     endDate: dateSchema,
   })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
-    ...withCode('end_before_start'),
+    ...reportCode('end_before_start'),
     path: ['endDate'],
   });
 export type ClosurePeriod = z.output<typeof closurePeriodSchema>;

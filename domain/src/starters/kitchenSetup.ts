@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { removeDuplicates } from '../collections';
 import { type Schedule, weekdaysSchema } from '../schedules/schedule';
 import { siteInputSchema } from '../sites/site';
-import { withCode } from '../validation/fieldErrors';
+import { reportCode } from '../validation/fieldErrors';
 import { idSchema, timeSchema } from '../validation/fields';
 import { type StarterKey, STARTERS, starterSelectionSchema } from './library';
 import type { SuggestedTiming } from './starter';
@@ -19,16 +19,16 @@ export const kitchenProfileSchema = z
     freezerCount: unitCountSchema,
     weekdays: weekdaysSchema.refine(
       weekdays => weekdays.length > 0,
-      withCode('weekdays_required'),
+      reportCode('weekdays_required'),
     ),
     openingTime: timeSchema,
     mealServices: siteInputSchema.shape.mealServices
       .unwrap()
-      .refine(services => services.length > 0, withCode('times_required')),
+      .refine(services => services.length > 0, reportCode('times_required')),
     closingTime: timeSchema,
   })
   .refine(({ openingTime, closingTime }) => openingTime < closingTime, {
-    ...withCode('closing_before_opening'),
+    ...reportCode('closing_before_opening'),
     path: ['closingTime'],
   });
 export type KitchenProfile = z.output<typeof kitchenProfileSchema>;

@@ -6,7 +6,7 @@ import {
   type TemplateContent,
   templateContentSchema,
 } from '../templates/templateContent';
-import { withCode } from '../validation/fieldErrors';
+import { reportCode } from '../validation/fieldErrors';
 import { buildListSchema } from '../validation/fields';
 import { CHECKLIST_STARTERS } from './checklistStarters';
 import { COOLING_STARTERS } from './coolingStarters';
@@ -26,7 +26,7 @@ export const STARTER_KEYS = Object.keys(STARTERS) as StarterKey[];
 
 export const starterSelectionSchema = z.object({
   starterKeys: buildListSchema(z.enum(STARTER_KEYS), STARTER_KEYS.length)
-    .refine(keys => keys.length > 0, withCode('required'))
+    .refine(keys => keys.length > 0, reportCode('required'))
     .transform(removeDuplicates),
 });
 

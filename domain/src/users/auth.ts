@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { withCode } from '../validation/fieldErrors';
+import { reportCode } from '../validation/fieldErrors';
 import { emailSchema, idSchema, nameSchema } from '../validation/fields';
 import type { User } from './user';
 
@@ -18,8 +18,8 @@ export const verifyRequestSchema = z.object({
   code: z
     .string()
     .trim()
-    .regex(/^\d+$/, withCode('invalid_code'))
-    .length(SIGN_IN_CODE_LENGTH, withCode('invalid_code')),
+    .regex(/^\d+$/, reportCode('invalid_code'))
+    .length(SIGN_IN_CODE_LENGTH, reportCode('invalid_code')),
   signUp: signUpSchema.optional(),
   orgId: idSchema.optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { withCode } from '../validation/fieldErrors';
+import { reportCode } from '../validation/fieldErrors';
 import {
   emailSchema,
   nameSchema,
@@ -27,19 +27,19 @@ export const ssoInputSchema = z.discriminatedUnion('provider', [
     // A GUID names one tenant, whereas `common` would admit every tenant.
     tenantId: nameSchema
       .toLowerCase()
-      .regex(z.regexes.guid, withCode('invalid_tenant_id')),
+      .regex(z.regexes.guid, reportCode('invalid_tenant_id')),
   }),
   z.object({
     ...clientFields,
     provider: z.literal('google'),
     hostedDomain: nameSchema
       .toLowerCase()
-      .regex(z.regexes.domain, withCode('invalid_domain')),
+      .regex(z.regexes.domain, reportCode('invalid_domain')),
   }),
   z.object({
     ...clientFields,
     provider: z.literal('oidc'),
-    issuer: nameSchema.regex(ISSUER_URL, withCode('invalid_url')),
+    issuer: nameSchema.regex(ISSUER_URL, reportCode('invalid_url')),
   }),
 ]);
 export type SsoInput = z.output<typeof ssoInputSchema>;

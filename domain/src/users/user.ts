@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { withCode } from '../validation/fieldErrors';
+import { reportCode } from '../validation/fieldErrors';
 import { emailSchema, nameSchema, siteIdsSchema } from '../validation/fields';
 
 /** In ascending order of privilege. */
@@ -22,7 +22,7 @@ export type User = {
 export const userInputSchema = z.object({
   email: emailSchema,
   displayName: nameSchema,
-  role: z.enum(ROLES, withCode('unknown_role')),
+  role: z.enum(ROLES, reportCode('unknown_role')),
   siteIds: siteIdsSchema.default([]),
   active: z.boolean().default(true),
 });

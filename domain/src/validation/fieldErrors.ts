@@ -66,7 +66,7 @@ export function isFieldErrorCode(value: unknown): value is FieldErrorCode {
 }
 
 /** Type-checks the code that a zod check reports. */
-export function withCode(error: FieldErrorCode) {
+export function reportCode(error: FieldErrorCode) {
   return { error };
 }
 

@@ -7,7 +7,7 @@ import {
   MAX_SITES_PER_REQUEST,
 } from '../limits';
 import { isKnownTimezone } from '../time/timezones';
-import { type FieldErrorCode, withCode } from './fieldErrors';
+import { type FieldErrorCode, reportCode } from './fieldErrors';
 
 /** NUL and unpaired surrogates, which PostgreSQL cannot store. */
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/u;
@@ -19,10 +19,10 @@ function buildTextSchema(maxLength: number, tooLongCode: FieldErrorCode) {
   return z
     .string()
     .trim()
-    .max(maxLength, withCode(tooLongCode))
+    .max(maxLength, reportCode(tooLongCode))
     .refine(
       text => !UNSTORABLE_CHARACTERS.test(text),
-      withCode('invalid_characters'),
+      reportCode('invalid_characters'),
     );
 }
 
@@ -50,9 +50,9 @@ export function buildListSchema<Schema extends z.ZodType>(
 const shortTextSchema = buildTextSchema(MAX_NAME_LENGTH, 'name_too_long');
 const longTextSchema = buildTextSchema(MAX_NOTE_LENGTH, 'note_too_long');
 
-export const nameSchema = shortTextSchema.min(1, withCode('required'));
+export const nameSchema = shortTextSchema.min(1, reportCode('required'));
 export const optionalNameSchema = allowBlank(shortTextSchema);
-export const noteSchema = longTextSchema.min(1, withCode('required'));
+export const noteSchema = longTextSchema.min(1, reportCode('required'));
 export const optionalNoteSchema = allowBlank(longTextSchema);
 
 export const idSchema = z.guid().toLowerCase();
@@ -62,36 +62,36 @@ export const siteIdsSchema = buildListSchema(
 ).transform(removeDuplicates);
 export const requiredSiteIdsSchema = siteIdsSchema.refine(
   siteIds => siteIds.length > 0,
-  withCode('sites_required'),
+  reportCode('sites_required'),
 );
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .min(1, withCode('required'))
-  .max(MAX_EMAIL_LENGTH, withCode('invalid_email'))
-  .pipe(z.email(withCode('invalid_email')));
+  .min(1, reportCode('required'))
+  .max(MAX_EMAIL_LENGTH, reportCode('invalid_email'))
+  .pipe(z.email(reportCode('invalid_email')));
 
 export const dateSchema = z.iso
-  .date(withCode('invalid_date'))
-  .regex(SUPPORTED_YEAR, withCode('invalid_date'));
+  .date(reportCode('invalid_date'))
+  .regex(SUPPORTED_YEAR, reportCode('invalid_date'));
 
 export const timeSchema = z
   .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, withCode('invalid_time'));
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, reportCode('invalid_time'));
 
 /** Normalises to UTC with milliseconds, so that equal instants are equal strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .regex(SUPPORTED_YEAR, withCode('invalid_date'))
+  .regex(SUPPORTED_YEAR, reportCode('invalid_date'))
   .transform(instant => new Date(instant).toISOString());
 
 export const timezoneSchema = z
   .string()
-  .refine(isKnownTimezone, withCode('unknown_timezone'));
+  .refine(isKnownTimezone, reportCode('unknown_timezone'));
 
 export const durationMinsSchema = z
   .int()
-  .min(0, withCode('duration_out_of_range'))
-  .max(MAX_DURATION_MINS, withCode('duration_out_of_range'));
+  .min(0, reportCode('duration_out_of_range'))
+  .max(MAX_DURATION_MINS, reportCode('duration_out_of_range'));

@@ -38,8 +38,8 @@ export function buildResolveAlertsQuery(
   `;
 }
 
-/** Resolves the overdue and missed alerts of `instanceIds`, or only those of `kinds`. */
-export async function resolveDeadlineAlerts(
+/** `kinds` defaults to overdue and missed. */
+export async function resolveAlerts(
   transaction: Database,
   instanceIds: string[],
   resolvedAt: string,

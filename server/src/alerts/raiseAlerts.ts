@@ -5,7 +5,7 @@ import { matchAny } from '../database/expressions';
 import { buildCategoryExpression } from '../overview/totals';
 import { notifySitesChanged } from '../push/changeChannel';
 import { buildInstanceAlert } from './buildInstanceAlert';
-import { createAlerts, resolveDeadlineAlerts } from './queries';
+import { createAlerts, resolveAlerts } from './queries';
 
 const BATCH_SIZE = 1000;
 
@@ -59,7 +59,7 @@ async function raiseAlertBatch(
     transaction,
     instances.map(instance => buildInstanceAlert(instance.kind, instance, now)),
   );
-  await resolveDeadlineAlerts(transaction, missedIds, now, ['overdue']);
+  await resolveAlerts(transaction, missedIds, now, ['overdue']);
   // Writes the overdue instances too, so that a concurrent upload retries and resolves their alerts.
   await sql`
     update instances

@@ -4,7 +4,7 @@ import { Placeholder } from './defineStatement';
 import type { Tables } from './tables';
 
 /**
- * Defines an insert whose rows travel as one JSON parameter, so the statement
+ * Defines an insert whose rows are sent as one JSON parameter, so the statement
  * is the same for any number of rows, including none. Properties outside
  * `columns` are ignored, and JSON columns take their parsed value.
  */

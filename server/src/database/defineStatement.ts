@@ -1,7 +1,7 @@
 import type { CompiledQuery, RawBuilder } from 'kysely';
 import type { Database } from './connection';
 
-/** Stands in a statement for a parameter that each execution supplies. */
+/** Marks a statement parameter whose value each execution supplies. */
 export class Placeholder {
   constructor(readonly name: string) {}
 }

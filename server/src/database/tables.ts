@@ -54,7 +54,7 @@ export type Tables = {
     issuer: string;
     email: string;
     codeChallenge: string;
-    /** Set with `subject` and `isEmailVerified` when the provider has answered. */
+    /** Set with `subject` and `isEmailVerified` by the provider's callback. */
     codeHash: string | null;
     subject: string | null;
     isEmailVerified: Generated<boolean>;

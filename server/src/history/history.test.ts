@@ -84,7 +84,7 @@ describe('GET /history', () => {
     ['from=2027-01-12&to=2027-01-11', { to: 'end_before_start' }],
     ['status=lost', { status: 'invalid' }],
     ['cursor=abc', { cursor: 'invalid' }],
-  ])('answers 422 to %s', async (query, fieldErrors) => {
+  ])('returns 422 to %s', async (query, fieldErrors) => {
     expect(await kitchen.admin.get(`/history?${query}`)).toMatchObject({
       status: 422,
       body: { error: { fieldErrors } },

@@ -1,6 +1,6 @@
 import type { StoredInstance } from '@trivet/domain';
 import { sql } from 'kysely';
-import { resolveDeadlineAlerts } from '../alerts/queries';
+import { resolveAlerts } from '../alerts/queries';
 import { splitIntoBatches } from '../database/batches';
 import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
@@ -54,5 +54,5 @@ export async function updateInstances(
   const cancelledIds = instances
     .filter(({ cancelledAt }) => cancelledAt !== null)
     .map(({ id }) => id);
-  await resolveDeadlineAlerts(transaction, cancelledIds, now);
+  await resolveAlerts(transaction, cancelledIds, now);
 }

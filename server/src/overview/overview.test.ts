@@ -130,7 +130,7 @@ describe('GET /overview', () => {
   });
 
   it.each(['from=2027-02-30', 'from=2027-01-12&to=2027-01-11'])(
-    'answers 422 to %s',
+    'returns 422 to %s',
     async query => {
       expect((await kitchen.admin.get(`/overview?${query}`)).status).toBe(422);
     },

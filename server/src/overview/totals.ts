@@ -6,7 +6,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 
 // The SQL counterpart of the domain's getInstanceCategory and calculateTotals.
-// A property test holds them equal.
+// A property test asserts that they are equal.
 
 export type Counts = Omit<Totals, 'completionPercent'>;
 

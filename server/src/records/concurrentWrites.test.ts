@@ -7,7 +7,7 @@ import {
   toTestInstant,
 } from '../../../__tests__/support/recordingKitchen';
 import { setUpTestServer } from '../../../__tests__/support/startTestServer';
-import { waitUntil } from '../../../__tests__/support/waitUntil';
+import { waitForBlockedQuery } from '../../../__tests__/support/waitForBlockedQuery';
 import { raiseAlerts } from '../alerts/raiseAlerts';
 import { startCooling } from './startCooling';
 import { uploadRecords } from './upload/uploadRecords';
@@ -21,9 +21,9 @@ beforeEach(async () => {
   kitchen = await createRecordingKitchen(server);
 });
 
-/** Returns a context that awaits `interleave` after its first query. */
-function interleaveAfterFirstQuery(interleave) {
-  const runOnce = jest.fn().mockImplementationOnce(interleave);
+/** Returns a context that awaits `concurrentWrite` after its first query. */
+function interleaveAfterFirstQuery(concurrentWrite) {
+  const runOnce = jest.fn().mockImplementationOnce(concurrentWrite);
   const database = server.dependencies.database.withPlugin({
     transformQuery: ({ node }) => node,
     async transformResult({ result }) {
@@ -34,24 +34,17 @@ function interleaveAfterFirstQuery(interleave) {
   return { ...server.dependencies, database, user: kitchen.admin.user };
 }
 
-function uploadAround(interleave, fields = {}) {
-  return uploadRecords(interleaveAfterFirstQuery(interleave), {
+function uploadWithConcurrentWrite(concurrentWrite, fields = {}) {
+  return uploadRecords(interleaveAfterFirstQuery(concurrentWrite), {
     deviceId: 'tablet',
     sentAt: kitchen.instance.dueAt,
     records: [kitchen.buildUpload(fields)],
   });
 }
 
-async function hasBlockedQuery() {
-  const rows = await server.queryRows(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rows.length > 0;
-}
-
 describe('a change between an upload’s read and its write', () => {
   it('keeps another device’s fail', async () => {
-    await uploadAround(() => kitchen.uploadRecord(FAILED_READING));
+    await uploadWithConcurrentWrite(() => kitchen.uploadRecord(FAILED_READING));
 
     expect((await kitchen.findInstance()).outcome).toBe('fail');
   });
@@ -59,7 +52,7 @@ describe('a change between an upload’s read and its write', () => {
   it('raises no conflict with a record that was voided', async () => {
     const { id } = await kitchen.uploadRecord();
 
-    await uploadAround(() =>
+    await uploadWithConcurrentWrite(() =>
       kitchen.admin.post(`/records/${id}/void`, { reason: 'Wrong fridge' }),
     );
 
@@ -69,7 +62,7 @@ describe('a change between an upload’s read and its write', () => {
   it('keeps a conflict flag when the upload attaches a photo', async () => {
     const { id } = await kitchen.uploadRecord();
 
-    await uploadAround(() => kitchen.uploadRecord(), {
+    await uploadWithConcurrentWrite(() => kitchen.uploadRecord(), {
       id,
       photoBase64: JPEG_BASE64,
     });
@@ -83,7 +76,7 @@ describe('a change between an upload’s read and its write', () => {
   it('keeps the deadline of an edited schedule', async () => {
     await server.setTime(toTestInstant('09:55'));
 
-    await uploadAround(() =>
+    await uploadWithConcurrentWrite(() =>
       kitchen.admin.patch(`/schedules/${kitchen.instance.scheduleId}`, {
         graceMins: 60,
       }),
@@ -96,7 +89,7 @@ describe('a change between an upload’s read and its write', () => {
   });
 
   it('reinstates an instance that a closure cancelled', async () => {
-    await uploadAround(() =>
+    await uploadWithConcurrentWrite(() =>
       createTestClosure(kitchen.admin, { siteId: kitchen.site.id }),
     );
 
@@ -119,11 +112,14 @@ describe('a change between an upload’s read and its write', () => {
       recheckDueAt: recheck.dueAt,
     };
 
-    await uploadAround(() => kitchen.uploadRecord({ instance: recheck }), {
-      ...FAILED_READING,
-      id,
-      correctiveAction,
-    });
+    await uploadWithConcurrentWrite(
+      () => kitchen.uploadRecord({ instance: recheck }),
+      {
+        ...FAILED_READING,
+        id,
+        correctiveAction,
+      },
+    );
 
     expect((await kitchen.findInstance(recheck.id)).outcome).toBe('pass');
   });
@@ -136,7 +132,7 @@ it('resolves an alert that the job commits while an on-time upload waits for its
   await raiseAlerts(
     interleaveAfterFirstQuery(() => {
       upload = kitchen.uploadRecord();
-      return waitUntil(hasBlockedQuery);
+      return waitForBlockedQuery(server);
     }),
   );
   await upload;

@@ -65,7 +65,7 @@ describe('a photo', () => {
     expect(result.fieldErrors).toEqual({ photoBase64: code });
   });
 
-  it('answers 404 to a user without its site', async () => {
+  it('returns 404 to a user without its site', async () => {
     const { id } = await uploadPhoto(createId(), JPEG);
     const staff = await createTestUser(server, kitchen.admin);
 

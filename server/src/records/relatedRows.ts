@@ -11,8 +11,8 @@ import type { Database } from '../database/connection';
 import { defineStatement } from '../database/defineStatement';
 import { selectJsonRows } from '../database/selectJsonRows';
 import type { Tables } from '../database/tables';
+import { getCanonicalId } from './getCanonicalId';
 import { RECORD_COLUMNS } from './queries';
-import { getCanonicalId } from './resolveInstance';
 
 const COLUMNS = {
   sites: ['id', 'orgId', 'timezone'],

@@ -4,13 +4,12 @@ import {
   buildScheduledInstance,
   type CheckInstance,
   findTemplateVersion,
-  getRecheckInstanceId,
-  getScheduledInstanceId,
   type InstanceUpload,
   type TemplateVersion,
   toInstant,
 } from '@trivet/domain';
 import { createValidationError } from '../http/errors';
+import { getCanonicalId } from './getCanonicalId';
 import { getReference, type References } from './references';
 
 export type ResolvedInstance = {
@@ -19,15 +18,6 @@ export type ResolvedInstance = {
   /** The version that the user saw; null for a custom check. */
   template: TemplateVersion | null;
 };
-
-/** The server derives the id of an instance that it creates, so that one occurrence is never stored twice. */
-export function getCanonicalId(upload: InstanceUpload): string {
-  const { id, scheduleId, localDate, localTime, recheckOfRecordId } = upload;
-  if (scheduleId && localDate && localTime) {
-    return getScheduledInstanceId(scheduleId, localDate, localTime);
-  }
-  return recheckOfRecordId ? getRecheckInstanceId(recheckOfRecordId) : id;
-}
 
 function getUploadedTemplate(
   upload: InstanceUpload,

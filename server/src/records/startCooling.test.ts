@@ -75,13 +75,13 @@ describe('POST /instances/{id}/start', () => {
     expect((await kitchen.findInstance(instance.id)).startedAt).toBe(dueAt);
   });
 
-  it('answers 404 to another organisation', async () => {
+  it('returns 404 to another organisation', async () => {
     const otherAdmin = await createTestOrganisation(server);
 
     expect((await startCooling('10:00', otherAdmin)).status).toBe(404);
   });
 
-  it('answers 422 for a temperature check', async () => {
+  it('returns 422 for a temperature check', async () => {
     kitchen = await createRecordingKitchen(server);
 
     expect((await startCooling('10:00')).status).toBe(422);

@@ -8,7 +8,7 @@ import {
   startInstance,
   type StartRequest,
 } from '@trivet/domain';
-import { resolveDeadlineAlerts } from '../alerts/queries';
+import { resolveAlerts } from '../alerts/queries';
 import type { UserContext } from '../context';
 import { INSTANCE_COLUMNS } from '../database/columns';
 import { retryWriteConflicts } from '../database/retryWriteConflicts';
@@ -35,7 +35,7 @@ async function loadInstance(
   };
 }
 
-/** The earliest start stands, and a recorded instance does not change. */
+/** The earliest start is kept, and a recorded instance does not change. */
 function canStart(instance: CheckInstance, startedAt: string): boolean {
   return (
     instance.outcome === null &&
@@ -71,7 +71,7 @@ async function saveStart(
       transaction,
     );
     if (status !== 'missed') {
-      await resolveDeadlineAlerts(transaction, [instance.id], now);
+      await resolveAlerts(transaction, [instance.id], now);
     }
   });
   return { ...startedInstance, status };

@@ -56,7 +56,7 @@ async function listInstanceIds(
   return rows.map(({ id }) => id);
 }
 
-/** An instance travels with all of its records and alerts, so that a device never holds part of a check. */
+/** A page includes each instance with all of its records and alerts, so that a device never holds part of a check. */
 export async function loadCheckChanges(
   transaction: Database,
   filter: CheckFilter,

@@ -15,7 +15,7 @@ export const SITE_ROW_STAMPS = sql`
 `;
 
 /**
- * Most pulls find nothing, so this answers for every synced table in one query.
+ * Most pulls find nothing, so this checks every synced table in one query.
  * A new template version always comes with a change to its template.
  */
 export async function hasChanges(

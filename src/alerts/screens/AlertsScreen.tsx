@@ -21,7 +21,7 @@ import {
 } from '../useOpenAlertCounts';
 
 const STATUSES = ['open', 'closed'] as const;
-/** In the list of all sites, so that one site's backlog does not push the others out of sight. */
+/** Applies to the list of all sites, so that one site's backlog does not fill the viewport. */
 const DEADLINE_LIMIT = 2;
 
 const AlertsScreen = ({

@@ -3,7 +3,7 @@ import { toApiFailure } from '../../api/apiFailure';
 import { describeFailure } from '../../i18n/errorMessages';
 import { showErrorMessage } from '../feedback/flashMessages';
 
-/** Says why a request failed, and puts the server's field errors beside their fields. */
+/** Shows why a request failed, and puts the server's field errors beside their fields. */
 export function showSubmitFailure<Values extends FieldValues>(
   error: unknown,
   form: Pick<UseFormReturn<Values>, 'setError'>,

@@ -6,7 +6,7 @@ import EmptyState from './EmptyState';
 type Props = {
   error: unknown;
   onRetry: () => void;
-  /** Says why this screen needs a connection. */
+  /** Describes why this screen needs a connection. */
   offlineMessage?: string;
 };
 

@@ -5,7 +5,7 @@ import Stack from '../layout/Stack';
 
 type Props = { rowCount?: number };
 
-/** Stands in for a list of work cards or menu rows while it loads. */
+/** A placeholder for a list of work cards or menu rows while it loads. */
 const SkeletonList = ({ rowCount = 5 }: Props) => {
   const { t } = useTranslation();
 

@@ -10,7 +10,7 @@ import { formatBatchTime } from '../coolingTimes';
 
 type Props = { draft: CoolingDraft; now: string };
 
-/** Says what happens next to a batch. */
+/** Describes a batch's next step. */
 const BatchNotice = ({ draft, now }: Props) => {
   const { t } = useTranslation();
   const { isGranted, canScheduleExactAlarms } = useAppSelector(

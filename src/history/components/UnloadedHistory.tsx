@@ -14,7 +14,7 @@ type Props = {
   onRetry: () => void;
 };
 
-/** Stands in for a result that neither the server nor the cache has supplied. */
+/** A placeholder for a result that neither the server nor the cache has supplied. */
 const UnloadedHistory = ({
   history: { error, cacheGap },
   filters,

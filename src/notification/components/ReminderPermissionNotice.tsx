@@ -3,7 +3,7 @@ import Notice from '../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 
-/** Says why reminders will not arrive on time, and opens the system setting that fixes it. */
+/** Describes why reminders will not arrive on time, and opens the system setting that fixes it. */
 const ReminderPermissionNotice = () => {
   const { t } = useTranslation();
   const { notifications } = useServices();

@@ -5,18 +5,18 @@ import {
 } from '@trivet/domain';
 import type { PushHandler } from '../../services/PushGateway';
 
-/** Android reports nothing when a connection dies, so two missing heartbeats close it. */
+/** Android reports nothing when a connection drops, so two missing heartbeats close it. */
 export const SILENCE_TIMEOUT_MS = PUSH_HEARTBEAT_INTERVAL_MS * 2.5;
 
 type ConnectionOptions = {
   getAccessToken: () => Promise<string>;
   openSocket: (accessToken: string) => WebSocket;
   onMessage: PushHandler;
-  /** `closeCode` is absent when the socket did not open or went silent. */
+  /** `closeCode` is absent when the socket did not open or timed out. */
   onFailure: (closeCode?: number) => void;
 };
 
-/** Returns undefined for a message that this version does not know. */
+/** Returns undefined for a message that this version does not recognise. */
 function parseMessage(text: string): PushMessage | undefined {
   try {
     return pushMessageSchema.parse(JSON.parse(text));

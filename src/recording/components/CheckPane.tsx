@@ -16,7 +16,7 @@ import type { PaneCallbacks } from '../paneCallbacks';
 import RecordForm from './RecordForm';
 
 type Props = PaneCallbacks & {
-  /** As it was when opened, so that a sync cannot change the limits under the user. */
+  /** As it was when opened, so that a sync cannot change the limits of an open form. */
   instance: CheckInstance;
   site: Site;
   /** The items of a custom pass/fail check. */

@@ -20,7 +20,7 @@ type Props = {
   breachedVersion: TemplateVersion | undefined;
 };
 
-/** Explains everything unusual about a record. */
+/** The notices for a record's flags and state. */
 const RecordNotices = ({ record, breachedVersion }: Props) => {
   const { t } = useTranslation();
   const queueStatus = useAppSelector(

@@ -19,8 +19,7 @@ const RecordEditorScreen = ({ route }: MainScreenProps<'RecordEditor'>) => {
   });
 
   const submitProps = useSaveAndClose(form, async values => {
-    // Sending only the changes keeps another manager's edit of a different field.
-    const data = pickChangedFields(values, record);
+    const data = pickChangedFields(record, values);
     await editRecord({ recordId: record.id, data }).unwrap();
     return t('records.editor.saved');
   });

@@ -1,6 +1,10 @@
-import { getLocalDate, type Schedule, type Site } from '@trivet/domain';
+import {
+  getLocalDate,
+  pickChangedFields,
+  type Schedule,
+  type Site,
+} from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
-import { pickChangedFields } from '../../api/pickChangedFields';
 import {
   useCreateScheduleMutation,
   useUpdateScheduleMutation,

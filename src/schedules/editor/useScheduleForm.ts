@@ -1,11 +1,11 @@
 import {
   getLocalDate,
   lacksServiceTimes,
+  reportCode,
   type Schedule,
   scheduleInputSchema,
   SCHOOL_WEEKDAYS,
   type Site,
-  withCode,
 } from '@trivet/domain';
 import { useRevalidation } from '../../components/form/useRevalidation';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -21,7 +21,7 @@ export function useScheduleForm(site: Site, initialValues: Partial<Schedule>) {
   const schema = scheduleInputSchema.refine(
     input => !lacksServiceTimes(input, site),
     {
-      ...withCode('service_times_required'),
+      ...reportCode('service_times_required'),
       path: ['frequency'],
     },
   );

@@ -17,7 +17,7 @@ export function createNativeConnectivity(apiUrl: string): Connectivity {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     useNativeReachability: false,
-    // Each Android event carries the system's verdict, and NetInfo does not emit
+    // Each Android event carries the system's result, and NetInfo does not emit
     // an unchanged probe result to correct it, so the result is applied here.
     async reachabilityTest(response) {
       const isReachable = response.status === 204;

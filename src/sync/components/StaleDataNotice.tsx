@@ -10,7 +10,7 @@ type Props = {
   onRetry: () => void;
 };
 
-/** Says why a screen still shows earlier data. Renders nothing while online and without `error`. */
+/** Describes why a screen still shows earlier data. Renders nothing while online and without `error`. */
 const StaleDataNotice = ({
   error,
   errorMessage,

@@ -11,7 +11,7 @@ import {
   type RecordUpload,
 } from '@trivet/domain';
 
-/** A record that the server has not yet acknowledged. It stands alone, because it outlives the cache. */
+/** A record that the server has not yet acknowledged. It is self-contained, because it outlives the cache. */
 export type QueueEntry = {
   /** Orders the uploads, whatever the device's clock does. */
   sequenceNumber: number;

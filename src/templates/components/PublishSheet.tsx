@@ -28,7 +28,7 @@ type Props = {
   onClose: () => void;
 };
 
-/** Says what publishing `content` changes and when it takes effect. */
+/** Describes what publishing `content` changes and when it takes effect. */
 const PublishSheet = ({ template, content, onConfirm, onClose }: Props) => {
   const { t } = useTranslation();
   const version = template?.version ?? 0;

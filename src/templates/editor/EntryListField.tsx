@@ -1,4 +1,4 @@
-import { MAX_TEMPLATE_ITEMS, nameSchema, withCode } from '@trivet/domain';
+import { MAX_TEMPLATE_ITEMS, nameSchema, reportCode } from '@trivet/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -84,7 +84,7 @@ const EntryListField = ({ control, name }: Props) => {
           label={t(`templates.editor.${name}.label`)}
           schema={nameSchema.refine(
             text => !omitEntry(editedIndex).includes(text),
-            withCode('duplicate'),
+            reportCode('duplicate'),
           )}
           initialText={entries[editedIndex]}
           onSubmit={text => putEntry(text, editedIndex)}

@@ -2,11 +2,11 @@ import {
   addFieldErrors,
   formatLimit,
   getCoolingLimits,
+  reportCode,
   temperatureTextSchema,
   type TemplateContent,
   templateContentSchema,
   validateInput,
-  withCode,
 } from '@trivet/domain';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
@@ -39,8 +39,8 @@ const optionalLimitSchema = z
 const minutesSchema = z
   .string()
   .trim()
-  .min(1, withCode('required'))
-  .regex(/^\d+$/, withCode('duration_out_of_range'))
+  .min(1, reportCode('required'))
+  .regex(/^\d+$/, reportCode('duration_out_of_range'))
   .transform(Number);
 
 const finalStageSchema = z.object({

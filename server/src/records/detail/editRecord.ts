@@ -12,7 +12,7 @@ import { RECORD_COLUMNS } from '../queries';
 import { changeRecord } from './changeRecord';
 import { getRecordDetail } from './getRecordDetail';
 
-/** Refuses a changed reading instead of ignoring it, so that a client never believes it was corrected. */
+/** Refuses a changed reading instead of ignoring it, so that a client cannot mistake a 200 for a correction. */
 function requireEvidenceUnchanged(record: RecordDetail, patch: Patch): void {
   const changedField = RECORD_COLUMNS.find(
     field =>
@@ -37,8 +37,8 @@ export function editRecord(
     const { database, user, now } = context;
     requireEvidenceUnchanged(record, patch);
     const editedRecord = applyPatch(recordEditSchema, record, patch);
-    const before = pickChangedFields(record, editedRecord);
-    const after = pickChangedFields(editedRecord, record);
+    const before = pickChangedFields(editedRecord, record);
+    const after = pickChangedFields(record, editedRecord);
     if (Object.keys(after).length === 0) {
       return record;
     }

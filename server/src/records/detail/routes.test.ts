@@ -49,14 +49,14 @@ function voidRecord() {
 }
 
 describe('access to a record', () => {
-  it('answers GET from staff without the site with 404', async () => {
+  it('responds to GET from staff without the site with 404', async () => {
     const staff = await createTestUser(server, kitchen.admin);
 
     expect((await staff.get(path)).status).toBe(404);
   });
 
   it.each(WRITE_ROUTES)(
-    'answers %s %s from another organisation with 404',
+    'responds to %s %s from another organisation with 404',
     async (method, suffix) => {
       const { sendRequest } = await createTestOrganisation(server);
 
@@ -69,7 +69,7 @@ describe('access to a record', () => {
   it.each([
     ['PATCH', '', 'staff'],
     ['POST', '/void', 'manager'],
-  ])('answers %s %s from %s with 403', async (method, suffix, role) => {
+  ])('responds to %s %s from %s with 403', async (method, suffix, role) => {
     const { sendRequest } = await createSiteUser(role);
 
     expect((await sendRequest(method, path + suffix, VALID_BODY)).status).toBe(
@@ -78,7 +78,7 @@ describe('access to a record', () => {
   });
 
   it.each(WRITE_ROUTES)(
-    'answers %s %s for a voided record with 409',
+    'responds to %s %s for a voided record with 409',
     async (method, suffix) => {
       await voidRecord();
 

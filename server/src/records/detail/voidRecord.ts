@@ -5,7 +5,7 @@ import {
   type RecordSummary,
 } from '@trivet/domain';
 import { buildInstanceAlert } from '../../alerts/buildInstanceAlert';
-import { createAlerts, resolveDeadlineAlerts } from '../../alerts/queries';
+import { createAlerts, resolveAlerts } from '../../alerts/queries';
 import { addAuditEntries } from '../../audit/auditEntries';
 import type { UserContext } from '../../context';
 import type { Database } from '../../database/connection';
@@ -53,10 +53,10 @@ async function deriveInstanceAgain(
   if (result.isLate) {
     await createAlerts(database, [buildInstanceAlert('missed', instance, now)]);
   } else if (result.outcome !== null) {
-    await resolveDeadlineAlerts(database, [instance.id], now);
+    await resolveAlerts(database, [instance.id], now);
   }
   if (records.filter(({ voidedAt }) => voidedAt === null).length <= 1) {
-    await resolveDeadlineAlerts(database, [instance.id], now, ['conflict']);
+    await resolveAlerts(database, [instance.id], now, ['conflict']);
   }
 }
 

@@ -29,7 +29,7 @@ function addAlert({ writes }: UploadBatch, alert: Alert): void {
   writes.alerts.set(alert.id, alert);
 }
 
-function editRecord<Field extends 'flags' | 'photoUri'>(
+function setRecordField<Field extends 'flags' | 'photoUri'>(
   { writes }: UploadBatch,
   record: RecordRow,
   field: Field,
@@ -50,7 +50,7 @@ function editRecord<Field extends 'flags' | 'photoUri'>(
 function flagConflicts(batch: UploadBatch, records: RecordRow[]): void {
   for (const record of records) {
     if (record.voidedAt === null && !record.flags.includes('conflict')) {
-      editRecord(batch, record, 'flags', [...record.flags, 'conflict']);
+      setRecordField(batch, record, 'flags', [...record.flags, 'conflict']);
     }
   }
 }
@@ -165,7 +165,7 @@ export function applyUpload(
   const record =
     batch.recordsById.get(upload.id) ?? addRecord(batch, upload, target);
   if (photo && record.photoUri === null) {
-    editRecord(batch, record, 'photoUri', getPhotoUri(record.id));
+    setRecordField(batch, record, 'photoUri', getPhotoUri(record.id));
     batch.writes.photos.push(photo);
   }
   return record;

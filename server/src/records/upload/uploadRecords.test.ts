@@ -210,7 +210,7 @@ describe('a resent record', () => {
 });
 
 describe('a second record for one instance', () => {
-  it('answers 409, flags both records and raises a conflict alert', async () => {
+  it('returns 409, flags both records and raises a conflict alert', async () => {
     await kitchen.uploadRecord();
 
     const response = await kitchen.uploadRecords([kitchen.buildUpload()]);

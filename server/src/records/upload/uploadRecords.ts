@@ -19,7 +19,7 @@ import { loadBatch, type UploadBatch } from './uploadBatch';
 /** Reads the id as the client wrote it, even from an invalid record. */
 const sentIdSchema = z.object({ id: z.string() }).catch({ id: '' });
 
-function tryUpload(
+function tryApplyUpload(
   batch: UploadBatch,
   upload: RecordUpload,
 ): ValidationResult<RecordRow> {
@@ -68,7 +68,7 @@ export async function uploadRecords(
   const results = await retryWriteConflicts(async () => {
     const batch = await loadBatch(database, envelope, uploads);
     const appliedRecords = parsedRecords.map(parsed =>
-      parsed.isValid ? tryUpload(batch, parsed.value) : parsed,
+      parsed.isValid ? tryApplyUpload(batch, parsed.value) : parsed,
     );
     await saveBatch(database, batch);
     return appliedRecords;
