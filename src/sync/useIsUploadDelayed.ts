@@ -7,7 +7,7 @@ const EXPECTED_UPLOAD_DURATION_MS = 5000;
 /**
  * Turns true when the device is offline, a sync fails or the upload is slow,
  * and stays true for as long as `isQueued` does. Showing every upload would
- * shift the list under the user's thumb after each save.
+ * cause a layout shift after each save.
  */
 export function useIsUploadDelayed(isQueued: boolean): boolean {
   const [wasDelayed, setWasDelayed] = useState(false);

@@ -14,6 +14,7 @@ import { ALERT_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { parseInput } from '../http/input';
 import { buildCursorSchema, buildPage, PAGE_SIZE } from '../http/pagination';
+import { IS_ALERT_OPEN } from './queries';
 
 type PageRequest = {
   /** Selects rows of `sites` within the user's scope. */
@@ -68,7 +69,7 @@ export async function listOpenAlerts(
     from (
       select id, name, lower(name) as sort_name, case when exists (
         select from alerts where site_id = sites.id and kind = 'fail'
-          and ack_at is null and resolved_at is null
+          and ${IS_ALERT_OPEN}
       ) then 1 else 2 end as rank
       from sites where ${siteCondition}
       order by rank, sort_name, id
@@ -79,7 +80,7 @@ export async function listOpenAlerts(
       select ${SELECTED_COLUMNS}, instances.due_at
       from alerts join instances on instances.id = alerts.instance_id
       where alerts.site_id = site.id and alerts.kind = kinds.kind
-        and ack_at is null and resolved_at is null
+        and ${IS_ALERT_OPEN}
         and ${key ? buildAfterKeyCondition(key) : sql`true`}
       order by alerts.created_at desc, instances.due_at desc, alerts.id desc
       limit case when kinds.kind in (${sql.join(DEADLINE_ALERT_KINDS)})

@@ -7,6 +7,9 @@ import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** Keeps an insert of up to 65 columns within PostgreSQL's 65,535 parameters. */
+export const MAX_ROWS_PER_WRITE = 1000;
+
 /** The connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
 

@@ -1,7 +1,12 @@
-import type { ImportResult, Site, User } from '@trivet/domain';
+import {
+  type ImportResult,
+  type Site,
+  splitIntoBatches,
+  type User,
+} from '@trivet/domain';
 import { loadUserContext, requirePermission } from '../auth/authentication';
 import type { UserContext } from '../context';
-import { splitIntoBatches } from '../database/batches';
+import { MAX_ROWS_PER_WRITE } from '../database/connection';
 import { writeAndReconcile } from '../instances/reconciliation';
 import { selectSites, toSiteRow } from '../sites/queries';
 import {
@@ -24,7 +29,7 @@ async function saveSites(
 ): Promise<void> {
   const siteIds = writes.flatMap(({ before }) => before?.id ?? []);
   await writeAndReconcile(context, { siteIds }, async () => {
-    for (const batch of splitIntoBatches(writes)) {
+    for (const batch of splitIntoBatches(writes, MAX_ROWS_PER_WRITE)) {
       await context.database
         .insertInto('sites')
         .values(batch.map(({ after }) => toSiteRow(after)))
@@ -45,7 +50,7 @@ async function saveUsers(
   context: WriteContext,
   writes: EntityWrite<User>[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(writes)) {
+  for (const batch of splitIntoBatches(writes, MAX_ROWS_PER_WRITE)) {
     await context.database
       .insertInto('users')
       .values(batch.map(({ after }) => after))

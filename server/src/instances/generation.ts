@@ -3,9 +3,9 @@ import {
   generateStoredInstances,
   getLocalDate,
   groupBy,
+  splitIntoBatches,
 } from '@trivet/domain';
 import type { Dependencies } from '../context';
-import { splitIntoBatches } from '../database/batches';
 import { matchAny } from '../database/expressions';
 import { type InTransaction, runWithOrganisationLock } from '../transactions';
 import { loadSources, type StoredSource } from './sources';

@@ -5,9 +5,9 @@ import {
   reconcileSchedule,
   type Reconciliation,
   removeDuplicates,
+  splitIntoBatches,
   type StoredInstance,
 } from '@trivet/domain';
-import { splitIntoBatches } from '../database/batches';
 import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';

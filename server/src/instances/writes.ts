@@ -1,9 +1,8 @@
-import type { StoredInstance } from '@trivet/domain';
+import { splitIntoBatches, type StoredInstance } from '@trivet/domain';
 import { sql } from 'kysely';
 import { resolveAlerts } from '../alerts/queries';
-import { splitIntoBatches } from '../database/batches';
 import { INSTANCE_COLUMNS } from '../database/columns';
-import type { Database } from '../database/connection';
+import { type Database, MAX_ROWS_PER_WRITE } from '../database/connection';
 import { defineBulkInsert } from '../database/defineBulkInsert';
 
 const storedInstanceInsert = defineBulkInsert('instances', [
@@ -20,7 +19,7 @@ export async function insertInstances(
   const sortedInstances = instances.toSorted((first, second) =>
     first.id < second.id ? -1 : 1,
   );
-  for (const batch of splitIntoBatches(sortedInstances)) {
+  for (const batch of splitIntoBatches(sortedInstances, MAX_ROWS_PER_WRITE)) {
     await sql`${storedInstanceInsert.buildQuery(batch)} on conflict (id) do nothing`.execute(
       transaction,
     );
@@ -33,7 +32,7 @@ export async function updateInstances(
   instances: StoredInstance[],
   now: string,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(instances)) {
+  for (const batch of splitIntoBatches(instances, MAX_ROWS_PER_WRITE)) {
     await sql`
       update instances set
         template_version = changed."templateVersion",

@@ -4,6 +4,7 @@ import {
   type SiteOverview,
 } from '@trivet/domain';
 import { type RawBuilder, sql } from 'kysely';
+import { IS_ALERT_OPEN } from '../alerts/queries';
 import type { Database } from '../database/connection';
 import {
   buildCategoryExpression,
@@ -79,7 +80,7 @@ export async function listOverviewRows(
       select count(*) as open_alert_count,
         count(*) filter (where kind = 'fail') as open_fail_count
       from alerts
-      where site_id = site.id and ack_at is null and resolved_at is null
+      where site_id = site.id and ${IS_ALERT_OPEN}
     ) as open_alerts
     order by site.ordinality
   `.execute(database);

@@ -8,9 +8,9 @@ import {
   type Page,
   RECENT_DAY_COUNT,
   type SiteOverview,
+  splitIntoBatches,
 } from '@trivet/domain';
 import type { UserContext } from '../context';
-import { splitIntoBatches } from '../database/batches';
 import { selectInScope } from '../database/scope';
 import { listOverviewRows, type OverviewRow } from './queries';
 import { buildTotals } from './totals';

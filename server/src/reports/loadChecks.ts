@@ -10,9 +10,9 @@ import {
   groupBy,
   type InstanceCategory,
   isOutsideLimits,
+  splitIntoBatches,
   type TemplateVersion,
 } from '@trivet/domain';
-import { splitIntoBatches } from '../database/batches';
 import { INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';

@@ -2,9 +2,9 @@ import {
   type CheckInstance,
   getLocalDateTime,
   getRecorderName,
+  splitIntoBatches,
 } from '@trivet/domain';
 import { type Options, stringify } from 'csv-stringify/sync';
-import { splitIntoBatches } from '../database/batches';
 import { listRecordChanges } from './describeChanges';
 import {
   CATEGORY_LABELS,

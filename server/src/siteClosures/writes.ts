@@ -6,9 +6,10 @@ import {
   removeDuplicates,
   type SiteClosure,
   type SiteClosureInput,
+  splitIntoBatches,
 } from '@trivet/domain';
 import { randomUUID } from 'node:crypto';
-import { splitIntoBatches } from '../database/batches';
+import { MAX_ROWS_PER_WRITE } from '../database/connection';
 import { matchAny } from '../database/expressions';
 import { writeAndReconcile } from '../instances/reconciliation';
 import { auditChanges, type WriteContext } from '../transactions';
@@ -40,7 +41,7 @@ async function saveClosures(
     fromDate: closures.map(({ startDate }) => startDate).sort()[0],
   };
   await writeAndReconcile(context, affectedSchedules, async () => {
-    for (const batch of splitIntoBatches(changes)) {
+    for (const batch of splitIntoBatches(changes, MAX_ROWS_PER_WRITE)) {
       await context.database
         .insertInto('siteClosures')
         .values(batch.map(({ after }) => after))

@@ -1,5 +1,6 @@
 import { getInstanceStatus, type SyncResponse } from '@trivet/domain';
 import { sql } from 'kysely';
+import { IS_ALERT_OPEN } from '../alerts/queries';
 import { ALERT_COLUMNS, INSTANCE_COLUMNS } from '../database/columns';
 import type { Database } from '../database/connection';
 import { matchAny } from '../database/expressions';
@@ -26,7 +27,7 @@ function selectSnapshotIds({ siteIds, fromDate }: CheckFilter) {
     select id from instances
       where site_id = any(${siteIds}) and local_date >= ${fromDate}
     union select instance_id from alerts
-      where site_id = any(${siteIds}) and ack_at is null and resolved_at is null
+      where site_id = any(${siteIds}) and ${IS_ALERT_OPEN}
   `;
 }
 

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { splitIntoBatches } from '@trivet/domain';
 import {
   assertValueLengths,
   type KeyValueStorage,
@@ -8,20 +9,12 @@ import {
 // A named store is transactional SQLite; the default export is the legacy store.
 const database = createAsyncStorage('trivet');
 
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  const batches: Item[][] = [];
-  for (let index = 0; index < items.length; index += MAX_TRANSACTION_KEYS) {
-    batches.push(items.slice(index, index + MAX_TRANSACTION_KEYS));
-  }
-  return batches;
-}
-
 export const nativeStorage: KeyValueStorage = {
   getAllKeys: () => database.getAllKeys(),
 
   async getMany(keys) {
     const values: Record<string, string | null> = {};
-    for (const batch of splitIntoBatches(keys)) {
+    for (const batch of splitIntoBatches(keys, MAX_TRANSACTION_KEYS)) {
       const storedValues = await database.getMany(batch);
       for (const key of batch) {
         values[key] = storedValues[key] ?? null;
@@ -32,13 +25,14 @@ export const nativeStorage: KeyValueStorage = {
 
   async setMany(entries) {
     assertValueLengths(entries);
-    for (const batch of splitIntoBatches(Object.entries(entries))) {
+    const pairs = Object.entries(entries);
+    for (const batch of splitIntoBatches(pairs, MAX_TRANSACTION_KEYS)) {
       await database.setMany(Object.fromEntries(batch));
     }
   },
 
   async removeMany(keys) {
-    for (const batch of splitIntoBatches(keys)) {
+    for (const batch of splitIntoBatches(keys, MAX_TRANSACTION_KEYS)) {
       await database.removeMany(batch);
     }
   },

@@ -36,9 +36,10 @@ export function editRecord(
   return changeRecord(userContext, id, async (context, record) => {
     const { database, user, now } = context;
     requireEvidenceUnchanged(record, patch);
-    const editedRecord = applyPatch(recordEditSchema, record, patch);
-    const before = pickChangedFields(editedRecord, record);
-    const after = pickChangedFields(record, editedRecord);
+    const storedValues = recordEditSchema.parse(record);
+    const editedValues = applyPatch(recordEditSchema, storedValues, patch);
+    const before = pickChangedFields(editedValues, storedValues);
+    const after = pickChangedFields(storedValues, editedValues);
     if (Object.keys(after).length === 0) {
       return record;
     }

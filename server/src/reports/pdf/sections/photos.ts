@@ -1,6 +1,5 @@
-import { getRecorderName } from '@trivet/domain';
+import { getRecorderName, splitIntoBatches } from '@trivet/domain';
 import type { UserContext } from '../../../context';
-import { splitIntoBatches } from '../../../database/batches';
 import { getPhoto } from '../../../records/photos';
 import { REPORT_COLORS } from '../../colors';
 import { describeResult } from '../../describeRecord';

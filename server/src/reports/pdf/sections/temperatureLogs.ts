@@ -3,8 +3,8 @@ import {
   groupBy,
   isOutsideLimits,
   removeDuplicates,
+  splitIntoBatches,
 } from '@trivet/domain';
-import { splitIntoBatches } from '../../../database/batches';
 import { CATEGORY_LABELS, describeResult } from '../../describeRecord';
 import { formatDay } from '../../formatPeriod';
 import {
