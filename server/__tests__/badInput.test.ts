@@ -81,7 +81,7 @@ it.each(templates.filter(({ input }) => input))(
       return response.status;
     }
 
-    // A mutation of an invalid request would not get past the first check.
+    // A mutation of an invalid request would fail at the first validation.
     expect(await sendAndRenewValues(input)).toBe(status);
     await fc.assert(
       fc.asyncProperty(buildMutationArbitrary(input), async mutation => {

@@ -90,7 +90,7 @@ const captureSync: Journey = async (device, captureScreen) => {
   await device.openApp();
   await device.pressButton(/1 check needs attention/);
   await captureScreen('unreadable');
-  // The preview's crash reporter logs the damaged entry, as it should.
+  // The preview's crash reporter is expected to log the damaged entry.
   const unexpectedErrors = device.consoleErrors.filter(
     text => !text.includes('queue/damaged'),
   );

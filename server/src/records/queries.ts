@@ -35,7 +35,7 @@ export const RECORD_COLUMNS = [
 export type RecordRow = Pick<CheckRecord, (typeof RECORD_COLUMNS)[number]>;
 
 /** Completes `rows` in place with their `syncState` and corrective actions. */
-export async function hydrateRecords(
+async function hydrateRecords(
   database: Database,
   rows: RecordRow[],
 ): Promise<CheckRecord[]> {

@@ -55,7 +55,7 @@ export const EMPTY_TABLES: CacheTables = {
   alerts: {},
 };
 
-export const TABLE_NAMES = Object.keys(EMPTY_TABLES) as TableName[];
+const TABLE_NAMES = Object.keys(EMPTY_TABLES) as TableName[];
 
 export function getRowId(row: CacheRow): string {
   return 'id' in row ? row.id : `${row.templateId}:${row.version}`;
