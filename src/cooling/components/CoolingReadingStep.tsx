@@ -43,7 +43,7 @@ const CoolingReadingStep = ({
   });
   useHardwareBack(true, requestBack);
 
-  const getVerdict = (): BadgeProps => {
+  const getOutcomeBadge = (): BadgeProps => {
     const errorMessage = describeFieldError(form.errorCode);
     if (errorMessage) {
       return { tone: 'warning', icon: 'alert-circle', label: errorMessage };
@@ -94,7 +94,7 @@ const CoolingReadingStep = ({
       <TemperatureEntry
         valueText={form.valueText}
         limits={{ minC: null, maxC: stage?.limitC ?? null }}
-        verdict={getVerdict()}
+        outcomeBadge={getOutcomeBadge()}
         onChange={form.setValueText}
       >
         <View style={styles.timeField}>

@@ -12,21 +12,21 @@ import type { ParsedTemperature } from '../readingValues';
 
 type Props = ParsedTemperature & {
   limits: TemperatureLimits;
-  verdict?: BadgeProps;
+  outcomeBadge?: BadgeProps;
 };
 
 function getLimitBadge({
   valueC,
   errorCode,
   limits,
-  verdict,
+  outcomeBadge,
 }: Props): BadgeProps {
   const errorMessage = describeFieldError(errorCode);
   if (errorMessage) {
     return { tone: 'warning', icon: 'alert-circle', label: errorMessage };
   }
-  if (verdict) {
-    return verdict;
+  if (outcomeBadge) {
+    return outcomeBadge;
   }
   if (valueC === null) {
     return {

@@ -24,18 +24,18 @@ const MAX_FULL_SIZE_LENGTH = 4;
 type Props = {
   valueText: string;
   limits: TemperatureLimits;
-  verdict?: BadgeProps;
+  outcomeBadge?: BadgeProps;
   onDelete: () => void;
 };
 
-const ReadingCard = ({ valueText, limits, verdict, onDelete }: Props) => {
+const ReadingCard = ({ valueText, limits, outcomeBadge, onDelete }: Props) => {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const { valueC, errorCode } = parseTemperature(valueText);
   const color =
     valueC === null
       ? colors.text
-      : tones[verdict?.tone ?? evaluateTemperature(valueC, limits)].text;
+      : tones[outcomeBadge?.tone ?? evaluateTemperature(valueC, limits)].text;
   const isCompact = isShort || valueText.length > MAX_FULL_SIZE_LENGTH;
 
   return (
@@ -80,7 +80,7 @@ const ReadingCard = ({ valueText, limits, verdict, onDelete }: Props) => {
           valueC={valueC}
           errorCode={errorCode}
           limits={limits}
-          verdict={verdict}
+          outcomeBadge={outcomeBadge}
         />
       </View>
       {(limits.minC !== null || limits.maxC !== null) && (

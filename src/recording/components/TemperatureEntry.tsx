@@ -28,7 +28,7 @@ type Props = {
   valueText: string;
   limits: TemperatureLimits;
   /** Replaces the comparison with `limits`, for a reading whose outcome also depends on its time. */
-  verdict?: BadgeProps;
+  outcomeBadge?: BadgeProps;
   onChange: (valueText: string) => void;
   /** Shown between the reading and the keypad. */
   children?: ReactNode;
@@ -37,7 +37,7 @@ type Props = {
 const TemperatureEntry = ({
   valueText,
   limits,
-  verdict,
+  outcomeBadge,
   onChange,
   children,
 }: Props) => {
@@ -68,7 +68,7 @@ const TemperatureEntry = ({
         <ReadingCard
           valueText={valueText}
           limits={limits}
-          verdict={verdict}
+          outcomeBadge={outcomeBadge}
           onDelete={() => pressKey('delete')}
         />
         {valueC !== null && isMinusSignLikelyMissing(valueC, limits) && (

@@ -70,7 +70,7 @@ const ReportForm = ({ sites, initialSite, initialRange }: Props) => {
     });
   };
 
-  const makeReport = async () => {
+  const generateReport = async () => {
     const range = resolveDateRange(rangeChoice, today);
     const file = await startDownload(site.name, {
       siteId: site.id,
@@ -130,7 +130,7 @@ const ReportForm = ({ sites, initialSite, initialRange }: Props) => {
           <Button
             label={t('reports.form.submit')}
             icon="document-text-outline"
-            onPress={makeReport}
+            onPress={generateReport}
           />
         ) : (
           <DownloadProgress
