@@ -126,6 +126,18 @@ describe('a press', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens its check only once an open sheet has closed', async () => {
+    await renderApp(device);
+    await openTab('History');
+    await pressButton(/^Date/);
+
+    await captureReminderPress()();
+    expect(screen.queryByLabelText('No reading yet')).toBeNull();
+    await pressButton('Close');
+
+    expect(await screen.findByLabelText('No reading yet')).toBeOnTheScreen();
+  });
+
   it('keeps the typed reading when its check is already open', async () => {
     await renderApp(device);
     await enterTemperature('Dairy fridge', '3');

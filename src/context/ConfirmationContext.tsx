@@ -48,7 +48,7 @@ export const ConfirmationProvider = ({ children }: { children: ReactNode }) => {
   );
 };
 
-/** Inside an open `Sheet`, render a `ConfirmationSheet` as its child instead. */
+/** Inside an open `Sheet`, render `ConfirmationContent` instead. */
 export function useConfirmation(): RequestConfirmation {
   const requestConfirmation = useContext(ConfirmationContext);
   if (!requestConfirmation) {

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useIsModalOpen } from '../components/sheets/openModals';
 import { useServices } from '../context/ServicesContext';
 import { useMainNavigation } from '../navigation/useMainNavigation';
 import type { NotificationData } from '../services/Notifications';
@@ -12,6 +13,7 @@ export function useNotificationRouter(): void {
   const { notifications } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
+  const isModalOpen = useIsModalOpen();
 
   const isCheckOpen = (instanceId: string) => {
     const route = navigation.getState().routes.at(-1);
@@ -42,8 +44,12 @@ export function useNotificationRouter(): void {
     }
   });
 
-  useEffect(
-    () => notifications.onPress(data => openTarget(data)),
-    [notifications],
-  );
+  // A press stays buffered while a Modal is open: the Modal would cover the
+  // target, and iOS cannot present a form's discard prompt beside it.
+  useEffect(() => {
+    if (isModalOpen) {
+      return undefined;
+    }
+    return notifications.onPress(data => openTarget(data));
+  }, [isModalOpen, notifications]);
 }

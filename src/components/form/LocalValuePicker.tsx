@@ -1,6 +1,7 @@
 import { getLocalDate, getLocalTime, toInstant } from '@trivet/domain';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
+import { useModalTracking } from '../sheets/openModals';
 
 // A calendar date or a time of day is not an instant, so the picker edits it in a zone with no clock changes.
 const TIMEZONE = 'UTC';
@@ -31,6 +32,7 @@ const LocalValuePicker = ({
   onChange,
   onClose,
 }: Props) => {
+  useModalTracking();
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
 

@@ -16,8 +16,7 @@ export type Confirmation = {
 
 type Props = Confirmation & { onResult: (isConfirmed: boolean) => void };
 
-const ConfirmationSheet = ({
-  title,
+export const ConfirmationContent = ({
   message,
   confirmLabel,
   cancelLabel,
@@ -27,25 +26,29 @@ const ConfirmationSheet = ({
   const { t } = useTranslation();
 
   return (
-    <Sheet title={title} onClose={() => onResult(false)}>
-      <SheetScrollView>
-        <AppText color={colors.secondaryText} style={styles.message}>
-          {message}
-        </AppText>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          onPress={() => onResult(true)}
-        />
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="secondary"
-          onPress={() => onResult(false)}
-        />
-      </SheetScrollView>
-    </Sheet>
+    <SheetScrollView>
+      <AppText color={colors.secondaryText} style={styles.message}>
+        {message}
+      </AppText>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        onPress={() => onResult(true)}
+      />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="secondary"
+        onPress={() => onResult(false)}
+      />
+    </SheetScrollView>
   );
 };
+
+const ConfirmationSheet = (props: Props) => (
+  <Sheet title={props.title} onClose={() => props.onResult(false)}>
+    <ConfirmationContent {...props} />
+  </Sheet>
+);
 
 const styles = StyleSheet.create({
   message: { marginBottom: spacing.sm },

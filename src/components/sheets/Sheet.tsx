@@ -1,13 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useWindowInsets } from '../../navigation/TabInsets';
 import {
   colors,
@@ -19,7 +12,9 @@ import {
 } from '../../theme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
+import KeyboardPaddingView from '../layout/KeyboardPaddingView';
 import { useEntranceOffset } from '../useEntranceOffset';
+import { useModalTracking } from './openModals';
 
 const ENTRANCE_OFFSET = 48;
 
@@ -32,9 +27,11 @@ type Props = {
 
 /**
  * A bottom sheet on a phone and a dialog on a tablet, open for as long as it is
- * mounted. iOS presents a second sheet only when it is a child of the first.
+ * mounted. Open one at a time: iOS does not present a sibling Modal, and can
+ * leave an empty one on screen when a parent and its child close together.
  */
 const Sheet = ({ title, onClose, children }: Props) => {
+  useModalTracking();
   const { t } = useTranslation();
   const insets = useWindowInsets();
   const { isTablet } = useLayout();
@@ -50,8 +47,8 @@ const Sheet = ({ title, onClose, children }: Props) => {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <KeyboardPaddingView
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.overlay,
           isTablet && styles.centered,
@@ -93,7 +90,7 @@ const Sheet = ({ title, onClose, children }: Props) => {
           </View>
           {children}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardPaddingView>
     </Modal>
   );
 };

@@ -9,7 +9,7 @@ import Chip from '../Chip';
 import FieldError from '../form/FieldError';
 import FormTextField from '../form/FormTextField';
 import { useSchemaForm } from '../form/useSchemaForm';
-import ConfirmationSheet from './ConfirmationSheet';
+import { ConfirmationContent } from './ConfirmationSheet';
 import { getDiscardConfirmation } from './discardConfirmation';
 import Sheet from './Sheet';
 import SheetScrollView from './SheetScrollView';
@@ -65,6 +65,20 @@ const TextEntrySheet = <Value,>({
     submitText();
   };
 
+  if (isConfirmingDiscard) {
+    const confirmation = getDiscardConfirmation();
+    const resumeEditing = () => setIsConfirmingDiscard(false);
+    // The root element is a Sheet in both branches, so React keeps the one Modal.
+    return (
+      <Sheet title={confirmation.title} onClose={resumeEditing}>
+        <ConfirmationContent
+          {...confirmation}
+          onResult={isConfirmed => (isConfirmed ? onClose() : resumeEditing())}
+        />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
       title={title}
@@ -98,14 +112,6 @@ const TextEntrySheet = <Value,>({
         isLoading={isSubmitting}
         onPress={submitText}
       />
-      {isConfirmingDiscard && (
-        <ConfirmationSheet
-          {...getDiscardConfirmation()}
-          onResult={isConfirmed =>
-            isConfirmed ? onClose() : setIsConfirmingDiscard(false)
-          }
-        />
-      )}
     </Sheet>
   );
 };

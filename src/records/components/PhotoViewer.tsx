@@ -3,6 +3,7 @@ import { Modal, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../components/IconButton';
+import { useModalTracking } from '../../components/sheets/openModals';
 import { colors, spacing } from '../../theme';
 import ZoomablePhoto from './ZoomablePhoto';
 
@@ -10,6 +11,7 @@ type Props = { uri: string; onClose: () => void };
 
 /** Fills the window for as long as it is mounted. */
 const PhotoViewer = ({ uri, onClose }: Props) => {
+  useModalTracking();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
