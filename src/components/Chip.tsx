@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     minHeight: CHIP_HEIGHT,
     minWidth: CHIP_HEIGHT,
     maxWidth: 300,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.border,

@@ -92,7 +92,7 @@ const SignInScreen = ({ navigation }: SignInScreenProps<'SignIn'>) => {
 
 const styles = StyleSheet.create({
   heading: { marginBottom: spacing.sm },
-  footer: { justifyContent: 'center', gap: 0 },
+  footer: { justifyContent: 'center', gap: 0, marginHorizontal: -spacing.lg },
 });
 
 export default SignInScreen;

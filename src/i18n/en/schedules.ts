@@ -67,7 +67,7 @@ export const schedules = {
     from: 'From {{name}}',
     targets: 'Copy to',
     targetsHint:
-      'Checks that a kitchen already has stay as they are. Service times are copied to kitchens that have none.',
+      'A kitchen’s existing checks stay as they are. Service times are copied to kitchens that have none.',
     included: 'What is copied',
     confirm_zero: 'Copy schedules',
     confirm_one: 'Copy to 1 kitchen',

@@ -64,7 +64,9 @@ const RecipientRow = ({ subscription, onPress }: Props) => {
         tone={subscription.active ? 'brand' : 'neutral'}
       />
       <View style={commonStyles.fill}>
-        <AppText variant="bodyStrong">{subscription.email}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {subscription.email}
+        </AppText>
         <AppText variant="detail" color={colors.secondaryText}>
           {siteNames}
         </AppText>
