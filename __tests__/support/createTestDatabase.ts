@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { Client } from 'pg';
 import { randomBytes } from 'node:crypto';
 import {
   createDatabaseIfMissing,
@@ -5,10 +7,23 @@ import {
   replaceDatabaseName,
 } from '../../dev/databases';
 
-/** Copies the run's migrated template, in a Jest project that has one. */
-export async function createTestDatabase() {
+async function restoreDump(databaseUrl: string, dumpPath: string) {
+  const client = new Client({ connectionString: databaseUrl });
+  await client.connect();
+  await client
+    .query(await readFile(dumpPath, 'utf8'))
+    .finally(() => client.end());
+}
+
+/** Restores the SQL file at `dumpPath`, or else copies the run's migrated template. */
+export async function createTestDatabase(dumpPath?: string) {
   const name = `trivet_test_${randomBytes(8).toString('hex')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
-  await createDatabaseIfMissing(url, process.env.TEMPLATE_DATABASE_NAME);
+  if (dumpPath) {
+    await createDatabaseIfMissing(url);
+    await restoreDump(url, dumpPath);
+  } else {
+    await createDatabaseIfMissing(url, process.env.TEMPLATE_DATABASE_NAME);
+  }
   return { name, url };
 }

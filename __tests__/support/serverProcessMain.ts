@@ -5,7 +5,7 @@ import { startTestServer } from './startTestServer';
 async function serveControlCalls(): Promise<void> {
   // Also fires when the parent is killed, so the database is always dropped.
   const disconnectEvent = once(process, 'disconnect');
-  const server: any = await startTestServer(JSON.parse(process.argv[2]));
+  const server: any = await startTestServer(...JSON.parse(process.argv[2]));
 
   process.on('message', async ({ callId, method, parameters }: any) => {
     try {

@@ -13,7 +13,7 @@ import { type ServerControls, START_TIME } from './serverControls';
 import { startServerProcess } from './startServerProcess';
 
 /** Gives a test file a real server, and fake devices that share its clock. */
-export function setUpAppTest() {
+export function setUpAppTest(dumpPath?: string) {
   const server = {} as ServerControls;
   const clock = createFakeClock(START_TIME);
   const stores: AppStore[] = [];
@@ -23,8 +23,10 @@ export function setUpAppTest() {
     clock.setTime(time);
   }
 
-  function createDevice(): FakeServices {
-    return createFakeServices({ apiUrl: server.url, clock });
+  function createDevice(
+    stores?: Parameters<typeof createFakeServices>[0]['stores'],
+  ): FakeServices {
+    return createFakeServices({ apiUrl: server.url, clock, stores });
   }
 
   /** Starts the app's store and sync engine on `device`, without its screens. */
@@ -50,7 +52,7 @@ export function setUpAppTest() {
   }
 
   beforeAll(async () => {
-    Object.assign(server, await startServerProcess());
+    Object.assign(server, await startServerProcess({}, dumpPath));
   });
   beforeEach(() => setTime(START_TIME));
   afterEach(() =>

@@ -7,9 +7,10 @@ type PendingCall = { resolve(result: any): void; reject(error: Error): void };
 /** Runs the test server in a child process, for tests under the React Native preset. */
 export async function startServerProcess(
   variables: Record<string, string> = {},
+  dumpPath?: string,
 ): Promise<ServerControls> {
   const mainPath = path.join(__dirname, 'serverProcessMain.ts');
-  const child = fork(mainPath, [JSON.stringify(variables)], {
+  const child = fork(mainPath, [JSON.stringify([variables, dumpPath])], {
     execArgv: ['--import', 'tsx'],
   });
   // Indexed by call id. Call 0 is the start-up, whose result is the URL.

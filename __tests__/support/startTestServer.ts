@@ -40,10 +40,11 @@ async function runQueuedJobs(dependencies: Dependencies): Promise<void> {
 /** `variables` overrides settings by their environment variable's name. */
 export async function startTestServer(
   variables: Record<string, string> = {},
+  dumpPath?: string,
 ): Promise<TestServer> {
   let currentTime = START_TIME;
   const logLines: string[] = [];
-  const { url: databaseUrl } = await createTestDatabase();
+  const { url: databaseUrl } = await createTestDatabase(dumpPath);
   const inbox = await startSmtpInbox();
   const api = await startLocalApi({
     port: 0,
