@@ -19,7 +19,7 @@ beforeEach(() => {
 });
 
 it('does not load Crashlytics in a debug build', () => {
-  jest.replaceProperty(global as any, '__DEV__', true);
+  jest.replaceProperty(global, '__DEV__', true);
 
   createNativeCrashReporter().setUserId('user-1');
 
@@ -31,7 +31,7 @@ describe('in a release build', () => {
   const redactedError = new Error('No account for [email]');
 
   beforeEach(() => {
-    jest.replaceProperty(global as any, '__DEV__', false);
+    jest.replaceProperty(global, '__DEV__', false);
   });
 
   it.each([

@@ -22,7 +22,7 @@ describe('in a debug build', () => {
 
 describe('in a release build', () => {
   beforeEach(() => {
-    jest.replaceProperty(global as any, '__DEV__', false);
+    jest.replaceProperty(global, '__DEV__', false);
   });
 
   it.each([undefined, '', 'http://api.example.com'])('refuses %p', url => {
