@@ -53,7 +53,7 @@ const fs = {
     if (!directories.has(path)) {
       throw new Error(`ENOENT: ${path}`);
     }
-    return [...mockFiles.keys()]
+    return [...mockFiles.keys(), ...directories]
       .filter(filePath => getParent(filePath) === path)
       .map(filePath => filePath.slice(path.length + 1));
   },

@@ -66,10 +66,13 @@ describe('GET /reports', () => {
     const kitchen = await createReportingKitchen(server);
     await kitchen.uploadRecord({ ...FAILED_READING, photoBase64: '/9j/AAAA' });
     await server.queryRows('alter table photos rename to unavailable_photos');
+    // The test server prints the cause of each failed request.
+    const stderrSpy = jest.spyOn(process.stderr, 'write').mockReturnValue(true);
 
     try {
       await expect(kitchen.requestReport()).rejects.toThrow('terminated');
     } finally {
+      stderrSpy.mockRestore();
       await server.queryRows('alter table unavailable_photos rename to photos');
     }
   });
