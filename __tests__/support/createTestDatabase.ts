@@ -1,10 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { Client } from 'pg';
-import { randomBytes } from 'node:crypto';
 import {
   createDatabaseIfMissing,
-  getDatabaseUrl,
-  replaceDatabaseName,
+  generateDatabaseAddress,
 } from '../../dev/databases';
 
 async function restoreDump(databaseUrl: string, dumpPath: string) {
@@ -17,8 +15,7 @@ async function restoreDump(databaseUrl: string, dumpPath: string) {
 
 /** Restores the SQL file at `dumpPath`, or else copies the run's migrated template. */
 export async function createTestDatabase(dumpPath?: string) {
-  const name = `trivet_test_${randomBytes(8).toString('hex')}`;
-  const url = replaceDatabaseName(getDatabaseUrl(), name);
+  const { name, url } = generateDatabaseAddress('test');
   if (dumpPath) {
     await createDatabaseIfMissing(url);
     await restoreDump(url, dumpPath);

@@ -1,5 +1,5 @@
-import { fork } from 'node:child_process';
 import path from 'node:path';
+import { forkModule } from '../../dev/childProcesses';
 import type { ServerControls } from './serverControls';
 
 type PendingCall = { resolve(result: any): void; reject(error: Error): void };
@@ -10,9 +10,7 @@ export async function startServerProcess(
   dumpPath?: string,
 ): Promise<ServerControls> {
   const mainPath = path.join(__dirname, 'serverProcessMain.ts');
-  const child = fork(mainPath, [JSON.stringify([variables, dumpPath])], {
-    execArgv: ['--import', 'tsx'],
-  });
+  const child = forkModule(mainPath, [variables, dumpPath]);
   // Indexed by call id. Call 0 is the start-up, whose result is the URL.
   const calls: PendingCall[] = [];
 
