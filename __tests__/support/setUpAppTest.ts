@@ -16,7 +16,7 @@ import { startServerProcess } from './startServerProcess';
 export function setUpAppTest(dumpPath?: string) {
   const server = {} as ServerControls;
   const clock = createFakeClock(START_TIME);
-  const stores: AppStore[] = [];
+  const appStores: AppStore[] = [];
 
   async function setTime(time: string) {
     await server.setTime(time);
@@ -32,7 +32,7 @@ export function setUpAppTest(dumpPath?: string) {
   /** Starts the app's store and sync engine on `device`, without its screens. */
   async function startStore(device: FakeServices): Promise<AppStore> {
     const store = createAppStore(device);
-    stores.push(store);
+    appStores.push(store);
     await store.dispatch(restoreState());
     return store;
   }
@@ -56,7 +56,9 @@ export function setUpAppTest(dumpPath?: string) {
   });
   beforeEach(() => setTime(START_TIME));
   afterEach(() =>
-    Promise.all(stores.splice(0).map(store => store.dispatch(stopSyncing()))),
+    Promise.all(
+      appStores.splice(0).map(store => store.dispatch(stopSyncing())),
+    ),
   );
   afterAll(() => server.stop());
 
