@@ -8,6 +8,7 @@ import {
   type CheckRecord,
   type CoolingReading,
   type CorrectiveActionInput,
+  deriveAdhocId,
   deriveId,
   getLocalDate,
   getLocalTime,
@@ -40,7 +41,7 @@ let idCount = 0;
 
 export function createId(): string {
   idCount += 1;
-  return deriveId('test', String(idCount));
+  return deriveAdhocId('test', String(idCount));
 }
 
 export function buildSite(overrides: Partial<Site> = {}): Site {

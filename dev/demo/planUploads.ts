@@ -3,7 +3,7 @@ import {
   buildAdhocInstance,
   buildRecheckInstance,
   type CheckInstance,
-  deriveId,
+  deriveAdhocId,
   findTemplateVersion,
   getCheckName,
   getIsoWeekday,
@@ -146,7 +146,7 @@ export function listDeliveries(
     return [];
   }
   const details = {
-    id: deriveId('demo-delivery', site.id, localDate),
+    id: deriveAdhocId('demo-delivery', site.id, localDate),
     siteId: site.id,
     templateId,
     templateVersion: 1,

@@ -110,6 +110,14 @@ describe('an uploaded instance', () => {
     });
   });
 
+  it('cannot take the id of a future scheduled instance', async () => {
+    const { id } = buildDeviceInstance();
+
+    await kitchen.uploadRecord({ instance: buildAdhocUpload({ id }) });
+
+    expect(await kitchen.findInstance(id)).toBeUndefined();
+  });
+
   it('can be a custom ad-hoc check', async () => {
     const instance = buildAdhocUpload({
       templateId: null,

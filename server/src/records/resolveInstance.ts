@@ -5,6 +5,7 @@ import {
   type CheckInstance,
   findTemplateVersion,
   type InstanceUpload,
+  isReservedInstanceId,
   type TemplateVersion,
   toInstant,
 } from '@trivet/domain';
@@ -54,9 +55,16 @@ function buildInstance(
     );
   }
   const { recheckOfRecordId: recordId, dueAt } = upload;
-  return recordId
-    ? buildRecheckInstance(upload, { recordId, dueAt }, timezone)
-    : buildAdhocInstance(upload, timezone);
+  if (recordId) {
+    return buildRecheckInstance(upload, { recordId, dueAt }, timezone);
+  }
+  if (isReservedInstanceId(upload.id)) {
+    throw createValidationError(
+      { 'instance.id': 'not_allowed' },
+      `instance.id of an ad-hoc check must not be a UUIDv5, received ${upload.id}`,
+    );
+  }
+  return buildAdhocInstance(upload, timezone);
 }
 
 /** Finds the stored instance for `upload`, or builds it. Throws a 422 when `upload` refers outside its site. */

@@ -1,5 +1,6 @@
 import {
   buildAdhocInstance,
+  deriveAdhocId,
   deriveId,
   evaluateReadings,
   getRecorderName,
@@ -52,7 +53,7 @@ function convertToAdhocCheck(upload: Upload, timezone: string): Upload {
   const { id, instance, deviceTime } = upload;
   const details = {
     ...instance,
-    id: deriveId('corrected_instance', id),
+    id: deriveAdhocId('corrected_instance', id),
     dueAt: deviceTime,
     adhocReason:
       instance.adhocReason ??
