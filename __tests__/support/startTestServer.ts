@@ -9,6 +9,7 @@ import { buildWorkerOptions } from '../../server/src/jobs/worker';
 import { createLogger } from '../../server/src/logger';
 import { createTestDatabase } from './createTestDatabase';
 import { type ServerControls, START_TIME } from './serverControls';
+import { waitUntil } from './waitUntil';
 
 export type TestServer = ServerControls & {
   dependencies: Dependencies;
@@ -35,6 +36,14 @@ async function runQueuedJobs(dependencies: Dependencies): Promise<void> {
     from graphile_worker.jobs
   `.execute(dependencies.database);
   await runOnce(buildWorkerOptions(dependencies));
+  // runOnce does not wait for a job's result to be stored, and a locked job cannot be rescheduled.
+  await waitUntil(async () => {
+    const { rows } =
+      await sql`select id from graphile_worker.jobs where locked_at is not null`.execute(
+        dependencies.database,
+      );
+    return rows.length === 0;
+  });
 }
 
 /** `variables` overrides settings by their environment variable's name. */
